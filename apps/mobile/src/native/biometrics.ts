@@ -1,0 +1,12 @@
+export type AuthenticationResult = 'success' | 'cancelled' | 'failed';
+
+export interface AuthenticationPrompt {
+  message: string;
+  cancelLabel: string;
+}
+
+export interface Biometrics {
+  isEnrolled: () => Promise<boolean>;
+  /** Falls back to the device passcode. Never rejects. */
+  authenticateUser: (prompt: AuthenticationPrompt) => Promise<AuthenticationResult>;
+}
