@@ -1,0 +1,2 @@
+export { createAssistant, type Assistant, type AssistantOptions } from './assistant';
+export { ModelError, type ModelConfig } from './model';

@@ -1,0 +1,2 @@
+export { ModelError, type ModelConfig } from './client';
+export { createModel } from './model';

@@ -1,0 +1,27 @@
+import type { AssistantOutput, MessageKey } from '@homnay/contracts';
+
+/** The most action results that one stored chat message holds. */
+export const MAX_ACTION_COUNT = 50;
+
+/** Returns a built-in reply that reads and writes nothing unless `overrides` says so. */
+export function createOutput(
+  messageKey: MessageKey,
+  overrides: Partial<AssistantOutput> = {}
+): AssistantOutput {
+  return {
+    reply: { messageKey, parameters: {} },
+    actions: [],
+    query: null,
+    draftUpdate: null,
+    summary: null,
+    ...overrides,
+  };
+}
+
+/** Cuts `text` to at most `maxLength` code units without splitting a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  return text
+    .slice(0, maxLength)
+    .replace(/[\uD800-\uDBFF]$/, '')
+    .trim();
+}
