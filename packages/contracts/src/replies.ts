@@ -8,6 +8,8 @@ export const QUESTION_KEYS = [
   'askAmount',
   /** "Did you mean 45,000 ₫?", with the proposed `amount` as a parameter. */
   'askAmountConfirmation',
+  /** "What was it for?", after an amount with no description. */
+  'askPurpose',
   'askVolume',
   'askDate',
   'askDateTime',
@@ -22,6 +24,8 @@ export const messageKeySchema = z.enum([
   'imageScanned',
   'draftUpdated',
   'nothingLogged',
+  /** The assistant changes no saved record: Undo, Edit or the record's screen does. */
+  'cannotEdit',
   'capabilities',
   'greeting',
   'thanks',
