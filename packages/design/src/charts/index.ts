@@ -1,0 +1,3 @@
+export { BarChart } from './BarChart';
+export { PieChart } from './PieChart';
+export { ProgressBar, ProgressRing } from './Progress';

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Column } from '../primitives';
+import { radii } from '../tokens';
+import { useTheme } from '../useTheme';
+
+interface SkeletonProps {
+  label: string;
+  rowCount?: number;
+  rowHeight?: number;
+}
+
+export function Skeleton({ label, rowCount = 3, rowHeight = 56 }: SkeletonProps): ReactElement {
+  const { colors } = useTheme();
+  const rowStyle = {
+    backgroundColor: colors.border,
+    borderRadius: radii.control,
+    height: rowHeight,
+  };
+  return (
+    <Column accessible role="progressbar" aria-label={label} aria-busy gap="md">
+      {Array.from({ length: rowCount }, (_, rowIndex) => (
+        <View key={rowIndex} style={[rowStyle, { opacity: 0.7 * (1 - rowIndex / rowCount) }]} />
+      ))}
+    </Column>
+  );
+}

@@ -1,0 +1,117 @@
+import { ZoomIn, ZoomOut } from 'lucide-react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  GestureDetector,
+  GestureHandlerRootView,
+  usePanGesture,
+  usePinchGesture,
+  useSimultaneousGestures,
+} from 'react-native-gesture-handler';
+import { Column, IconButton } from '../primitives';
+import { radii, spacing } from '../tokens';
+import { useTheme } from '../useTheme';
+import {
+  constrainTransform,
+  fitContent,
+  MAX_SCALE,
+  MIN_SCALE,
+  scaleTransform,
+  type Size,
+  type Transform,
+} from './zoomGeometry';
+
+const BUTTON_ZOOM_FACTOR = 2;
+
+interface ZoomableViewProps {
+  /** The content's width over its height. Without it the content fills the viewport. */
+  aspectRatio?: number;
+  zoomInLabel: string;
+  zoomOutLabel: string;
+  /** Must size the viewport, with `height` or `flex`. */
+  style: StyleProp<ViewStyle>;
+  /** Laid out in the content's box, so percentage positions follow the zoom. */
+  children: ReactNode;
+}
+
+export function ZoomableView({
+  aspectRatio,
+  zoomInLabel,
+  zoomOutLabel,
+  style,
+  children,
+}: ZoomableViewProps): ReactElement {
+  const { colors } = useTheme();
+  const [viewport, setViewport] = useState<Size>({ width: 0, height: 0 });
+  const [transform, setTransform] = useState<Transform>({ scale: MIN_SCALE, x: 0, y: 0 });
+  const content = aspectRatio ? fitContent(viewport, aspectRatio) : viewport;
+  const { scale, x, y } = constrainTransform(transform, content, viewport);
+
+  function updateTransform(update: (current: Transform) => Transform): void {
+    setTransform(current => update(constrainTransform(current, content, viewport)));
+  }
+
+  function zoomContent(factor: number, focalPoint = { x: 0, y: 0 }): void {
+    updateTransform(current => scaleTransform(current, factor, focalPoint));
+  }
+
+  const pinchGesture = usePinchGesture({
+    onUpdate: ({ scaleChange, focalX, focalY }) => {
+      zoomContent(scaleChange, { x: focalX - viewport.width / 2, y: focalY - viewport.height / 2 });
+    },
+  });
+  const panGesture = usePanGesture({
+    // At MIN_SCALE a drag belongs to the surrounding scroll view.
+    enabled: scale > MIN_SCALE,
+    averageTouches: true,
+    onUpdate: ({ changeX, changeY }) => {
+      updateTransform(current => ({ ...current, x: current.x + changeX, y: current.y + changeY }));
+    },
+  });
+  const gesture = useSimultaneousGestures(pinchGesture, panGesture);
+  const contentStyle = {
+    height: content.height,
+    width: content.width,
+    transform: [{ translateX: x }, { translateY: y }, { scale }],
+  };
+
+  // An Android modal is outside the app's gesture root, so the viewer brings its own.
+  return (
+    <View
+      onLayout={event => setViewport(event.nativeEvent.layout)}
+      style={[styles.viewport, { backgroundColor: colors.raised }, style]}
+    >
+      <GestureHandlerRootView>
+        <GestureDetector gesture={gesture} touchAction={scale > MIN_SCALE ? 'none' : 'pan-y'}>
+          <View collapsable={false} style={styles.gestureArea}>
+            <View style={contentStyle}>{children}</View>
+          </View>
+        </GestureDetector>
+      </GestureHandlerRootView>
+      <Column gap="xs" style={styles.buttons}>
+        <IconButton
+          variant="secondary"
+          tone="text"
+          icon={ZoomIn}
+          label={zoomInLabel}
+          disabled={scale >= MAX_SCALE}
+          onPress={() => zoomContent(BUTTON_ZOOM_FACTOR)}
+        />
+        <IconButton
+          variant="secondary"
+          tone="text"
+          icon={ZoomOut}
+          label={zoomOutLabel}
+          disabled={scale <= MIN_SCALE}
+          onPress={() => zoomContent(1 / BUTTON_ZOOM_FACTOR)}
+        />
+      </Column>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { borderRadius: radii.card, overflow: 'hidden' },
+  gestureArea: { alignItems: 'center', flex: 1, justifyContent: 'center' },
+  buttons: { bottom: spacing.sm, position: 'absolute', right: spacing.sm },
+});

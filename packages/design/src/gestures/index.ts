@@ -1,0 +1,2 @@
+export { SwipeableRow } from './SwipeableRow';
+export { ZoomableView } from './ZoomableView';

@@ -1,0 +1,47 @@
+import { clamp } from '../clamp';
+
+export const MIN_SCALE = 1;
+export const MAX_SCALE = 8;
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** An offset from the centre of the viewport. */
+interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Transform extends Point {
+  scale: number;
+}
+
+/** Returns the largest size with `aspectRatio` that fits inside `viewport`. */
+export function fitContent(viewport: Size, aspectRatio: number): Size {
+  const width = Math.min(viewport.width, viewport.height * aspectRatio);
+  return { width, height: width / aspectRatio };
+}
+
+/** Multiplies the scale by `factor` while the content under `focalPoint` stays fixed. */
+export function scaleTransform(transform: Transform, factor: number, focalPoint: Point): Transform {
+  const scale = clamp(transform.scale * factor, MIN_SCALE, MAX_SCALE);
+  const appliedFactor = scale / transform.scale;
+  return {
+    scale,
+    x: focalPoint.x + (transform.x - focalPoint.x) * appliedFactor,
+    y: focalPoint.y + (transform.y - focalPoint.y) * appliedFactor,
+  };
+}
+
+/** Stops panning at the content's edges, and centres an axis that is smaller than `viewport`. */
+export function constrainTransform(
+  { scale, x, y }: Transform,
+  content: Size,
+  viewport: Size
+): Transform {
+  const maxX = Math.max(0, content.width * scale - viewport.width) / 2;
+  const maxY = Math.max(0, content.height * scale - viewport.height) / 2;
+  return { scale, x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY) };
+}

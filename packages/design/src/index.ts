@@ -1,0 +1,11 @@
+export * from './charts';
+export * from './content';
+export { fontFamilies } from './fonts';
+export * from './gestures';
+export * from './inputs';
+export * from './navigation';
+export * from './overlays';
+export * from './primitives';
+export { highlightColors, radii, sizes, spacing, typeScale } from './tokens';
+export type { StatusTone, Theme, Tone } from './tokens';
+export { useTheme } from './useTheme';

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { opacities, sizes } from '../tokens';
+
+interface TouchableProps extends Omit<PressableProps, 'style'> {
+  /** The state of a toggle button: "selected" on a phone, and "pressed" in ARIA. */
+  selected?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a role, a minimum touch target, and pressed and disabled states. */
+export function Touchable({
+  selected,
+  disabled,
+  style,
+  ...pressableProps
+}: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-pressed={selected}
+      accessibilityState={{ selected }}
+      disabled={disabled}
+      {...pressableProps}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget },
+  pressed: { opacity: opacities.pressed },
+  disabled: { opacity: opacities.disabled },
+});
