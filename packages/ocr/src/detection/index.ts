@@ -1,0 +1,1 @@
+export { createTextDetector, type TextLayout } from './textDetector';

@@ -1,0 +1,88 @@
+import { rotatePoint, toImagePoint, type Region, type Size } from '../geometry';
+import { clamp } from '../statistics';
+
+/** Bilinear interpolation skips pixels, and so aliases, above this distance between samples. */
+const MAX_SAMPLE_STEP = 1.8;
+
+export interface GrayscaleImage extends Size {
+  /** One byte per pixel in row-major order. */
+  data: Uint8Array;
+}
+
+export interface ImageSampler {
+  /** The whole image. */
+  bounds: Region;
+  /** Crops, rotates and scales in one step. Edge pixels repeat outside the image. */
+  sampleRegion: (region: Region, outputSize: Size) => GrayscaleImage;
+}
+
+export function createImageSampler(image: GrayscaleImage): ImageSampler {
+  const { width, height } = image;
+  const mipmaps = [image];
+
+  function getMipmap(level: number): GrayscaleImage {
+    return (mipmaps[level] ??= halveImage(getMipmap(level - 1)));
+  }
+
+  return {
+    bounds: { center: [width / 2, height / 2], width, height, angle: 0 },
+    sampleRegion(region, outputSize) {
+      const step = region.width / outputSize.width;
+      const level = Math.max(0, Math.ceil(Math.log2(step / MAX_SAMPLE_STEP)));
+      return interpolateRegion(getMipmap(level), scaleRegion(region, 2 ** -level), outputSize);
+    },
+  };
+}
+
+function scaleRegion({ center: [x, y], width, height, angle }: Region, scale: number): Region {
+  return { center: [x * scale, y * scale], width: width * scale, height: height * scale, angle };
+}
+
+function halveImage(source: GrayscaleImage): GrayscaleImage {
+  const width = Math.max(1, source.width >> 1);
+  const height = Math.max(1, source.height >> 1);
+  const data = new Uint8Array(width * height);
+  const pixels = source.data;
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      const upper = 2 * (y * source.width + x);
+      const lower = upper + source.width;
+      const upperSum = (pixels[upper] ?? 0) + (pixels[upper + 1] ?? 0);
+      const lowerSum = (pixels[lower] ?? 0) + (pixels[lower + 1] ?? 0);
+      data[y * width + x] = (upperSum + lowerSum + 2) >> 2;
+    }
+  }
+  return { data, width, height };
+}
+
+function interpolateRegion(
+  source: GrayscaleImage,
+  region: Region,
+  { width, height }: Size
+): GrayscaleImage {
+  const data = new Uint8Array(width * height);
+  const [stepX, stepY] = rotatePoint([region.width / width, 0], region.angle);
+  for (let row = 0; row < height; row++) {
+    const [startX, startY] = toImagePoint(region, [
+      (0.5 / width - 0.5) * region.width,
+      ((row + 0.5) / height - 0.5) * region.height,
+    ]);
+    for (let column = 0; column < width; column++) {
+      const value = interpolatePixel(source, startX + column * stepX, startY + column * stepY);
+      data[row * width + column] = value + 0.5;
+    }
+  }
+  return { data, width, height };
+}
+
+function interpolatePixel({ data, width, height }: GrayscaleImage, x: number, y: number): number {
+  const column = clamp(x - 0.5, 0, width - 1.001);
+  const row = clamp(y - 0.5, 0, height - 1.001);
+  const weightX = column - (column | 0);
+  const weightY = row - (row | 0);
+  const upper = (row | 0) * width + (column | 0);
+  const lower = upper + width;
+  const upperValue = (data[upper] ?? 0) * (1 - weightX) + (data[upper + 1] ?? 0) * weightX;
+  const lowerValue = (data[lower] ?? 0) * (1 - weightX) + (data[lower + 1] ?? 0) * weightX;
+  return upperValue * (1 - weightY) + lowerValue * weightY;
+}

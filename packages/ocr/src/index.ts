@@ -1,0 +1,6 @@
+export { OcrError, type OcrErrorCode } from './errors';
+export {
+  createTextRecognizer,
+  type TextRecognizer,
+  type TextRecognizerOptions,
+} from './textRecognizer';

@@ -1,0 +1,1 @@
+export { loadNetwork, readModelFile, type Matrix, type Network } from './network';

@@ -1,0 +1,2 @@
+export { defineTask, type CancellationCheck } from './task';
+export { createWorkerPool, type TaskOptions } from './workerPool';

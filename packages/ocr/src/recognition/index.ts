@@ -1,0 +1,2 @@
+export { createLineRecognizer, type RecognizedLine } from './lineRecognizer';
+export type { Glyph } from './ctc';
