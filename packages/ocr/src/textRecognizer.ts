@@ -1,10 +1,12 @@
 import { availableParallelism } from 'node:os';
+import { extname } from 'node:path';
 
 import type { OcrResult } from '@homnay/contracts';
 
 import { createWorkerPool, type TaskOptions } from './pool';
 import type { WorkerSettings } from './worker';
 
+const DEFAULT_WORKER_FILE = new URL(`worker${extname(import.meta.url)}`, import.meta.url);
 const DEFAULT_THREAD_COUNT = 2;
 const MAX_DEFAULT_WORKER_COUNT = 4;
 const QUEUE_SIZE_PER_WORKER = 16;
@@ -18,7 +20,7 @@ export interface TextRecognizerOptions {
   threadCount?: number;
   /** Waiting tasks beyond this number fail with `queue_full`. */
   maxQueueSize?: number;
-  /** Path or URL of `@homnay/ocr/worker` as compiled by a bundler. Omit it to run the source. */
+  /** Path or URL of `@homnay/ocr/worker`. In a bundle, defaults to `worker.js` beside it. */
   workerFile?: string | URL;
 }
 
@@ -38,7 +40,7 @@ export function createTextRecognizer(options: TextRecognizerOptions = {}): TextR
     threadCount = Math.min(DEFAULT_THREAD_COUNT, coreCount),
     workerCount = Math.min(Math.ceil(coreCount / threadCount), MAX_DEFAULT_WORKER_COUNT),
     maxQueueSize = workerCount * QUEUE_SIZE_PER_WORKER,
-    workerFile = new URL('worker.ts', import.meta.url),
+    workerFile = DEFAULT_WORKER_FILE,
   } = options;
 
   const pool = createWorkerPool({
