@@ -1,0 +1,3 @@
+export interface ScanTables {
+  scan: { id: string; mediaUrl: string; createdAt: number };
+}

@@ -1,0 +1,11 @@
+import type { ApiClient } from '../api';
+import type { Store } from '../database';
+import type { PhotoStore, Services } from '../native';
+
+/** The services, and the resources of the signed-in user. */
+export interface Session extends Services {
+  userId: string;
+  store: Store;
+  api: ApiClient;
+  photoStore: PhotoStore;
+}
