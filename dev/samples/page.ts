@@ -1,6 +1,7 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
-import { openSync, type Font } from 'fontkit';
+import { create as createFont, type Font } from 'fontkit';
 
 const PAGE_WIDTH = 720;
 const PAGE_MARGIN = 44;
@@ -32,7 +33,8 @@ export interface Page {
 
 function loadFont(style: string): Font {
   const { resolve } = createRequire(import.meta.url);
-  return openSync(resolve(`@expo-google-fonts/inter/${style}/Inter_${style}.ttf`)) as Font;
+  const path = resolve(`@expo-google-fonts/inter/${style}/Inter_${style}.ttf`);
+  return createFont(readFileSync(path)) as Font;
 }
 
 const REGULAR_FONT = loadFont('400Regular');

@@ -30,6 +30,23 @@ export function createEmitter<Event>(): Emitter<Event> {
   };
 }
 
+/** An emitter that holds the latest event emitted with no subscriber for the next subscriber. */
+export function createBufferedEmitter<Event>(): Emitter<Event> {
+  const listeners = new Set<(event: Event) => void>();
+  let bufferedEvents: Event[] = [];
+  return {
+    subscribe: listener => {
+      listeners.add(listener);
+      for (const event of bufferedEvents.splice(0)) listener(event);
+      return () => listeners.delete(listener);
+    },
+    emit: event => {
+      if (listeners.size === 0) bufferedEvents = [event];
+      for (const listener of [...listeners]) listener(event);
+    },
+  };
+}
+
 export function createObservable<Value>(initialValue: Value): MutableObservable<Value> {
   const { subscribe, emit } = createEmitter<Value>();
   let currentValue = initialValue;

@@ -1,0 +1,63 @@
+import NetInfo from '@react-native-community/netinfo';
+import { AppState, Linking, type AppStateStatus } from 'react-native';
+import { getCountry, getCurrencies, getLocales, getTimeZone } from 'react-native-localize';
+
+import type { DeviceLocale } from '../locale';
+import {
+  createBufferedEmitter,
+  createObservable,
+  type EventSource,
+  type Observable,
+} from '../observable';
+import type { LifecycleState } from '../services';
+
+export function observeConnection(): Observable<boolean> {
+  // The reachability check would poll a Google address.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  const isOnline = createObservable(true);
+  NetInfo.addEventListener(({ isConnected }) => isOnline.setValue(isConnected !== false));
+  return isOnline;
+}
+
+function toLifecycleState(status: AppStateStatus): LifecycleState {
+  return status === 'background' || status === 'inactive' ? status : 'active';
+}
+
+export function observeLifecycle(): Observable<LifecycleState> {
+  const lifecycle = createObservable(toLifecycleState(AppState.currentState));
+  AppState.addEventListener('change', status => lifecycle.setValue(toLifecycleState(status)));
+  return lifecycle;
+}
+
+export function observeDeepLinks(): EventSource<string> {
+  const deepLinks = createBufferedEmitter<string>();
+  let deliveredLaunchUrl: string | undefined;
+  Linking.addEventListener('url', ({ url }) => deepLinks.emit(url));
+
+  // Android can start an activity in a process that is already running, for example after a
+  // notification was delivered, so the launch URL is read for each subscriber and not at startup.
+  async function emitLaunchUrl(): Promise<void> {
+    const url = await Linking.getInitialURL();
+    if (!url || url === deliveredLaunchUrl) return;
+    deliveredLaunchUrl = url;
+    deepLinks.emit(url);
+  }
+
+  return {
+    subscribe: listener => {
+      void emitLaunchUrl();
+      return deepLinks.subscribe(listener);
+    },
+  };
+}
+
+export function getDeviceLocale(): DeviceLocale {
+  const country = getCountry();
+  return {
+    languageCodes: getLocales().map(({ languageCode }) => languageCode),
+    // The library reports Latin America as UN, and other multi-country regions by number.
+    region: /^(?!UN)[A-Z]{2}$/.test(country) ? country : null,
+    currency: getCurrencies()[0] ?? null,
+    timeZone: getTimeZone(),
+  };
+}

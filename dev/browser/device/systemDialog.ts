@@ -1,0 +1,50 @@
+interface SystemDialog<Result> {
+  /** The accessible name. */
+  title: string;
+  content: string | HTMLElement;
+  buttons: { label: string; result: Result }[];
+  /** The result of pressing Escape. */
+  dismissResult: Result;
+}
+
+function createElement<Tag extends keyof HTMLElementTagNameMap>(
+  tag: Tag,
+  ...children: (string | Node)[]
+): HTMLElementTagNameMap[Tag] {
+  const element = document.createElement(tag);
+  element.append(...children);
+  return element;
+}
+
+/** Stands in for a prompt of the operating system, which appears outside the app's view tree. */
+export function showSystemDialog<Result extends string>({
+  title,
+  content,
+  buttons,
+  dismissResult,
+}: SystemDialog<Result>): Promise<Result> {
+  const form = createElement(
+    'form',
+    ...buttons.map(({ label, result }) =>
+      Object.assign(createElement('button', label), { value: result })
+    )
+  );
+  form.method = 'dialog';
+  const dialog = createElement(
+    'dialog',
+    createElement('h2', title),
+    createElement('p', content),
+    form
+  );
+  dialog.className = 'system-dialog';
+  dialog.ariaLabel = title;
+  document.body.append(dialog);
+  dialog.showModal();
+
+  return new Promise(resolve => {
+    dialog.addEventListener('close', () => {
+      dialog.remove();
+      resolve(buttons.find(({ result }) => result === dialog.returnValue)?.result ?? dismissResult);
+    });
+  });
+}
