@@ -1,0 +1,11 @@
+export { CurrencyField } from './CurrencyField';
+export { CurrencySheet } from './CurrencySheet';
+export { DateTimeDialog } from './DateTimeDialog';
+export { DateTimeField } from './DateTimeField';
+export { DeleteButton } from './DeleteButton';
+export { EditorScreen } from './EditorScreen';
+export { FormTextField } from './FormTextField';
+export { createNumberInputSchema } from './numberInput';
+export { SelectField } from './SelectField';
+export { UnsavedChangesGuard } from './UnsavedChangesGuard';
+export { useField, useValidatedForm, type FieldBinding } from './useValidatedForm';
