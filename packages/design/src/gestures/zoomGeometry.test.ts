@@ -1,0 +1,37 @@
+import { describe, expect, it } from 'vitest';
+import { constrainTransform, fitContent, MAX_SCALE, scaleTransform } from './zoomGeometry';
+
+const viewport = { width: 400, height: 300 };
+
+describe('fitContent', () => {
+  it.each([
+    [0.5, { width: 150, height: 300 }],
+    [2, { width: 400, height: 200 }],
+  ])('fits aspectRatio %d inside the viewport', (aspectRatio, expectedSize) => {
+    expect(fitContent(viewport, aspectRatio)).toEqual(expectedSize);
+  });
+});
+
+describe('scaleTransform', () => {
+  it('keeps the content under focalPoint fixed', () => {
+    const { scale, x, y } = scaleTransform({ scale: 2, x: 20, y: -10 }, 1.5, { x: 100, y: 50 });
+    expect(scale).toBe(3);
+    expect([(100 - x) / scale, (50 - y) / scale]).toEqual([40, 30]);
+  });
+
+  it('does not translate once scale is MAX_SCALE', () => {
+    const transform = { scale: MAX_SCALE, x: 20, y: -10 };
+    expect(scaleTransform(transform, 2, { x: 100, y: 50 })).toEqual(transform);
+  });
+});
+
+describe('constrainTransform', () => {
+  it('centres the axis that fits and stops the other at the edge', () => {
+    const content = { width: 150, height: 300 };
+    expect(constrainTransform({ scale: 2, x: 90, y: -900 }, content, viewport)).toEqual({
+      scale: 2,
+      x: 0,
+      y: -150,
+    });
+  });
+});
