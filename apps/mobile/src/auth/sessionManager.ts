@@ -1,0 +1,88 @@
+import { createApiClient, type ApiError } from '../api';
+import { openStore } from '../database';
+import { createObservable, type Observable, type Services } from '../native';
+import type { Session } from '../state';
+import {
+  loadCredentials,
+  removeCredentials,
+  saveCredentials,
+  type Credentials,
+} from './credentials';
+
+/** Only `expired` keeps the user's data and sync queue on the phone. */
+export type SessionEndReason = 'signedOut' | 'accountDeleted' | 'expired';
+
+export type AuthState =
+  | { status: 'loading' | 'failed' }
+  | { status: 'signedOut'; reason: SessionEndReason | null }
+  | { status: 'signedIn'; session: Session };
+
+/** The methods never reject: a storage failure sets the status `failed`. */
+export interface SessionManager {
+  state: Observable<AuthState>;
+  restoreSession: () => Promise<void>;
+  startSession: (credentials: Credentials) => Promise<void>;
+  endSession: (session: Session, reason: SessionEndReason) => Promise<void>;
+}
+
+function getDatabaseName(userId: string): string {
+  return `homnay-${userId}.sqlite`;
+}
+
+export function createSessionManager(services: Services): SessionManager {
+  const { keychain, notifier, sqlite } = services;
+  const state = createObservable<AuthState>({ status: 'loading' });
+
+  async function runTransition(getNextState: () => Promise<AuthState>): Promise<void> {
+    state.setValue({ status: 'loading' });
+    state.setValue(await getNextState().catch((): AuthState => ({ status: 'failed' })));
+  }
+
+  async function openSession({ userId, sessionToken }: Credentials): Promise<AuthState> {
+    const handleErrorResponse = ({ code }: ApiError): void => {
+      if (code === 'unauthorized') void endSession(session, 'expired');
+      if (code === 'account_deleted') void endSession(session, 'accountDeleted');
+    };
+    const session: Session = {
+      ...services,
+      userId,
+      store: await openStore(await sqlite.openDatabase(getDatabaseName(userId)), services.clock),
+      api: createApiClient({ ...services, sessionToken, onErrorResponse: handleErrorResponse }),
+      photoStore: services.openPhotoStore(userId),
+    };
+    return { status: 'signedIn', session };
+  }
+
+  async function endSession(session: Session, reason: SessionEndReason): Promise<void> {
+    // A late response to an earlier session must not end the current one.
+    const currentState = state.getValue();
+    if (currentState.status !== 'signedIn' || currentState.session !== session) return;
+
+    await runTransition(async () => {
+      await session.store.close();
+      await notifier.cancelAll();
+      if (reason !== 'expired') {
+        await sqlite.deleteDatabase(getDatabaseName(session.userId));
+        await session.photoStore.deleteAllPhotos();
+      }
+      // Removed last, so that an interrupted wipe leaves no data without an owner.
+      await removeCredentials(keychain);
+      return { status: 'signedOut', reason };
+    });
+  }
+
+  return {
+    state,
+    restoreSession: () =>
+      runTransition(async () => {
+        const credentials = await loadCredentials(keychain);
+        return credentials ? openSession(credentials) : { status: 'signedOut', reason: null };
+      }),
+    startSession: credentials =>
+      runTransition(async () => {
+        await saveCredentials(keychain, credentials);
+        return openSession(credentials);
+      }),
+    endSession,
+  };
+}

@@ -1,0 +1,5 @@
+import { createRequiredContext } from '../state';
+import type { SessionManager } from './sessionManager';
+
+export const [SessionManagerContext, useSessionManager] =
+  createRequiredContext<SessionManager>('SessionManagerContext');

@@ -1,0 +1,3 @@
+export { readSyncBacklog, requeueRejectedItems, type SyncBacklog } from './backlog';
+export { synchronizeRecords } from './syncEngine';
+export { SyncProvider, useSyncEngine } from './SyncProvider';
