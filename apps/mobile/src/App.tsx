@@ -1,0 +1,41 @@
+import { ToastProvider, useTheme } from '@homnay/design';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { createSessionManager, SessionManagerContext } from './auth';
+import { I18nProvider } from './i18n';
+import type { Services } from './native';
+import { AppNavigator } from './navigation';
+import { createQueryClient, ServicesContext } from './state';
+
+interface AppProps {
+  services: Services;
+}
+
+export function App({ services }: AppProps): ReactElement {
+  const { colors, isDark } = useTheme();
+  const [sessionManager] = useState(() => createSessionManager(services));
+  const [queryClient] = useState(createQueryClient);
+
+  return (
+    <ServicesContext value={services}>
+      <SessionManagerContext value={sessionManager}>
+        <QueryClientProvider client={queryClient}>
+          <GestureHandlerRootView>
+            <SafeAreaProvider style={{ backgroundColor: colors.background }}>
+              <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+              <I18nProvider>
+                <ToastProvider>
+                  <AppNavigator />
+                </ToastProvider>
+              </I18nProvider>
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </QueryClientProvider>
+      </SessionManagerContext>
+    </ServicesContext>
+  );
+}

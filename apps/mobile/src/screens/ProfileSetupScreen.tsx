@@ -1,0 +1,36 @@
+import type { Payload } from '@homnay/contracts';
+import { Button, Screen, Text } from '@homnay/design';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSaveMutation } from '../components';
+import { useLanguage } from '../i18n';
+import { buildDefaultProfile, type SetupStepProps } from '../onboarding';
+import { ProfileFields, saveProfile, useProfileForm } from '../profile';
+import { useSession } from '../state';
+
+export function ProfileSetupScreen({ onComplete }: SetupStepProps): ReactElement {
+  const { t } = useTranslation();
+  const { getDeviceLocale, store } = useSession();
+  const form = useProfileForm(buildDefaultProfile(useLanguage(), getDeviceLocale()));
+  const mutation = useSaveMutation((profile: Payload<'profile'>) => saveProfile(store, profile));
+  const submitForm = form.handleSubmit(profile =>
+    mutation.mutate(profile, { onSuccess: onComplete })
+  );
+
+  return (
+    <Screen
+      title={t('onboarding.profile.title')}
+      footer={
+        <Button
+          label={t('common.continue')}
+          loading={mutation.isPending}
+          onPress={() => void submitForm()}
+        />
+      }
+    >
+      <Text tone="muted">{t('onboarding.profile.explanation')}</Text>
+      <ProfileFields control={form.control} />
+    </Screen>
+  );
+}
