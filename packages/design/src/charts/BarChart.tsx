@@ -12,11 +12,11 @@ const PLOT_HEIGHT = 120;
 const BASELINE_Y = PLOT_HEIGHT + spacing.sm;
 const MIN_BAR_HEIGHT = 2;
 const BAR_WIDTH_RATIO = 0.6;
-const MAX_LABEL_COUNT = 7;
+const LABEL_Y = BASELINE_Y + 18;
 const LABEL_HALF_WIDTH = 18;
 
 interface Bar {
-  /** A short axis label. At most seven are drawn. */
+  /** A short axis label. With more than seven bars, only every seventh is drawn. */
   label: string;
   value: number;
 }
@@ -40,6 +40,8 @@ export function BarChart({ label, bars, goal }: BarChartProps): ReactElement {
   const bandWidth = width / bars.length;
   const barWidth = bandWidth * BAR_WIDTH_RATIO;
   const getCenterX = (index: number): number => (index + 0.5) * bandWidth;
+  const getLabelX = (index: number): number =>
+    clamp(getCenterX(index), LABEL_HALF_WIDTH, width - LABEL_HALF_WIDTH);
   const getHeight = (value: number): number =>
     Math.max(MIN_BAR_HEIGHT, (value / maxValue) * PLOT_HEIGHT);
 
@@ -60,8 +62,7 @@ export function BarChart({ label, bars, goal }: BarChartProps): ReactElement {
           {bars.map(({ value }, index) => (
             <Rect
               key={index}
-              x={getCenterX(index) - barWidth / 2}
-              y={BASELINE_Y - getHeight(value)}
+              transform={`translate(${getCenterX(index) - barWidth / 2} ${BASELINE_Y - getHeight(value)})`}
               width={barWidth}
               height={getHeight(value)}
               rx={Math.min(4, barWidth / 2)}
@@ -69,11 +70,10 @@ export function BarChart({ label, bars, goal }: BarChartProps): ReactElement {
             />
           ))}
           {goal && <GoalLine width={width} y={BASELINE_Y - getHeight(goal.value)} />}
-          {selectLabelIndices(bars.length, MAX_LABEL_COUNT).map(index => (
+          {selectLabelIndices(bars.length).map(index => (
             <SvgText
               key={index}
-              x={clamp(getCenterX(index), LABEL_HALF_WIDTH, width - LABEL_HALF_WIDTH)}
-              y={BASELINE_Y + 18}
+              transform={`translate(${getLabelX(index)} ${LABEL_Y})`}
               fill={colors.muted}
               fontFamily={fontFamilies.regular}
               fontSize={typeScale.caption.fontSize}

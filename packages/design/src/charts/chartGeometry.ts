@@ -5,6 +5,7 @@ export interface ArcSpan {
 }
 
 const SLICE_GAP = 0.006;
+const DAYS_PER_WEEK = 7;
 
 /** Returns one span per value. A value that is not positive gets a span of length 0. */
 export function computeSliceSpans(values: readonly number[]): ArcSpan[] {
@@ -21,9 +22,9 @@ export function computeSliceSpans(values: readonly number[]): ArcSpan[] {
   });
 }
 
-/** Returns evenly spaced bar indices that end at the last bar, which is the most recent. */
-export function selectLabelIndices(barCount: number, maxLabelCount: number): number[] {
-  const step = Math.ceil(barCount / maxLabelCount);
+/** Returns every index of a week, or one index per week counted back from the last bar. */
+export function selectLabelIndices(barCount: number): number[] {
+  const step = barCount > DAYS_PER_WEEK ? DAYS_PER_WEEK : 1;
   return Array.from({ length: barCount }, (_, index) => index).filter(
     index => (barCount - 1 - index) % step === 0
   );

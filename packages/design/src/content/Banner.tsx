@@ -37,7 +37,11 @@ export function Banner({
 }
 
 const styles = StyleSheet.create({
-  banner: { borderRadius: radii.control, paddingHorizontal: spacing.md },
+  banner: {
+    borderRadius: radii.control,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+  },
   // The action wraps to its own line when it would leave the message less than flexBasis.
-  message: { flexBasis: 190, flexGrow: 1, flexShrink: 1, paddingVertical: spacing.md },
+  message: { flexBasis: 170, flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
 });

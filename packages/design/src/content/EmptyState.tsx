@@ -27,12 +27,17 @@ export function EmptyState({ icon, tone, title, message, action }: EmptyStatePro
           </Text>
         )}
       </Column>
-      {action && <Button {...action} />}
+      {action && (
+        <Column style={styles.action}>
+          <Button {...action} />
+        </Column>
+      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.xl },
+  action: { maxWidth: '100%', minWidth: 180 },
   text: { maxWidth: 300, width: '100%' },
 });

@@ -116,5 +116,5 @@ const styles = StyleSheet.create({
   },
   text: { columnGap: spacing.sm },
   // A long value wraps to its own line when it would leave the title less than flexBasis.
-  titles: { flexBasis: 80, flexGrow: 1, flexShrink: 1 },
+  titles: { flexBasis: 72, flexGrow: 1, flexShrink: 1 },
 });

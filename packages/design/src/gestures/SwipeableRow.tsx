@@ -1,12 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, Pressable, StyleSheet, View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from '../clamp';
 import { Icon, Text, Touchable, type Action } from '../primitives';
 import { radii, spacing, type StatusTone } from '../tokens';
 import { useTheme } from '../useTheme';
 import { TIMING_CONFIG } from '../useTimingAnimation';
+import { useDragGesture } from './useDragGesture';
 
 const ACTION_WIDTH = 80;
 const ACTIVATION_DISTANCE = 12;
@@ -38,7 +39,7 @@ export function SwipeableRow({ actions, children }: SwipeableRowProps): ReactEle
     });
   }
 
-  const panGesture = usePanGesture({
+  const [dragGesture, viewRef] = useDragGesture({
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     onActivate: () => setIsRevealed(true),
@@ -53,8 +54,8 @@ export function SwipeableRow({ actions, children }: SwipeableRowProps): ReactEle
   const slideStyle = { transform: [{ translateX }] };
 
   return (
-    <GestureDetector gesture={panGesture} touchAction="pan-y">
-      <View style={styles.container}>
+    <GestureDetector gesture={dragGesture} touchAction="pan-y">
+      <View ref={viewRef} style={styles.container}>
         <Animated.View style={slideStyle}>
           {children}
           {isRevealed && (

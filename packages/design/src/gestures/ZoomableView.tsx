@@ -4,13 +4,13 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   GestureDetector,
   GestureHandlerRootView,
-  usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
 } from 'react-native-gesture-handler';
 import { Column, IconButton } from '../primitives';
 import { radii, spacing } from '../tokens';
 import { useTheme } from '../useTheme';
+import { useDragGesture } from './useDragGesture';
 import {
   constrainTransform,
   fitContent,
@@ -60,7 +60,7 @@ export function ZoomableView({
       zoomContent(scaleChange, { x: focalX - viewport.width / 2, y: focalY - viewport.height / 2 });
     },
   });
-  const panGesture = usePanGesture({
+  const [dragGesture, viewRef] = useDragGesture({
     // At MIN_SCALE a drag belongs to the surrounding scroll view.
     enabled: scale > MIN_SCALE,
     averageTouches: true,
@@ -68,7 +68,7 @@ export function ZoomableView({
       updateTransform(current => ({ ...current, x: current.x + changeX, y: current.y + changeY }));
     },
   });
-  const gesture = useSimultaneousGestures(pinchGesture, panGesture);
+  const gesture = useSimultaneousGestures(pinchGesture, dragGesture);
   const contentStyle = {
     height: content.height,
     width: content.width,
@@ -83,7 +83,7 @@ export function ZoomableView({
     >
       <GestureHandlerRootView>
         <GestureDetector gesture={gesture} touchAction={scale > MIN_SCALE ? 'none' : 'pan-y'}>
-          <View collapsable={false} style={styles.gestureArea}>
+          <View ref={viewRef} collapsable={false} style={styles.gestureArea}>
             <View style={contentStyle}>{children}</View>
           </View>
         </GestureDetector>

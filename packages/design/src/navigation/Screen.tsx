@@ -46,6 +46,7 @@ export function Screen({
       {scroll ? (
         <ScrollView
           ref={scrollRef}
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.scrollingBody, padded && styles.padded]}
         >

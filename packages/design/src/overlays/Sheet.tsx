@@ -58,6 +58,7 @@ function SheetPanel({
         </Row>
         {scroll ? (
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
             contentContainerStyle={styles.section}

@@ -58,6 +58,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
         <View
           role={toast ? 'status' : undefined}
           aria-live="polite"
+          collapsable={false}
           style={[styles.region, { marginBottom: insets.bottom + BOTTOM_OFFSET }]}
         >
           {toast && <Toast {...toast} onClose={() => setToast(null)} />}

@@ -11,7 +11,7 @@ interface StackProps extends ViewProps {
 }
 
 export function Column({
-  gap = 'none',
+  gap,
   align,
   justify,
   wrap,
@@ -23,7 +23,7 @@ export function Column({
     <View
       {...viewProps}
       style={[
-        { alignItems: align, flex, gap: spacing[gap], justifyContent: justify },
+        { alignItems: align, flex, gap: gap && spacing[gap], justifyContent: justify },
         wrap && styles.wrap,
         style,
       ]}

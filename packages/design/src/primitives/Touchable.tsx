@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -8,8 +9,11 @@ import {
 } from 'react-native';
 import { opacities, sizes } from '../tokens';
 
+/** ARIA forbids `aria-selected` on a button, and React Native lacks `aria-pressed`. */
+const SELECTED_PROP = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
+
 interface TouchableProps extends Omit<PressableProps, 'style'> {
-  /** The state of a toggle button: "selected" on a phone, and "pressed" in ARIA. */
+  /** The state of a toggle button. */
   selected?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -24,8 +28,7 @@ export function Touchable({
   return (
     <Pressable
       role="button"
-      aria-pressed={selected}
-      accessibilityState={{ selected }}
+      {...{ [SELECTED_PROP]: selected }}
       disabled={disabled}
       {...pressableProps}
       style={({ pressed }) => [
