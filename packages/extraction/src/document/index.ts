@@ -1,0 +1,4 @@
+export * from './parseDocument';
+export { createPhraseMatcher, getSkeleton } from './phraseMatcher';
+export { eraseSpans } from './repairs';
+export * from './row';

@@ -1,0 +1,111 @@
+import { foldText, indexPhrases, type PhraseList, type TextSpan } from '@homnay/core';
+
+export interface PhraseMatch<Key> extends TextSpan {
+  keys: readonly Key[];
+  /** The phrase without case, diacritics, spaces and punctuation. */
+  skeleton: string;
+  isExact: boolean;
+}
+
+interface TrieNode<Key> {
+  children: Map<string, TrieNode<Key>>;
+  skeleton: string;
+  keys: readonly Key[];
+}
+
+interface Glyph {
+  letter: string;
+  index: number;
+  isWordStart: boolean;
+}
+
+/** A phrase of this length may touch another word on one side, because OCR drops spaces. */
+const MIN_JOINED_LENGTH = 5;
+/** A phrase of this length may have one wrong, missing or extra letter. */
+const MIN_FUZZY_LENGTH = 7;
+
+const LOOKALIKES: Partial<Record<string, string>> = { 0: 'o', 1: 'i', l: 'i' };
+const WORD_PATTERN = /\p{Script=Han}|\p{Lu}?\p{Ll}+|\p{Lu}+(?!\p{Ll})|\d+|\p{L}/gu;
+
+function splitGlyphs(text: string): Glyph[] {
+  return [...text.matchAll(WORD_PATTERN)].flatMap(match =>
+    Array.from(foldText(match[0]), (letter, offset) => ({
+      letter: LOOKALIKES[letter] ?? letter,
+      index: match.index + offset,
+      isWordStart: offset === 0,
+    }))
+  );
+}
+
+/** Reduces `text` to what survives OCR: base letters, with look-alikes merged. */
+export function getSkeleton(text: string): string {
+  return splitGlyphs(text)
+    .map(({ letter }) => letter)
+    .join('');
+}
+
+function buildTrie<Key>(entries: Iterable<readonly [Key, PhraseList]>): TrieNode<Key> {
+  const root: TrieNode<Key> = { children: new Map(), skeleton: '', keys: [] };
+  for (const [skeleton, keys] of indexPhrases(entries, getSkeleton)) {
+    let node = root;
+    for (const letter of skeleton) {
+      const child = node.children.get(letter) ?? {
+        children: new Map(),
+        skeleton: node.skeleton + letter,
+        keys: [],
+      };
+      node.children.set(letter, child);
+      node = child;
+    }
+    node.keys = keys;
+  }
+  return root;
+}
+
+function isAcceptable(skeleton: string, boundaryCount: number, isExact: boolean): boolean {
+  if (!isExact) return boundaryCount === 2 && skeleton.length >= MIN_FUZZY_LENGTH;
+  return boundaryCount >= (skeleton.length >= MIN_JOINED_LENGTH ? 1 : 2);
+}
+
+function matchAt<Key>(root: TrieNode<Key>, glyphs: Glyph[], start: number): PhraseMatch<Key>[] {
+  const matches: PhraseMatch<Key>[] = [];
+  const first = glyphs[start];
+
+  function visitNode(node: TrieNode<Key>, position: number, isExact: boolean): void {
+    const { keys, skeleton, children } = node;
+    const last = glyphs[position - 1];
+    const next = glyphs[position];
+    const boundaryCount = Number(first?.isWordStart) + Number(next?.isWordStart ?? true);
+    if (first && last && keys.length > 0 && isAcceptable(skeleton, boundaryCount, isExact)) {
+      matches.push({ start: first.index, end: last.index + 1, keys, skeleton, isExact });
+    }
+
+    const exactChild = next && children.get(next.letter);
+    if (exactChild) visitNode(exactChild, position + 1, isExact);
+    if (!isExact || !first?.isWordStart) return;
+    if (next && position > start) visitNode(node, position + 1, false);
+    for (const child of children.values()) {
+      if (next && child !== exactChild) visitNode(child, position + 1, false);
+      visitNode(child, position, false);
+    }
+  }
+
+  visitNode(root, start, true);
+  return matches;
+}
+
+/** The matcher tolerates OCR errors. It returns overlapping matches too, the best first. */
+export function createPhraseMatcher<Key>(
+  entries: Iterable<readonly [Key, PhraseList]>
+): (text: string) => PhraseMatch<Key>[] {
+  const root = buildTrie(entries);
+  const getQuality = (match: PhraseMatch<Key>): number =>
+    match.skeleton.length - (match.isExact ? 0 : 1.5);
+
+  return text => {
+    const glyphs = splitGlyphs(text);
+    return glyphs
+      .flatMap((_, start) => matchAt(root, glyphs, start))
+      .sort((first, second) => getQuality(second) - getQuality(first));
+  };
+}

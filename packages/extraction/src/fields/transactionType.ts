@@ -1,0 +1,56 @@
+import type { DraftField, TransactionType } from '@homnay/contracts';
+
+import { hasTag, measureTermCoverage, type Row } from '../document';
+import { getBoxes } from '../layout';
+import { hasRole, TOTAL_ROLES, type Price } from '../prices';
+import { scoreFeatures } from '../ranking';
+
+/** A positive score means income. */
+const WEIGHTS = {
+  isReceipt: -2,
+  hasRefundHeading: 3,
+  isNegativeReceiptTotal: 3,
+  hasPlusSign: 5,
+  hasMinusSign: -5,
+  saysReceived: 3,
+  saysSent: -2,
+};
+const MIN_CONFIDENT_SCORE = 2;
+const MAX_HEADING_WORD_COUNT = 4;
+
+/** The word also occurs in the returns policy at the foot of many receipts. */
+function isRefundHeading(row: Row, totalRow: Row | undefined): boolean {
+  const isHeading =
+    row.index < (totalRow?.index ?? 0) &&
+    row.words.length <= MAX_HEADING_WORD_COUNT &&
+    measureTermCoverage(row) > 0.5;
+  return hasTag(row, ['refund']) && (isHeading || row === totalRow);
+}
+
+export function extractTransactionType(
+  rows: readonly Row[],
+  total: Price | undefined,
+  isScreenshot: boolean
+): DraftField<TransactionType> {
+  const refundRow = rows.find(row => isRefundHeading(row, total?.row));
+  const receivedRow = rows.find(row => isScreenshot && hasTag(row, ['received']));
+  const score = scoreFeatures(WEIGHTS, {
+    isReceipt: !isScreenshot,
+    hasRefundHeading: refundRow !== undefined,
+    isNegativeReceiptTotal:
+      !isScreenshot && total?.isNegative === true && hasRole(total, TOTAL_ROLES),
+    hasPlusSign: isScreenshot && total?.number.sign === '+',
+    hasMinusSign: isScreenshot && total?.isNegative === true,
+    saysReceived: receivedRow !== undefined,
+    saysSent:
+      isScreenshot && rows.some(row => hasTag(row, ['sent', 'payee', 'total', 'amountDue'])),
+  });
+  const isIncome = score > 0;
+  const sourceRow = isIncome ? (refundRow ?? receivedRow) : undefined;
+  return {
+    value: isIncome ? 'income' : 'expense',
+    boxes: sourceRow ? getBoxes(sourceRow) : [],
+    isConfident: Math.abs(score) >= MIN_CONFIDENT_SCORE,
+    alternatives: [{ value: isIncome ? 'expense' : 'income', boxes: [] }],
+  };
+}

@@ -1,0 +1,1 @@
+export { extractDraft } from './extractDraft';

@@ -1,0 +1,80 @@
+import { createTextSchema, LIMITS, type Box, type OcrLine } from '@homnay/contracts';
+import { areSpansOverlapping, type TextSpan } from '@homnay/core';
+
+import { getMedian } from '../ranking';
+import { joinBoxes, measureHeight, roundBox, sliceBox } from './geometry';
+
+interface Word extends TextSpan {
+  box: Box;
+  confidence: number;
+}
+
+/** The text of a printed row, with the means to map any span of it back to the image. */
+export interface TextRow {
+  text: string;
+  words: Word[];
+  /** One span for each OCR line. */
+  cells: TextSpan[];
+}
+
+const textSchema = createTextSchema(Number.MAX_SAFE_INTEGER);
+
+export function joinLines(lines: readonly OcrLine[]): TextRow {
+  const row: TextRow = { text: '', words: [], cells: [] };
+  for (const line of lines) {
+    const cellStart = row.text.length;
+    for (const { text, box, confidence } of line.words) {
+      const wordText = textSchema.parse(text);
+      if (wordText === '') continue;
+      const start = row.text.length;
+      row.words.push({ start, end: start + wordText.length, box, confidence });
+      row.text += `${wordText} `;
+    }
+    if (row.text.length > cellStart) row.cells.push({ start: cellStart, end: row.text.length - 1 });
+  }
+  return { ...row, text: row.text.trimEnd() };
+}
+
+export function getRowSpan(row: TextRow): TextSpan {
+  return { start: 0, end: row.text.length };
+}
+
+export function getText(row: TextRow, span: TextSpan): string {
+  return row.text.slice(span.start, span.end);
+}
+
+/** Returns the text of `span`, shortened to what a name or title may hold. */
+export function getTitle(row: TextRow, span: TextSpan): string {
+  return textSchema.parse(getText(row, span).slice(0, LIMITS.titleLength));
+}
+
+function getWords(row: TextRow, span: TextSpan): Word[] {
+  return row.words.filter(word => areSpansOverlapping(word, span));
+}
+
+function sliceWord({ box, start, end }: Word, span: TextSpan): Box {
+  const length = end - start;
+  return sliceBox(
+    box,
+    Math.max(0, span.start - start) / length,
+    Math.min(length, span.end - start) / length
+  );
+}
+
+/** Returns a box around the characters of `span` for each cell that it touches. */
+export function getBoxes(row: TextRow, span: TextSpan = getRowSpan(row)): Box[] {
+  const words = getWords(row, span);
+  return row.cells
+    .map(cell => words.filter(word => areSpansOverlapping(word, cell)))
+    .filter(cellWords => cellWords.length > 0)
+    .map(cellWords => roundBox(cellWords.map(word => sliceWord(word, span)).reduce(joinBoxes)));
+}
+
+/** Returns the OCR confidence of the least certain word in `span`. */
+export function getConfidence(row: TextRow, span: TextSpan): number {
+  return getWords(row, span).reduce((lowest, word) => Math.min(lowest, word.confidence), 1);
+}
+
+export function getTextHeight(row: TextRow, span: TextSpan = getRowSpan(row)): number {
+  return getMedian(getWords(row, span).map(word => measureHeight(word.box)));
+}

@@ -1,0 +1,2 @@
+export * from './inferLocale';
+export * from './notation';

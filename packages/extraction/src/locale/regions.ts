@@ -1,0 +1,83 @@
+import { getDateOrder, removeOverlaps, type DateOrder } from '@homnay/core';
+
+import { createPhraseMatcher, type Document } from '../document';
+import { scoreFeatures, type Scored } from '../ranking';
+import { REGION_NAMES, REGION_PATTERNS, REGION_PROFILES, type Region } from '../vocabulary';
+
+export interface ScoredRegion extends Scored {
+  region: Region;
+}
+
+const WEIGHTS = {
+  nameCount: 2,
+  patternCount: 2.5,
+  hasCallingCode: 3,
+  hasDomain: 2.5,
+  languageCertainty: 4,
+  isEnglishSpeaking: 0.5,
+  sharesMonthFirstDates: 2,
+  contradictsDateOrder: -2,
+};
+
+const MAX_NAME_COUNT = 3;
+/** The language score of about three words. */
+const CERTAIN_LANGUAGE_SCORE = 10;
+
+const REGIONS = Object.keys(REGION_PROFILES) as Region[];
+const matchNames = createPhraseMatcher(
+  REGIONS.map(region => [region, REGION_NAMES[region]] as const)
+);
+
+const CALLING_CODE_PATTERN = /(?:\+|\(\+?(?=85\d\))|(?<=^|[\s:])00(?=\d\d ))\(?(\d[\d ()./-]{8,})/g;
+const DOMAIN_PATTERN = /(?:www\.|@|\/\/)[\w.-]{2,60}\.([a-z]{2})(?![\w.])|\.com?\.([a-z]{2})\b/g;
+
+/** Returns the order of the numeric dates that can be read in only one of dmy and mdy. */
+export function findPrintedDateOrder({ rows }: Document): DateOrder | undefined {
+  const orders = rows.flatMap(({ text, dates }) =>
+    dates
+      .filter(({ start, end, hasYear }) => hasYear && !/\p{L}/u.test(text.slice(start, end)))
+      .map(({ readings }) => readings.filter(({ order }) => order !== 'ymd'))
+      // The two readings of 05/05 are one date.
+      .filter(([first, second]) => !second && first?.date.slice(5, 7) !== first?.date.slice(8))
+      .flatMap(readings => readings.map(({ order }) => order))
+  );
+  return new Set(orders).size === 1 ? orders[0] : undefined;
+}
+
+/** Scores each region by the evidence in the image alone. */
+export function scoreRegions(document: Document): ScoredRegion[] {
+  const { rows, languageScores } = document;
+  const text = rows.map(row => row.text).join('\n');
+  const names = rows
+    .flatMap(row => removeOverlaps(matchNames(row.text)))
+    .filter(name => name.isExact);
+  const distinctNames = [...new Map(names.map(name => [name.skeleton, name])).values()];
+  const phoneNumbers = Array.from(text.matchAll(CALLING_CODE_PATTERN), ([, digits = '']) => digits);
+  const domains = Array.from(text.toLowerCase().matchAll(DOMAIN_PATTERN), match =>
+    (match[1] ?? match[2])?.toUpperCase().replace('UK', 'GB')
+  );
+  const printedOrder = findPrintedDateOrder(document);
+
+  return REGIONS.map(region => {
+    const [, callingCode, languages] = REGION_PROFILES[region];
+    const localScores = languages.map(language =>
+      language === 'en' ? 0 : (languageScores.get(language) ?? 0)
+    );
+    const patterns = REGION_PATTERNS[region] ?? [];
+    const isMonthFirst = getDateOrder(region) === 'mdy';
+    const score = scoreFeatures(WEIGHTS, {
+      nameCount: Math.min(
+        MAX_NAME_COUNT,
+        distinctNames.filter(({ keys }) => keys.includes(region)).length
+      ),
+      patternCount: patterns.filter(pattern => rows.some(row => pattern.test(row.text))).length,
+      hasCallingCode: phoneNumbers.some(digits => digits.startsWith(String(callingCode))),
+      hasDomain: domains.includes(region),
+      languageCertainty: Math.min(1, Math.max(0, ...localScores) / CERTAIN_LANGUAGE_SCORE),
+      isEnglishSpeaking: languageScores.has('en') && languages.some(language => language === 'en'),
+      sharesMonthFirstDates: printedOrder === 'mdy' && isMonthFirst,
+      contradictsDateOrder: printedOrder === 'dmy' && isMonthFirst,
+    });
+    return { region, score };
+  });
+}

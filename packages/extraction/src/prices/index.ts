@@ -1,0 +1,2 @@
+export * from './findPrices';
+export { ADJUSTMENT_ROLES, PAYMENT_ROLES, TOTAL_ROLES, type Role } from './roles';

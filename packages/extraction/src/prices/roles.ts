@@ -1,0 +1,58 @@
+import type { Tag } from '../vocabulary';
+
+/** What an amount is, according to its label. */
+export type Role =
+  | 'amountDue'
+  | 'total'
+  | 'amount'
+  | 'subtotal'
+  | 'discount'
+  | 'tax'
+  | 'tip'
+  | 'fee'
+  | 'rounding'
+  | 'cash'
+  | 'paid'
+  | 'change'
+  | 'balance'
+  | 'quantity'
+  | 'informational';
+
+export const TOTAL_ROLES: readonly Role[] = ['amountDue', 'total'];
+export const PAYMENT_ROLES: readonly Role[] = ['cash', 'paid'];
+export const ADJUSTMENT_ROLES: readonly Role[] = ['discount', 'tax', 'tip', 'fee', 'rounding'];
+
+/** The first entry with a tag of the label decides, so `Total discount` is a discount. */
+const ROLE_PRECEDENCE: readonly (readonly [Role, ...Tag[]])[] = [
+  ['informational', 'informational', 'suggestion', 'unitPrice'],
+  ['change', 'change'],
+  ['subtotal', 'subtotal'],
+  ['discount', 'discount'],
+  ['rounding', 'rounding'],
+  ['tax', 'tax'],
+  ['tip', 'tip'],
+  ['fee', 'fee'],
+  ['amountDue', 'amountDue'],
+  ['quantity', 'quantity'],
+  ['cash', 'cash'],
+  ['paid', 'paid', 'card', 'ewallet', 'transfer'],
+  ['total', 'total'],
+  ['balance', 'balance'],
+  ['amount', 'amount', 'refund'],
+];
+
+const SUM_TAGS: readonly Tag[] = ['amountDue', 'total', 'amount', 'subtotal'];
+
+/** `termTags` holds the tags of each term of a label, in reading order. */
+export function resolveRole(termTags: readonly (readonly Tag[])[]): Role | null {
+  const tags = termTags.flat();
+  const sumIndex = tags.findIndex(tag => SUM_TAGS.includes(tag));
+  // In `Total incl. VAT`, the words from `incl.` on qualify the total and do not replace it.
+  const includingIndex = tags.indexOf('including');
+  if (sumIndex >= 0 && tags.includes('excluding')) return 'subtotal';
+  const ownTags = sumIndex >= 0 && includingIndex > sumIndex ? tags.slice(0, includingIndex) : tags;
+  return (
+    ROLE_PRECEDENCE.find(([, ...roleTags]) => roleTags.some(tag => ownTags.includes(tag)))?.[0] ??
+    null
+  );
+}

@@ -1,0 +1,139 @@
+import { hasTag } from '../document';
+import type { Item } from '../items';
+import {
+  ADJUSTMENT_ROLES,
+  hasRole,
+  PAYMENT_ROLES,
+  TOTAL_ROLES,
+  type Price,
+  type Role,
+} from '../prices';
+import { sumValues } from '../ranking';
+
+/** `baseValue` plus or minus each of `adjustments` is `value`. */
+export interface AdjustedSum {
+  baseValue: number;
+  adjustments: Price[];
+  value: number;
+}
+
+/** `tenderedValue` minus `changeValue` is `value`. */
+export interface Settlement {
+  tenderedValue: number;
+  changeValue: number;
+  value: number;
+}
+
+const BASE_ROLES: readonly Role[] = [...TOTAL_ROLES, 'subtotal', 'amount', 'paid'];
+const MAX_BASE_COUNT = 20;
+const MAX_ADJUSTMENT_COUNT = 6;
+const MAX_ADJUSTMENT_DISTANCE = 8;
+
+function listSignedValues({ role, value, isNegative }: Price): number[] {
+  if (role === 'rounding') return [value, -value];
+  return role === 'discount' || isNegative ? [-value] : [value];
+}
+
+/** Tries every subset of the rows below the base, since prices may already include a tax. */
+function listSums(
+  baseValue: number,
+  baseRowIndex: number,
+  column: readonly Price[]
+): AdjustedSum[] {
+  const adjustments = column
+    .filter(
+      ({ row }) => row.index > baseRowIndex && row.index <= baseRowIndex + MAX_ADJUSTMENT_DISTANCE
+    )
+    .filter(
+      price =>
+        (price.role === null || hasRole(price, ADJUSTMENT_ROLES)) &&
+        price.value > 0 &&
+        price.value < baseValue
+    )
+    .slice(0, MAX_ADJUSTMENT_COUNT);
+  const sums: AdjustedSum[] = [{ baseValue, adjustments: [], value: baseValue }];
+  for (const adjustment of adjustments) {
+    sums.push(
+      ...sums.flatMap(sum =>
+        listSignedValues(adjustment).map(value => ({
+          baseValue,
+          adjustments: [...sum.adjustments, adjustment],
+          value: sum.value + value,
+        }))
+      )
+    );
+  }
+  return sums.filter(({ value }) => value !== baseValue);
+}
+
+/** `column` holds the last price of each row. */
+export function findAdjustedSums(column: readonly Price[], items: readonly Item[]): AdjustedSum[] {
+  const bases = column.filter(price => hasRole(price, BASE_ROLES)).slice(0, MAX_BASE_COUNT);
+  const itemSum = sumValues(items.map(item => item.amountMinor));
+  return [
+    ...bases.flatMap(base => listSums(base.value, base.row.index, column)),
+    ...items.slice(-1).flatMap(({ price }) => listSums(itemSum, price.row.index, column)),
+  ];
+}
+
+/** True for values such as 20.00 or 150.000, which people pay with banknotes. */
+function isRound(value: number): boolean {
+  return /^\d{1,2}00+$/.test(String(value));
+}
+
+export function findSettlements(column: readonly Price[]): Settlement[] {
+  const nonZeroColumn = column.filter(price => price.value > 0 || price.role === 'change');
+  return nonZeroColumn.flatMap((change, index) => {
+    const [tendered, ...earlier] = nonZeroColumn.slice(Math.max(0, index - 3), index).reverse();
+    if (!tendered) return [];
+    const isLabelled =
+      change.role === 'change' || (change.role === 'balance' && tendered.role === 'cash');
+    const isImplied =
+      change.role === null &&
+      isRound(tendered.value) &&
+      earlier[0]?.value === tendered.value - change.value;
+    if (!isLabelled && !isImplied) return [];
+
+    const payments = [tendered, ...earlier].filter(price => hasRole(price, PAYMENT_ROLES));
+    const splitPaymentValue = sumValues([...new Set(payments.map(({ value }) => value))]);
+    const isSplit = column.some(({ value }) => value === splitPaymentValue - change.value);
+    const tenderedValue =
+      isSplit && payments.length > 1 ? splitPaymentValue : (payments[0] ?? tendered).value;
+    const value = tenderedValue - change.value;
+    return value > 0 ? [{ tenderedValue, changeValue: change.value, value }] : [];
+  });
+}
+
+/** Finds the prices that equal the sum of the two or more rows directly above them. */
+export function findColumnSums(column: readonly Price[]): Price[] {
+  const runningSums = [0];
+  return column
+    .filter(({ value }) => value > 0)
+    .filter(price => {
+      const sumAbove = runningSums.at(-1) ?? 0;
+      const isSum = runningSums.slice(0, -2).includes(sumAbove - price.value);
+      runningSums.push(sumAbove + (listSignedValues(price)[0] ?? 0));
+      return isSum;
+    });
+}
+
+/** Returns a test for whether a row of a tax table, or an included tax, implies a gross value. */
+export function createTaxCheck(prices: readonly Price[]): (grossValue: number) => boolean {
+  const taxRowPrices = prices.filter(
+    ({ row, role, value }) =>
+      value > 0 && role !== 'informational' && (row.text.includes('%') || hasTag(row, ['tax']))
+  );
+  const grossValues = new Set(
+    taxRowPrices.flatMap((price, index) => {
+      const next = taxRowPrices[index + 1];
+      return next?.row === price.row ? [price.value + next.value] : [];
+    })
+  );
+  const ratedTaxes = taxRowPrices.flatMap(({ row, value }) => {
+    const percentage = /(\d\d?(?:[.,]\d+)?) ?%/.exec(row.text)?.[1];
+    return percentage ? [{ value, rate: Number(percentage.replace(',', '.')) }] : [];
+  });
+  return grossValue =>
+    grossValues.has(grossValue) ||
+    ratedTaxes.some(({ value, rate }) => Math.abs((grossValue * rate) / (100 + rate) - value) < 1);
+}

@@ -1,0 +1,2 @@
+export * from './breakdown';
+export * from './selectTotal';

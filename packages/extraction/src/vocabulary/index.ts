@@ -1,0 +1,4 @@
+export * from './languages';
+export * from './numberWords';
+export * from './regions';
+export type { Tag } from './types';

@@ -1,0 +1,52 @@
+import type { PhraseList } from '@homnay/core';
+
+/** Words without diacritics, in English, Vietnamese, Spanish, French, Portuguese and Malay. */
+export const NUMBER_WORDS: Record<number, PhraseList> = {
+  0: 'and, khong, linh, le, y, et, e',
+  1: 'one, mot, un, uno, um, satu',
+  2: 'two, hai, dos, deux, dois, dua',
+  3: 'three, ba, tres, trois, tiga',
+  4: 'four, bon, tu, cuatro, quatre, quatro, empat',
+  5: 'five, nam, lam, cinco, cinq, lima',
+  6: 'six, sau, seis, enam',
+  7: 'seven, bay, siete, sept, sete, tujuh',
+  8: 'eight, tam, ocho, huit, oito, delapan, lapan',
+  9: 'nine, chin, nueve, neuf, nove, sembilan',
+  10: 'ten, diez, dix, dez, sepuluh, belas',
+  11: 'eleven, once, onze, sebelas',
+  12: 'twelve, doce, douze, doze',
+  13: 'thirteen, trece, treize, treze',
+  14: 'fourteen, catorce, quatorze, catorze',
+  15: 'fifteen, quince, quinze',
+  16: 'sixteen, dieciseis, seize, dezesseis',
+  17: 'seventeen, diecisiete, dezessete',
+  18: 'eighteen, dieciocho, dezoito',
+  19: 'nineteen, diecinueve, dezenove',
+  20: 'twenty, veinte, vinte',
+  30: 'thirty, treinta, trente, trinta',
+  40: 'forty, cuarenta, quarante, quarenta',
+  50: 'fifty, cincuenta, cinquante, cinquenta',
+  60: 'sixty, sesenta, soixante, sessenta',
+  70: 'seventy, setenta',
+  80: 'eighty, ochenta, oitenta',
+  90: 'ninety, noventa',
+  200: 'doscientos, duzentos',
+  300: 'trescientos, trezentos',
+  400: 'cuatrocientos, quatrocentos',
+  500: 'quinientos, quinhentos',
+  600: 'seiscientos, seiscentos',
+  700: 'setecientos, setecentos',
+  800: 'ochocientos, oitocentos',
+  900: 'novecientos, novecentos',
+};
+
+/** Words that multiply the number before them. */
+export const SCALE_WORDS: Record<number, PhraseList> = {
+  10: 'muoi, puluh',
+  20: 'vingt, vingts',
+  100: 'hundred, tram, cien, ciento, cent, cem, cento, ratus, seratus',
+  1000: 'thousand, nghin, ngan, mil, mille, ribu, seribu',
+  100_000: 'lakh, lakhs',
+  1_000_000: 'million, millions, trieu, millon, millones, milhao, milhoes, juta',
+  1_000_000_000: 'billion, ty, ti',
+};

@@ -1,0 +1,61 @@
+import type { PhraseList } from '@homnay/core';
+
+/** Labels that say what the amount beside them is. */
+type AmountTag =
+  | 'amountDue' // Names the final amount beyond doubt: `grand total`, `to pay`.
+  | 'total'
+  | 'amount' // Names the final amount only where no total does: `amount`, `fare`.
+  | 'subtotal'
+  | 'discount'
+  | 'tax'
+  | 'tip'
+  | 'fee'
+  | 'rounding'
+  | 'paid'
+  | 'cash'
+  | 'card'
+  | 'ewallet'
+  | 'transfer'
+  | 'change'
+  | 'balance'
+  | 'quantity'
+  | 'unitPrice'
+  | 'informational' // Points, limits, penalties and other amounts that were not paid.
+  | 'suggestion' // Suggested tips.
+  | 'including'
+  | 'excluding';
+
+/** Words that identify a party, or a row that is not a party's name. */
+type PartyTag =
+  | 'legalForm'
+  | 'businessType'
+  | 'seller' // The merchant's name follows.
+  | 'buyer'
+  | 'payee'
+  | 'payer'
+  | 'memo'
+  | 'bank'
+  | 'address'
+  | 'contact'
+  | 'reference' // Numbers of tills, tables, orders and tax registrations; staff names.
+  | 'greeting';
+
+/** Words that identify the kind of document. */
+type DocumentTag =
+  | 'receiptTitle'
+  | 'itemHeading'
+  | 'paymentScreen'
+  | 'sent'
+  | 'received'
+  | 'refund'
+  | 'event'
+  | 'eventTitle' // The event's title follows.
+  | 'menu';
+
+type DateTag = 'date' | 'otherDate' | 'start' | 'yesterday';
+
+/** A `neutral` phrase identifies the language, and hides shorter phrases inside it. */
+export type Tag = AmountTag | PartyTag | DocumentTag | DateTag | 'neutral';
+
+/** Matching ignores case, diacritics, spaces and punctuation. A phrase can have several tags. */
+export type Vocabulary = Partial<Record<Tag, PhraseList>>;
