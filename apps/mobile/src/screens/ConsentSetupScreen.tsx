@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SetupStepProps } from '../onboarding';
-import { ConsentSwitch } from '../profile';
+import { ConsentSwitch } from '../profile/ui';
 
 export function ConsentSetupScreen({ onComplete }: SetupStepProps): ReactElement {
   const { t } = useTranslation();

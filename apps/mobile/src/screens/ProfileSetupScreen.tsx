@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { useSaveMutation } from '../components';
 import { useLanguage } from '../i18n';
 import { buildDefaultProfile, type SetupStepProps } from '../onboarding';
-import { ProfileFields, saveProfile, useProfileForm } from '../profile';
+import { saveProfile } from '../profile';
+import { ProfileFields, useProfileForm } from '../profile/ui';
 import { useSession } from '../state';
 
 export function ProfileSetupScreen({ onComplete }: SetupStepProps): ReactElement {

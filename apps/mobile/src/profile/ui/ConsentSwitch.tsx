@@ -3,10 +3,10 @@ import { SwitchRow } from '@homnay/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSaveMutation } from '../components';
-import { useSession } from '../state';
-import { setConsent } from './account';
-import { useAccount } from './contexts';
+import { useSaveMutation } from '../../components';
+import { useSession } from '../../state';
+import { setConsent } from '../account';
+import { useAccount } from '../contexts';
 
 interface ConsentSwitchProps {
   consent: Consent;

@@ -2,8 +2,8 @@ import { profileSchema, RANGES, type Payload } from '@homnay/contracts';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { createNumberInputSchema, useValidatedForm } from '../forms';
-import { useFormatters } from '../i18n';
+import { createNumberInputSchema, useValidatedForm } from '../../forms';
+import { useFormatters } from '../../i18n';
 
 type ProfileInput = Omit<Payload<'profile'>, 'weightKg'> & { weightKg: string };
 

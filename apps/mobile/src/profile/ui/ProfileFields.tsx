@@ -3,7 +3,7 @@ import { Row } from '@homnay/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CurrencyField, DateTimeField, FormTextField, SelectField, useField } from '../forms';
+import { CurrencyField, DateTimeField, FormTextField, SelectField, useField } from '../../forms';
 import type { ProfileForm } from './useProfileForm';
 
 export function ProfileFields({ control }: Pick<ProfileForm, 'control'>): ReactElement {

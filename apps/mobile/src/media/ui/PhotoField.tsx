@@ -3,7 +3,7 @@ import { Camera, Trash2 } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { FieldBinding } from '../forms';
+import type { FieldBinding } from '../../forms';
 import { PhotoThumbnail } from './PhotoThumbnail';
 import { usePhotoPicker } from './usePhotoPicker';
 

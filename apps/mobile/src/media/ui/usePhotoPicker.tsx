@@ -5,11 +5,11 @@ import { Camera, Images } from 'lucide-react-native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasErrorCode } from '../api';
-import { PermissionBanner, useDisclosure } from '../components';
-import type { PickedPhoto } from '../native';
-import { useSession } from '../state';
-import { importPhoto, type ImportedPhoto } from './photos';
+import { hasErrorCode } from '../../api';
+import { PermissionBanner, useDisclosure } from '../../components';
+import type { PickedPhoto } from '../../native';
+import { useSession } from '../../state';
+import { importPhoto, type ImportedPhoto } from '../photos';
 
 type PhotoSource = 'camera' | 'library';
 

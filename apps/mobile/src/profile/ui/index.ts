@@ -1,0 +1,3 @@
+export { ConsentSwitch } from './ConsentSwitch';
+export { ProfileFields } from './ProfileFields';
+export { useProfileForm } from './useProfileForm';
