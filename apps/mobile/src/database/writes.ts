@@ -62,8 +62,13 @@ export async function commitWrites(
   writes: readonly RecordWrite[],
   now: number
 ): Promise<Change[]> {
+  // The queue keeps the last write of each record, so deletions go last.
+  const orderedWrites = [
+    ...writes.filter(write => write.payload),
+    ...writes.filter(write => !write.payload),
+  ];
   const changes: Change[] = [];
-  for (const [entity, batch] of batchByEntity(await omitDeleted(db, writes))) {
+  for (const [entity, batch] of batchByEntity(await omitDeleted(db, orderedWrites))) {
     changes.push(...(await commitBatch(db, entity, batch, now)));
   }
   return changes;

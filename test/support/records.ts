@@ -1,0 +1,38 @@
+import type { Transaction, Wallet } from '@homnay/contracts';
+
+export function buildTestWallet(overrides: Partial<Wallet> = {}): Wallet {
+  return {
+    id: 'cash',
+    name: 'Cash',
+    currency: 'VND',
+    openingBalanceMinor: 0,
+    archived: false,
+    ...overrides,
+  };
+}
+
+export function buildTestTransaction(overrides: Partial<Transaction> = {}): Transaction {
+  return {
+    id: 'lunch',
+    walletId: 'cash',
+    categoryId: 'expense:food',
+    type: 'expense',
+    amountMinor: 50_000,
+    currency: 'VND',
+    baseCurrency: 'VND',
+    rateToBase: '1',
+    isRateEstimated: false,
+    date: '2027-03-10',
+    note: '',
+    merchant: null,
+    scannedMerchant: null,
+    receiptUrl: null,
+    receiptText: null,
+    lineItems: [],
+    imageHash: null,
+    splitId: null,
+    source: 'manual',
+    createdAt: 0,
+    ...overrides,
+  };
+}

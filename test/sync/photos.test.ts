@@ -1,0 +1,95 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { getMediaId, LIMITS } from '@homnay/contracts';
+import { afterAll, beforeAll, beforeEach, expect, it, vi } from 'vitest';
+
+import { buildUpsert } from '../../apps/mobile/src/database';
+import { deleteUnusedPhotos, uploadPendingPhotos } from '../../apps/mobile/src/media';
+import { importPhoto, resolvePhotoUri } from '../../apps/mobile/src/media/photos';
+import { readSyncBacklog } from '../../apps/mobile/src/sync';
+import { renderReceipt } from '../../dev/samples';
+import { createTestSession } from '../support/phone';
+import { buildTestTransaction } from '../support/records';
+import { generateEmail, startTestServer, type TestServer } from '../support/server';
+import { connectPhone, dropRequest, type ConnectedPhone, type Interceptor } from './connectPhone';
+
+let server: TestServer;
+let image: Buffer;
+let email: string;
+let phone: ConnectedPhone;
+
+beforeAll(async () => {
+  server = await startTestServer();
+  image = await renderReceipt([['Total', '1.00']]);
+});
+afterAll(() => server.close());
+beforeEach(async () => {
+  email = generateEmail();
+  phone = await connectPhone(server, email);
+});
+
+/** Imports `bytes` from a temporary file, and deletes that file as the system would. */
+async function pickPhoto(bytes: Buffer) {
+  const directory = await mkdtemp(path.join(tmpdir(), 'homnay-picker-'));
+  const uri = path.join(directory, 'photo.jpg');
+  await writeFile(uri, bytes);
+  const photo = await importPhoto(phone, { uri }).finally(() => rm(directory, { recursive: true }));
+  return photo.mediaUrl;
+}
+
+async function attachPhoto(bytes: Buffer) {
+  const receiptUrl = await pickPhoto(bytes);
+  const transaction = buildTestTransaction({ id: phone.generateId(), receiptUrl });
+  await phone.store.writeRecords([buildUpsert('transaction', transaction)]);
+  return receiptUrl;
+}
+
+it('uploads a photo once after it was attached offline and the app restarted', async () => {
+  const mediaUrl = await attachPhoto(image);
+  phone.interceptors.set('/media', dropRequest);
+  await expect(uploadPendingPhotos(phone)).rejects.toMatchObject({ code: 'unreachable' });
+  await phone.store.close();
+
+  const restartedPhone = await createTestSession(phone);
+  await deleteUnusedPhotos(restartedPhone);
+  await uploadPendingPhotos(restartedPhone);
+  const secondUpload = vi.fn<Interceptor>();
+  phone.interceptors.set('/media', secondUpload);
+  await uploadPendingPhotos(restartedPhone);
+
+  expect(secondUpload).not.toHaveBeenCalled();
+  expect(await resolvePhotoUri(await connectPhone(server, email), mediaUrl)).not.toBeNull();
+});
+
+it('never uploads a photo that no record shows, and deletes it at launch', async () => {
+  const unusedUrl = await pickPhoto(image);
+  const attachedUrl = await attachPhoto(image);
+
+  await uploadPendingPhotos(phone);
+  await deleteUnusedPhotos(phone);
+
+  expect(await phone.photoStore.listMediaIds()).toEqual([getMediaId(attachedUrl)]);
+  await expect(resolvePhotoUri(phone, unusedUrl)).rejects.toThrow('404');
+});
+
+it('reports a file that the server refuses and uploads the others', async () => {
+  const refusedUrl = await attachPhoto(Buffer.from('not an image'));
+  await attachPhoto(image);
+
+  await uploadPendingPhotos(phone);
+
+  const queuedTransactionCount = 2;
+  expect(await readSyncBacklog(phone.store.db)).toMatchObject({
+    pendingCount: queuedTransactionCount,
+    rejectedMediaUrls: [refusedUrl],
+  });
+});
+
+it('refuses a photo above the size limit and stores nothing', async () => {
+  await expect(pickPhoto(Buffer.alloc(LIMITS.imageBytes + 1))).rejects.toMatchObject({
+    code: 'image_too_large',
+  });
+  expect(await phone.photoStore.listMediaIds()).toEqual([]);
+});
