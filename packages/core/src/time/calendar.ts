@@ -8,6 +8,8 @@ import { isExists } from 'date-fns/isExists';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
+import { fromEpochMinute, toEpochMinute } from './epoch';
+
 /** Both bounds are inclusive. */
 export interface DateRange {
   from: CalendarDate;
@@ -73,7 +75,7 @@ export function shiftYearMonth(month: YearMonth, monthCount: number): YearMonth 
 
 /** Wall-clock arithmetic, done in UTC so that daylight saving does not affect it. */
 export function addLocalMinutes(dateTime: LocalDateTime, minuteCount: number): LocalDateTime {
-  return new Date(Date.parse(`${dateTime}Z`) + minuteCount * 60_000).toISOString().slice(0, 16);
+  return fromEpochMinute(toEpochMinute(dateTime) + minuteCount);
 }
 
 /** Negative when `to` is before `from`. */

@@ -1,0 +1,61 @@
+import type { CalendarDate, CalendarEvent } from '@homnay/contracts';
+
+import { fromEpochDay, toEpochDay, type EpochDay } from '../time';
+import { listStartDays, moveEvent, type Occurrence } from './occurrences';
+import { addPeriods, findOccurrenceIndex, type Frequency } from './periods';
+
+/** The values that the user can change in one occurrence. */
+export type EventEdit = Omit<Occurrence, 'id'>;
+
+/** Returns `event` without its occurrence on `date`, or null if no occurrence remains. */
+export function excludeOccurrence(event: CalendarEvent, date: CalendarDate): CalendarEvent | null {
+  if (event.repeat === 'none') return null;
+  const series = { ...event, exceptions: [...event.exceptions, date] };
+  return listStartDays(series, toEpochDay(event.start), Infinity, 1).length > 0 ? series : null;
+}
+
+/**
+ * Finds the first day of a series that has `index` occurrences before `day`. A short month cannot
+ * start a series on the 31st, so such a series starts earlier and excludes the added occurrences.
+ */
+function findSeriesStart(
+  frequency: Frequency,
+  day: EpochDay,
+  index: number
+): { firstDay: EpochDay; excludedDays: EpochDay[] } {
+  const excludedDays: EpochDay[] = [];
+  for (let periodCount = index; ; periodCount++) {
+    const firstDay = addPeriods(frequency, day, -periodCount);
+    if (periodCount > index) excludedDays.push(firstDay);
+    if (addPeriods(frequency, firstDay, periodCount) === day) return { firstDay, excludedDays };
+  }
+}
+
+/**
+ * Applies an edit of the occurrence on `date` to the whole series. Earlier occurrences and the
+ * exceptions move with it. A new repeat rule has other dates, so it drops the exceptions.
+ */
+export function editSeries(
+  event: CalendarEvent,
+  date: CalendarDate,
+  edit: EventEdit
+): CalendarEvent {
+  const { repeat } = edit;
+  if (repeat === 'none') return { ...edit, id: event.id, exceptions: [] };
+
+  const getIndex = (occurrenceDate: CalendarDate): number =>
+    findOccurrenceIndex(repeat, toEpochDay(event.start), toEpochDay(occurrenceDate) + 1) - 1;
+  const { firstDay, excludedDays } = findSeriesStart(
+    repeat,
+    toEpochDay(edit.start),
+    getIndex(date)
+  );
+  const exceptionDays = (repeat === event.repeat ? event.exceptions : []).map(exception =>
+    addPeriods(repeat, firstDay, getIndex(exception))
+  );
+  return {
+    ...moveEvent(edit, firstDay),
+    id: event.id,
+    exceptions: [...excludedDays, ...exceptionDays].map(fromEpochDay),
+  };
+}
