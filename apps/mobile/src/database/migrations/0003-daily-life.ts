@@ -30,6 +30,8 @@ export const createDailyLifeTables = [
     reminderMin integer,
     exceptions text not null
   ) strict`,
+  `create index eventByEnd on event ("end")`,
+  `create index eventByRepeat on event (repeat)`,
   `create table relationship (
     id text primary key,
     updatedAt integer not null,

@@ -1,1 +1,41 @@
-export const relationship = {} as const;
+export const relationship = {
+  title: 'Love counter',
+  couple: 'You and {{partnerName}}',
+  dayCount_one: '{{count, number}} day',
+  dayCount_other: '{{count, number}} days',
+  dayNumber: 'Day {{dayCount, number}}',
+  since: 'Together since {{date}}',
+  anniversaryToday: 'Your anniversary is today',
+  anniversaryIn_one: 'Anniversary in {{count}} day',
+  anniversaryIn_other: 'Anniversary in {{count}} days',
+  empty: {
+    title: 'Count your days together',
+    message: 'Add your partner and the day it all began.',
+    action: 'Set up',
+  },
+  setup: {
+    edit: 'Edit love counter',
+    partnerName: 'Partner’s nickname',
+    startDate: 'Start date',
+    futureStartDate: 'The start date cannot be in the future',
+    notify: 'Anniversary reminders',
+    notifyHint: 'Every year and every 100 days, at {{time}}.',
+    deleteTitle: 'Delete the love counter?',
+    deleteMessage: 'Your memories are kept.',
+  },
+  memories: {
+    title: 'Memories',
+    add: 'Add a memory',
+    empty: 'No memories yet. Add a first date, a trip or any day you want to keep.',
+    milestone: 'Milestone',
+  },
+  memoryEditor: {
+    newTitle: 'New memory',
+    editTitle: 'Edit memory',
+    title: 'Title',
+    date: 'Date',
+    note: 'Note',
+    milestoneHint: 'Milestones stand out in your timeline.',
+    deleteTitle: 'Delete this memory?',
+  },
+} as const;

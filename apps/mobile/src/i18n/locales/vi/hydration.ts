@@ -1,4 +1,60 @@
 import type { hydration as source } from '../en/hydration';
 import type { Translation } from '../translation';
 
-export const hydration: Translation<typeof source> = {};
+export const hydration: Translation<typeof source> = {
+  drinks: {
+    water: 'Nước lọc',
+    tea: 'Trà',
+    coffee: 'Cà phê',
+    juice: 'Nước ép',
+    milk: 'Sữa',
+    soda: 'Nước ngọt',
+    sports_drink: 'Nước điện giải',
+    beer: 'Bia',
+    wine: 'Rượu vang',
+    other: 'Khác',
+  },
+  volume: '{{volumeMl, number}} ml',
+  volumeUnit: 'ml',
+  volumeRange: 'Hãy nhập số nguyên từ {{min, number}} đến {{max, number}} ml',
+  progress: 'Tiến độ mục tiêu hôm nay',
+  ofGoal: '/ {{goalMl, number}} ml',
+  remaining: 'Cần uống thêm',
+  goalMet: 'Đã đạt mục tiêu',
+  caffeine: 'Caffeine',
+  caffeineAmount: '{{caffeineMg, number}} mg',
+  caffeineNotice:
+    'Hôm nay bạn đã nạp hơn {{limitMg, number}} mg caffeine. Ly tiếp theo hãy chọn nước lọc nhé.',
+  alcohol: 'Cồn',
+  alcoholUnits_other: '{{count, number}} đơn vị',
+  addDrink: 'Thêm đồ uống',
+  addVolume: 'Thêm {{drink}}, {{volumeMl, number}} ml',
+  customVolume: 'Nhập lượng khác',
+  editDrink: 'Sửa đồ uống',
+  drinkLabel: 'Đồ uống',
+  volumeLabel: 'Lượng uống',
+  log: {
+    title: 'Đã uống hôm nay',
+    empty: 'Hôm nay chưa có gì. Chạm vào một đồ uống ở trên để thêm.',
+    delete: 'Xóa {{drink}} lúc {{time}}',
+  },
+  history: {
+    title: 'Lịch sử',
+    dayCount_other: '{{count}} ngày',
+    goal: 'Mục tiêu {{goalMl, number}} ml',
+    summary:
+      'Trung bình {{averageMl, number}} ml mỗi ngày. Đạt mục tiêu {{goalMetCount}}/{{dayCount}} ngày.',
+  },
+  settings: {
+    title: 'Mục tiêu và lời nhắc',
+    goal: 'Mục tiêu mỗi ngày',
+    goalHint: 'Để trống để dùng {{goalMl, number}} ml, mục tiêu tính theo hồ sơ của bạn.',
+    reminders: 'Nhắc tôi uống nước',
+    remindersHint: 'Khi bạn đạt mục tiêu, lời nhắc sẽ dừng đến hôm sau.',
+    interval: 'Nhắc sau mỗi',
+    intervalUnit: 'phút',
+    intervalRange: 'Hãy nhập số nguyên từ {{min}} đến {{max}} phút',
+    quiet: 'Im lặng khi đi ngủ',
+    quietHint: 'Không nhắc từ {{sleepTime}} đến {{wakeTime}}, theo giờ trong hồ sơ của bạn.',
+  },
+};

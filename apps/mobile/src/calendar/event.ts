@@ -1,0 +1,32 @@
+import type { CalendarEvent, LocalDateTime } from '@homnay/contracts';
+import { addLocalMinutes, normalizeReminderMin } from '@homnay/core';
+
+import type { Services } from '../native';
+
+const DEFAULT_DURATION_MIN = 60;
+const DEFAULT_REMINDER_MIN = 15;
+
+interface EventFields
+  extends
+    Pick<CalendarEvent, 'title' | 'start' | 'allDay'>,
+    Partial<Pick<CalendarEvent, 'repeat' | 'reminderMin'>> {
+  end?: LocalDateTime | null;
+}
+
+/** Defaults to one hour or one whole day, with no repeat and with a reminder. */
+export function buildEvent(
+  { generateId }: Pick<Services, 'generateId'>,
+  { title, start, end, allDay, repeat = 'none', reminderMin = DEFAULT_REMINDER_MIN }: EventFields
+): CalendarEvent {
+  return {
+    id: generateId(),
+    title,
+    start,
+    end: end ?? addLocalMinutes(start, allDay ? 0 : DEFAULT_DURATION_MIN),
+    allDay,
+    repeat,
+    repeatUntil: null,
+    reminderMin: reminderMin && normalizeReminderMin(reminderMin, allDay),
+    exceptions: [],
+  };
+}

@@ -1,0 +1,3 @@
+export { buildEvent } from './event';
+export { createEventFormatters, useEventFormatters } from './eventFormatters';
+export { listEventsWithReminders, listOccurrences } from './queries';

@@ -1,0 +1,2 @@
+export { buildDrinkLog } from './drinkLog';
+export { readWaterProgress, readWaterSchedule, readWaterSettings } from './queries';

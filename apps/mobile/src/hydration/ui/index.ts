@@ -1,0 +1,1 @@
+export { DRINK_ICONS } from './drinkIcons';

@@ -1,0 +1,2 @@
+export { buildMemory } from './memory';
+export { readLoveCounter } from './queries';
