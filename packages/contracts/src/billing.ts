@@ -15,7 +15,8 @@ export const productIdSchema = z.enum([
 ]);
 export type ProductId = z.infer<typeof productIdSchema>;
 
-export type Entitlement = { kind: 'plan'; plan: Plan } | { kind: 'pack'; credits: number };
+export type Entitlement =
+  { kind: 'plan'; plan: Exclude<Plan, 'free'> } | { kind: 'pack'; credits: number };
 
 export const PRODUCT_ENTITLEMENTS: Record<ProductId, Entitlement> = {
   pro_monthly: { kind: 'plan', plan: 'pro' },

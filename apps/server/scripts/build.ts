@@ -1,0 +1,32 @@
+import { rm } from 'node:fs/promises';
+import path from 'node:path';
+
+import { build, type Plugin } from 'esbuild';
+
+const packageDirectory = path.dirname(import.meta.dirname);
+const outputDirectory = path.join(packageDirectory, 'dist');
+
+/** Workspace packages are TypeScript source and must be bundled. Node.js loads the rest. */
+const externalizeDependencies: Plugin = {
+  name: 'externalize-dependencies',
+  setup(pluginBuild) {
+    pluginBuild.onResolve({ filter: /^[^./]/ }, ({ path: specifier }) =>
+      specifier.startsWith('@homnay/') || specifier.endsWith('.json') ? null : { external: true }
+    );
+  },
+};
+
+await rm(outputDirectory, { force: true, recursive: true });
+await build({
+  absWorkingDir: packageDirectory,
+  // @homnay/ocr loads worker.js from the directory of the running bundle.
+  entryPoints: { main: './src/main.ts', grant: './src/grant.ts', worker: '@homnay/ocr/worker' },
+  outdir: outputDirectory,
+  bundle: true,
+  format: 'esm',
+  platform: 'node',
+  target: 'node20',
+  sourcemap: true,
+  plugins: [externalizeDependencies],
+  logLevel: 'info',
+});

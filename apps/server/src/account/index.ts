@@ -1,0 +1,2 @@
+export { assertConsent, updateConsents } from './consents';
+export { createAccountRoutes } from './routes';

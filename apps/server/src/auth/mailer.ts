@@ -1,0 +1,26 @@
+import { createTransport } from 'nodemailer';
+
+const SMTP_TIMEOUT_MS = 10_000;
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+}
+
+export interface Mailer {
+  sendMail: (mail: Mail) => Promise<unknown>;
+}
+
+export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
+  return createTransport(
+    {
+      url: smtpUrl,
+      connectionTimeout: SMTP_TIMEOUT_MS,
+      greetingTimeout: SMTP_TIMEOUT_MS,
+      socketTimeout: SMTP_TIMEOUT_MS,
+    },
+    { from }
+  );
+}

@@ -1,0 +1,3 @@
+export { applyGrant } from './grants';
+export { createRefusingPurchaseVerifier, type PurchaseVerifier } from './purchaseVerifier';
+export { createBillingRoutes } from './routes';

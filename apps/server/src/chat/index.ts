@@ -1,0 +1,3 @@
+export { createChatAnswerer, type AnswerChatTurn, type ChatAnswer } from './answers';
+export { createImageScanner, type ScanImage } from './imageScanner';
+export { createChatRoutes } from './routes';

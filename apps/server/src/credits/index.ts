@@ -1,0 +1,2 @@
+export { getAccount } from './balance';
+export { addCredits, assertSufficientCredits, deductCredits } from './ledger';

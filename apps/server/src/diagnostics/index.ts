@@ -1,0 +1,1 @@
+export { createDiagnosticsRoutes } from './routes';

@@ -1,0 +1,30 @@
+import { Hono } from 'hono';
+import { z } from 'zod';
+
+import { buildMediaUrl, mediaIdSchema } from '@homnay/contracts';
+
+import { requireSession } from '../auth';
+import { limitUploads, parseFormBody, parseInput, readImage } from '../http';
+import type { Services } from '../services';
+import { readPhoto, storePhoto } from './photos';
+
+const parametersSchema = z.object({ id: mediaIdSchema.toLowerCase() });
+const uploadFormSchema = parametersSchema.extend({ file: z.instanceof(File) });
+
+export function createMediaRoutes(services: Services): Hono {
+  const routes = new Hono();
+
+  routes.post('/', requireSession(services), limitUploads(), async context => {
+    const { id, file } = await parseFormBody(context, uploadFormSchema);
+    await storePhoto(services, { userId: context.var.userId, id }, await readImage(file));
+    return context.json({ url: buildMediaUrl(id) });
+  });
+
+  routes.get('/:id', requireSession(services), async context => {
+    const { id } = parseInput(parametersSchema, context.req.param());
+    const jpeg = await readPhoto(services, { userId: context.var.userId, id });
+    return context.body(jpeg, 200, { 'Content-Type': 'image/jpeg' });
+  });
+
+  return routes;
+}

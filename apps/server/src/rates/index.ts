@@ -1,0 +1,1 @@
+export { createRateSource, type GetRateTable } from './rateSource';

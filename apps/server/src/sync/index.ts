@@ -1,0 +1,2 @@
+export { storeChanges } from './push';
+export { createSyncRoutes } from './routes';
