@@ -1,3 +1,4 @@
+export * from './budgets';
 export * from './hydration';
 export * from './money';
 export * from './recurrence';

@@ -1,7 +1,10 @@
-import type { Change, Entity, Payload } from '@homnay/contracts';
-import { foldText } from '@homnay/core';
+import { LIMITS, type Change, type Entity, type Payload } from '@homnay/contracts';
+import { buildMerchantKey, convertToBase, foldText } from '@homnay/core';
 
 interface DerivedTransactionColumns {
+  /** `amountMinor` at `rateToBase`, so that SQL sums integers. */
+  baseAmountMinor: number;
+  merchantKey: string | null;
   searchText: string;
 }
 
@@ -11,8 +14,13 @@ export type DerivedColumns<E extends Entity> = E extends 'transaction'
   : unknown;
 
 function deriveTransactionColumns(transaction: Payload<'transaction'>): DerivedTransactionColumns {
-  const { merchant, note, receiptText } = transaction;
-  return { searchText: foldText([merchant, note, receiptText].join('\n')) };
+  const { amountMinor, merchant, scannedMerchant, note, receiptText } = transaction;
+  return {
+    // The app saves no larger product. Clamping keeps a malformed record from failing a pull.
+    baseAmountMinor: Math.min(convertToBase(amountMinor, transaction), LIMITS.amountMinor),
+    merchantKey: scannedMerchant === null ? null : buildMerchantKey(scannedMerchant),
+    searchText: foldText([merchant, note, receiptText].join('\n')),
+  };
 }
 
 export function deriveColumns({ entity, payload }: Change): object {

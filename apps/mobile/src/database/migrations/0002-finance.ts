@@ -1,3 +1,12 @@
+function markMonthStale(row: 'old' | 'new'): string {
+  return `insert into staleBudgetMonth values (substr(${row}.date, 1, 7)) on conflict do nothing;`;
+}
+
+const MARK_BUDGET_MONTHS = `insert into staleBudgetMonth
+  select distinct substr(date, 1, 7) from "transaction"
+  where categoryId = new.categoryId and date > new.month
+  on conflict do nothing;`;
+
 export const createFinanceTables = [
   `create table wallet (
     id text primary key,
@@ -25,6 +34,7 @@ export const createFinanceTables = [
     amountMinor integer not null,
     currency text not null,
     baseCurrency text not null,
+    baseAmountMinor integer not null,
     rateToBase text not null,
     isRateEstimated integer not null,
     date text not null,
@@ -33,6 +43,7 @@ export const createFinanceTables = [
     note text not null,
     merchant text,
     scannedMerchant text,
+    merchantKey text,
     receiptUrl text,
     imageHash text,
     splitId text,
@@ -42,6 +53,16 @@ export const createFinanceTables = [
   ) strict`,
   `create index transactionByDate on "transaction" (date, createdAt)`,
   `create index transactionByReceiptUrl on "transaction" (receiptUrl) where receiptUrl is not null`,
+  `create index transactionByCreatedAt on "transaction" (walletId, createdAt)`,
+  `create index transactionByCategory on "transaction" (categoryId, date)`,
+  // Covers the sums of wallet balances, which read every transaction.
+  `create index transactionByWallet on "transaction"
+    (walletId, type, currency, baseCurrency, isRateEstimated, amountMinor, baseAmountMinor)`,
+  `create index transactionByAmount on "transaction" (date, currency, amountMinor)`,
+  `create index transactionByImageHash on "transaction" (imageHash) where imageHash is not null`,
+  `create index transactionBySplitId on "transaction" (splitId) where splitId is not null`,
+  `create index transactionByMerchantKey on "transaction" (merchantKey, updatedAt)
+    where merchantKey is not null`,
   `create table budget (
     id text primary key,
     updatedAt integer not null,
@@ -54,6 +75,15 @@ export const createFinanceTables = [
     categoryId text not null,
     month text not null,
     threshold integer not null,
-    primary key (categoryId, month)
+    primary key (month, categoryId)
   ) strict`,
+  // A commit does not carry the month that a deleted or edited transaction had, but a trigger sees it.
+  `create table staleBudgetMonth (month text primary key) strict`,
+  `create trigger markMonthOnInsert after insert on "transaction" begin ${markMonthStale('new')} end`,
+  `create trigger markMonthOnDelete after delete on "transaction" begin ${markMonthStale('old')} end`,
+  `create trigger markMonthsOnUpdate after update on "transaction"
+    begin ${markMonthStale('old')} ${markMonthStale('new')} end`,
+  `create trigger markMonthsOnBudgetInsert after insert on budget begin ${MARK_BUDGET_MONTHS} end`,
+  `create trigger markMonthsOnBudgetUpdate after update on budget begin ${MARK_BUDGET_MONTHS} end`,
+  `create table rateCache (id integer primary key, rateTableJson text not null) strict`,
 ];

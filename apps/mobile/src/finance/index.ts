@@ -1,0 +1,10 @@
+export { parseAmountField } from './amountInput';
+export { listBudgetStatuses, type BudgetStatus } from './budgetStatus';
+export { buildTransaction, ConversionError, type TransactionInput } from './buildTransaction';
+export { getCategoryName, listCategories, resolveCategoryId, useCategories } from './categories';
+export { formatTotal } from './formatTotal';
+export { readRateContext, saveRateTable } from './rateCache';
+export { useQuoteRate, useRateRefresh } from './rateHooks';
+export { resolveWallet, suggestWallet, type WalletHints } from './resolveWallet';
+export { readSummary } from './totals';
+export { listWalletBalances, listWallets, useWallets, type WalletBalance } from './wallets';

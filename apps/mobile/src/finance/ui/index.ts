@@ -1,0 +1,2 @@
+export { AmountField, CategorySheet, RateField, useCategoryOptions, WalletSheet } from './fields';
+export { useFinanceLabels } from './useFinanceLabels';
