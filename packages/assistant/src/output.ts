@@ -25,3 +25,11 @@ export function truncateText(text: string, maxLength: number): string {
     .replace(/[\uD800-\uDBFF]$/, '')
     .trim();
 }
+
+export function omitNulls<Values extends object>(
+  values: Values
+): { [Key in keyof Values]?: NonNullable<Values[Key]> } {
+  return Object.fromEntries(
+    Object.entries(values).filter(([, value]) => value !== null)
+  ) as ReturnType<typeof omitNulls<Values>>;
+}

@@ -6,6 +6,7 @@ import {
 } from '@homnay/contracts';
 import { getCurrencyExponent } from '@homnay/core';
 
+import { omitNulls } from '../output';
 import { modelOutputSchema, type ModelOutput } from './outputSchema';
 
 interface References {
@@ -41,10 +42,6 @@ function hasValidReferences(
 function toAction(action: ModelOutput['actions'][number]): object {
   if (action.type !== 'add_transaction') return action;
   return { ...action, amountMinor: toMinorUnits(action.amount, action.currency) };
-}
-
-function omitNulls(values: object): object {
-  return Object.fromEntries(Object.entries(values).filter(([, value]) => value !== null));
 }
 
 function toDraftUpdate(

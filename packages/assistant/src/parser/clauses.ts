@@ -1,0 +1,161 @@
+import { getMatchSpan, type TextSpan } from '@homnay/core';
+
+import { hasDrinkingVerb, outlinePurchase, type Purchase } from './intents';
+import type { ParserContext } from './interpretation';
+import {
+  PRICE_EVIDENCE,
+  extractTiming,
+  extractVolumeMl,
+  findCategoryKey,
+  findPrices,
+  hasDayOrTime,
+} from './slots';
+import { findMatches, hasMatch, pattern, slicePhrase, splitPhrase, type Phrase } from './text';
+import {
+  ARITHMETIC_WORD,
+  CLAUSE_SEPARATOR,
+  CONTAINER,
+  DRINK,
+  EVENT_NOUN,
+  EVENT_REQUEST,
+  MEMORY_REQUEST,
+  NEGATION,
+  PAST_EVENT,
+  QUESTION,
+  REMINDER_REQUEST,
+} from './vocabulary';
+
+/** What a stretch of text contains, which decides whether it can be a clause of its own. */
+interface Outline extends Purchase {
+  hasRequest: boolean;
+  hasQuestion: boolean;
+  hasNegation: boolean;
+  hasDrink: boolean;
+  hasDrinkName: boolean;
+  hasServing: boolean;
+  hasVolume: boolean;
+  hasEventNoun: boolean;
+  isPast: boolean;
+  hasTime: boolean;
+  hasDayOrTime: boolean;
+}
+
+const REQUEST = pattern`${REMINDER_REQUEST}|${EVENT_REQUEST}|${MEMORY_REQUEST}`;
+const SERVING = pattern`(?:an?|\d|${CONTAINER}) (?:\w+ ){0,2}${DRINK}`;
+
+function outlinePhrase(phrase: Phrase, context: ParserContext): Outline {
+  const { timing, rest } = extractTiming(phrase, context);
+  const hasVolume = extractVolumeMl(phrase).value !== null;
+  const purchase = outlinePurchase(rest, context);
+  return {
+    ...purchase,
+    hasRequest: hasMatch(phrase, REQUEST),
+    hasQuestion: hasMatch(phrase, QUESTION),
+    hasNegation: hasMatch(phrase, NEGATION),
+    hasDrink: hasDrinkingVerb(phrase) || (hasVolume && !purchase.hasVerb),
+    hasDrinkName: hasMatch(phrase, DRINK),
+    hasServing: hasMatch(phrase, SERVING),
+    hasVolume,
+    hasEventNoun: hasMatch(phrase, EVENT_NOUN),
+    isPast: hasMatch(phrase, PAST_EVENT),
+    hasTime: (timing.times ?? timing.delayMin) !== null,
+    hasDayOrTime: hasDayOrTime(timing),
+  };
+}
+
+function mergeOutlines(first: Outline, second: Outline): Outline {
+  return { ...first, ...Object.fromEntries(Object.entries(second).filter(([, isSet]) => isSet)) };
+}
+
+/** Decides whether the text after a separator says something new, or goes on with `current`. */
+function startsClause(current: Outline, next: Outline, isAfterPunctuation: boolean): boolean {
+  const isReport = (next.hasPrice && next.hasNote) || next.hasDrink;
+  if (current.hasRequest) {
+    if (next.hasRequest) return current.hasDayOrTime && next.hasDayOrTime;
+    // `and bread for $5` goes on with `remind me to buy milk`.
+    const isSeparate = isAfterPunctuation ? current.hasDayOrTime || next.isPast : next.isPast;
+    return (
+      (isReport && isSeparate) ||
+      (current.hasTime && next.hasTime && next.hasNote) ||
+      (next.hasQuestion && isAfterPunctuation)
+    );
+  }
+  const startsTopic =
+    next.hasRequest || next.hasQuestion || (next.hasDayOrTime && next.hasEventNoun && !next.isPast);
+  if (current.hasPrice || current.hasQuestion || current.hasNegation)
+    return isReport || startsTopic;
+  if (current.hasDrink) {
+    // `had a coffee and a bagel for $8` is one purchase, and `drank tea, 200ml` one drink.
+    if (next.hasPrice && !next.hasRequest)
+      return next.hasNote && (current.hasVolume || next.hasVerb || isAfterPunctuation);
+    return (
+      startsTopic || next.hasServing || (next.hasDrink && (current.hasVolume || next.hasDrinkName))
+    );
+  }
+  const isEvent = current.hasDayOrTime && current.hasEventNoun && !current.isPast;
+  return isEvent && ((current.hasTime && isReport) || (startsTopic && next.hasDayOrTime));
+}
+
+/** Splits at the separators between clauses, and not at those inside one. */
+function splitAtSeparators(message: Phrase, context: ParserContext): Phrase[] {
+  const separators = findMatches(message, CLAUSE_SEPARATOR);
+  if (separators.length === 0) return [message];
+
+  const spans = separators.map(getMatchSpan);
+  const boundaries: TextSpan[] = [];
+  let current: Outline | undefined;
+  // In `taxi 50k, coffee and cake 80k`, the second clause is only recognized after its start.
+  let openPunctuation: TextSpan | undefined;
+
+  for (const [index, fragment] of splitPhrase(message, spans).entries()) {
+    const next = outlinePhrase(fragment, context);
+    const separator = spans[index - 1];
+    const isPunctuation = /^[^ ]/.test(separators[index - 1]?.[0] ?? '');
+    const boundary = isPunctuation ? separator : (openPunctuation ?? separator);
+    if (
+      current &&
+      boundary &&
+      startsClause(current, next, isPunctuation || openPunctuation !== undefined)
+    ) {
+      boundaries.push(boundary);
+      current = next;
+      openPunctuation = undefined;
+    } else {
+      const isBareWords = !next.hasPrice && !next.hasVolume && !next.hasTime && next.hasNote;
+      current = current ? mergeOutlines(current, next) : next;
+      openPunctuation = isBareWords && (isPunctuation || openPunctuation) ? boundary : undefined;
+    }
+  }
+  return splitPhrase(message, boundaries);
+}
+
+/** Splits a list without separators, such as `xoi 15k tra da 5k` or `15k xôi 5k trà đá`. */
+function splitPriceList(clause: Phrase, context: ParserContext): Phrase[] {
+  const allPrices = findPrices(clause);
+  const markedPrices = allPrices.filter(({ evidence }) => evidence >= PRICE_EVIDENCE.format);
+  const prices = markedPrices.length > 1 ? markedPrices : allPrices;
+  if (prices.length < 2 || hasMatch(clause, REQUEST) || hasMatch(clause, QUESTION)) return [clause];
+
+  const isItem = (item: Phrase): boolean => {
+    const { hasPrice, hasNote } = outlinePurchase(item, context);
+    return (
+      hasPrice && hasNote && (prices === markedPrices || findCategoryKey(item, 'expense') !== null)
+    );
+  };
+  const splits = [
+    prices.slice(0, -1).map(({ end }) => end),
+    prices.slice(1).map(({ start }) => start - 1),
+  ].map(indexes =>
+    splitPhrase(
+      clause,
+      indexes.map(start => ({ start, end: start + 1 }))
+    )
+  );
+  return splits.find(items => items.every(isItem)) ?? [clause];
+}
+
+export function splitClauses(message: Phrase, context: ParserContext): Phrase[] {
+  // Amounts that depend on each other stay together, and so end in a question.
+  if (hasMatch(message, ARITHMETIC_WORD)) return [message];
+  return splitAtSeparators(message, context).flatMap(clause => splitPriceList(clause, context));
+}

@@ -1,0 +1,82 @@
+import { LIMITS, type DraftEdits, type DraftUpdate, type OpenDraft } from '@homnay/contracts';
+
+import type { ParserContext } from '../interpretation';
+import { countWords, describePhrase, formatDescription } from '../slots';
+import { extractWord, getSourceText, hasMatch, pattern, removeMatches, type Phrase } from '../text';
+import {
+  AFFIRMATION,
+  DRAFT_COMMANDS,
+  DRAFT_REFERENCE,
+  DRINK_VERB,
+  LEADING_FILLER,
+  PLACE_PREPOSITION,
+  QUESTION,
+  REJECTED_VALUE,
+  REMINDER_REQUEST,
+} from '../vocabulary';
+import { describeLeftover, readDraftEdits, type DraftReading } from './draftEdits';
+import { consistsOf } from './smallTalk';
+
+/** The length of a category keyword or a shop's name. */
+const MAX_LEFTOVER_WORD_COUNT = 3;
+
+const OTHER_REQUEST = pattern`^(?!(?:can|could|would|will) you |do (?:it|not))${QUESTION}|(?!^)${QUESTION}
+  |${REMINDER_REQUEST}|${DRINK_VERB}(?! (?:\w+ )?(?:nhé|nha)$|$)|another|also|bought|spent`;
+const LEADING_REFERENCE = pattern`^(?:\S+ ){0,2}${DRAFT_REFERENCE}(?= .*\w)`;
+const CAPTION_FILLER = pattern`this|paid|(?:scan|log|add|save|receipt|quét|lưu|ghi)(?: this)?|${LEADING_FILLER}`;
+
+/** Reads the `Highlands` of `it was at Highlands`, and the `coffee` of `that's coffee`. */
+function applyLeftover({ edits, rest }: DraftReading, draft: OpenDraft): DraftEdits | null {
+  const leftover = describeLeftover(rest);
+  if (leftover === '') return edits;
+  const isValue =
+    draft.kind === 'transaction' &&
+    hasMatch(rest, LEADING_REFERENCE) &&
+    countWords(leftover) <= MAX_LEFTOVER_WORD_COUNT &&
+    getSourceText(rest).includes(leftover);
+  if (!isValue) return null;
+
+  const { categoryId, ...otherEdits } = edits;
+  const isName = /^\p{Lu}/u.test(leftover) || hasMatch(rest, PLACE_PREPOSITION);
+  if (isName) return { ...otherEdits, merchant: formatDescription(leftover, LIMITS.titleLength) };
+  return categoryId ? edits : null;
+}
+
+/** Returns null for a message that is not about `draft`, such as `coffee 30k`. */
+export function interpretCorrection(
+  message: Phrase,
+  draft: OpenDraft,
+  context: ParserContext
+): DraftUpdate | null {
+  if (consistsOf(message, AFFIRMATION)) return { edits: {}, command: 'confirm' };
+  if (hasMatch(message, OTHER_REQUEST)) return null;
+
+  const { edits: statedEdits, rest } = readDraftEdits(
+    removeMatches(message, REJECTED_VALUE),
+    draft,
+    context
+  );
+  const command = extractWord(rest, DRAFT_COMMANDS);
+  const edits = applyLeftover({ edits: statedEdits, rest: command.rest }, draft);
+  if (!edits) return null;
+
+  const hasEdits = Object.keys(edits).length > 0;
+  // `delete yesterday's 50k` is about a saved record.
+  if (command.value === 'discard' && hasEdits) return null;
+  return hasEdits || command.value ? { edits, command: command.value } : null;
+}
+
+/** Words of a caption that set no field become the transaction's note. */
+export function interpretCaption(
+  caption: Phrase,
+  draft: OpenDraft,
+  context: ParserContext
+): DraftEdits {
+  const { edits, rest } = readDraftEdits(caption, draft, context);
+  if (draft.kind === 'event' || describeLeftover(extractWord(rest, DRAFT_COMMANDS).rest) === '')
+    return edits;
+  return {
+    note: formatDescription(describePhrase(rest, CAPTION_FILLER), LIMITS.noteLength),
+    ...edits,
+  };
+}

@@ -1,0 +1,146 @@
+import { RANGES, type ActionOf, type DrinkType, type LocalDateTime } from '@homnay/contracts';
+import { addLocalMinutes, getTimePart, joinDateTime } from '@homnay/core';
+
+import { createQuestion, type ClauseContext, type Interpretation } from '../interpretation';
+import { extractTiming, extractVolumeMl, hasContent, resolvePastDate, type Timing } from '../slots';
+import {
+  extractValue,
+  findValue,
+  hasMatch,
+  pattern,
+  removeMatches,
+  type Extraction,
+  type Phrase,
+} from '../text';
+import {
+  CONSUMPTION_VERB,
+  CONTAINER,
+  COURTESY,
+  DEFERRAL,
+  DRINK,
+  DRINK_MODIFIER,
+  DRINK_VERB,
+  DRINKS,
+  LOG_VERB,
+  OTHER_LIQUID,
+} from '../vocabulary';
+
+type Drink = ActionOf<'add_drink'>;
+
+const MAX_SERVING_COUNT = 12;
+
+const SERVING_COUNT = pattern`(?<![\d.,])(?<count>\d\d?(?:\.\d+)?)(?= ?x ?§| (?:${DRINK_MODIFIER} |§ )?(?:${CONTAINER}|${DRINK})(?!\w))`;
+const BARE_VOLUME = pattern`(?<![\d.,])[1-9]\d\d\d?(?![.,]\d)`;
+const BARE_NUMBER = pattern`\d+`;
+const TOTAL_WORD = pattern`total|altogether|tổng|tất cả`;
+const CONSUMPTION = pattern`${CONSUMPTION_VERB} (?:\S+ ){0,5}${DRINK}`;
+const DRINK_WORD = pattern`${DRINK}|${DRINK_MODIFIER}|${CONTAINER}|${LOG_VERB}|${COURTESY}|${DRINK_VERB}|${CONSUMPTION_VERB}`;
+const LOGGING_WORD = pattern`${LOG_VERB}|${CONTAINER}|another|more|nữa`;
+const DRINK_REQUEST = pattern`${LOG_VERB} (?:an? |1 )?(?:drink|đồ uống|thức uống)`;
+
+/** True when `phrase` says that something was drunk, and not only bought. */
+export function hasDrinkingVerb(phrase: Phrase): boolean {
+  return hasMatch(phrase, DRINK_VERB) || hasMatch(phrase, CONSUMPTION);
+}
+
+function isOnlyAboutDrink(phrase: Phrase): boolean {
+  return !hasContent(removeMatches(phrase, DRINK_WORD));
+}
+
+function findLoggedAt(
+  timing: Timing,
+  { now, today, earlierActions }: ClauseContext
+): LocalDateTime | null {
+  const [resolveDate] = timing.days ?? [];
+  if (timing.leadMin !== null) return addLocalMinutes(now, -timing.leadMin);
+  if (!resolveDate && !timing.times) {
+    return earlierActions.findLast(action => action.type === 'add_drink')?.loggedAt ?? null;
+  }
+  const date = (resolveDate && resolvePastDate(resolveDate, today)) ?? today;
+  const times = timing.times?.start ?? [getTimePart(now), timing.dayPeriod ?? getTimePart(now)];
+  const candidates = times.map(time => joinDateTime(date, time));
+  return candidates.findLast(candidate => candidate <= now) ?? candidates[0] ?? null;
+}
+
+function findPreviousType({
+  previousActions,
+  earlierActions,
+}: ClauseContext): DrinkType | undefined {
+  return [...previousActions, ...earlierActions].findLast(action => action.type === 'add_drink')
+    ?.drinkType;
+}
+
+function extractVolumeOrNumber(phrase: Phrase, bareNumber = BARE_VOLUME): Extraction<number> {
+  const volume = extractVolumeMl(phrase);
+  return volume.value === null
+    ? extractValue(phrase, [[bareNumber, (_, digits) => Number(digits)]])
+    : volume;
+}
+
+function askVolume(drink: Drink): Interpretation {
+  return createQuestion('askVolume', answer => {
+    const { value: volumeMl, rest } = hasMatch(answer, CONTAINER)
+      ? extractVolumeMl(answer)
+      : extractVolumeOrNumber(answer, BARE_NUMBER);
+    if (!isOnlyAboutDrink(rest) || (volumeMl === null && !hasMatch(answer, CONTAINER))) return null;
+    return completeDrink({
+      ...drink,
+      volumeMl,
+      drinkType: findValue(answer, DRINKS) ?? drink.drinkType,
+    });
+  });
+}
+
+function completeDrink(drink: Drink): Interpretation {
+  const { min, max } = RANGES.volumeMl;
+  const isValid = drink.volumeMl === null || (drink.volumeMl >= min && drink.volumeMl <= max);
+  return isValid ? { kind: 'actions', actions: [drink] } : askVolume(drink);
+}
+
+/** Servings make one entry, unless that would exceed the largest volume of an entry. */
+function completeServings(serving: Drink, count: number): Interpretation {
+  if (count === 1) return completeDrink(serving);
+  const servingMl = serving.volumeMl ?? DEFAULT_SERVING_ML;
+  const volumeMl = Math.round(servingMl * count);
+  const { max } = RANGES.volumeMl;
+  return volumeMl > max && servingMl <= max && count <= MAX_SERVING_COUNT && Number.isInteger(count)
+    ? { kind: 'actions', actions: Array.from({ length: count }, () => serving) }
+    : completeDrink({ ...serving, volumeMl });
+}
+
+export function interpretDrink(clause: Phrase, context: ClauseContext): Interpretation | null {
+  const statedType = findValue(clause, DRINKS);
+  const hasVolume = extractVolumeMl(clause).value !== null;
+  const hasVerb = hasDrinkingVerb(clause) || hasMatch(clause, DRINK_REQUEST);
+  if (!(statedType ?? (hasVolume || hasVerb)) || hasMatch(clause, OTHER_LIQUID)) return null;
+
+  const { timing, rest } = extractTiming(clause, context);
+  const volume = extractVolumeOrNumber(rest);
+  const count = extractValue(volume.rest, [[SERVING_COUNT, groups => Number(groups.count)]]);
+  const isDeferred = hasMatch(clause, DEFERRAL);
+  const signCount = [statedType, hasVolume, hasVerb, isDeferred].filter(Boolean).length;
+  const isTerseEntry =
+    (hasVolume ||
+      hasVerb ||
+      count.value !== null ||
+      statedType === 'water' ||
+      hasMatch(clause, LOGGING_WORD)) &&
+    isOnlyAboutDrink(count.rest);
+  if (timing.repeat || timing.delayMin !== null || (signCount < 2 && !isTerseEntry)) return null;
+
+  const isContinuation = !hasVerb || hasMatch(clause, LOGGING_WORD);
+  const drink: Drink = {
+    type: 'add_drink',
+    drinkType: statedType ?? (isContinuation ? findPreviousType(context) : null) ?? 'water',
+    volumeMl: volume.value,
+    loggedAt: findLoggedAt(timing, context),
+  };
+  if (drink.loggedAt && drink.loggedAt > context.now) return null;
+  const isUnspecified = !statedType && !hasMatch(clause, CONTAINER);
+  if (volume.value === null && (isDeferred || isUnspecified)) return askVolume(drink);
+  return completeServings(
+    drink,
+    hasMatch(clause, TOTAL_WORD) && hasVolume ? 1 : (count.value ?? 1)
+  );
+}
+const DEFAULT_SERVING_ML = 250;

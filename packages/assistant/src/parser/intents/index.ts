@@ -1,0 +1,7 @@
+export * from './draft';
+export * from './drink';
+export * from './memory';
+export * from './query';
+export * from './schedule';
+export * from './smallTalk';
+export * from './transaction';

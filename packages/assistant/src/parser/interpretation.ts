@@ -1,0 +1,46 @@
+import type {
+  Action,
+  CalendarDate,
+  ChatContext,
+  DataQuery,
+  MessageKey,
+  QUESTION_KEYS,
+  TemplateReply,
+} from '@homnay/contracts';
+
+import type { Phrase } from './text';
+
+export interface ParserContext extends ChatContext {
+  today: CalendarDate;
+}
+
+export interface ClauseContext extends ParserContext {
+  /** Actions of the same message, from which a clause takes the day that it leaves out. */
+  earlierActions: readonly Action[];
+  /** Actions of the message before, to which `another one` refers. */
+  previousActions: readonly Action[];
+}
+
+export interface Question {
+  kind: 'question';
+  reply: TemplateReply;
+  /** False when the intent is a guess, so that a model should read the message instead. */
+  isCertain: boolean;
+  /** Continues the pending action, or returns null when `answer` is a new request. */
+  readAnswer(answer: Phrase): Interpretation | null;
+}
+
+/** What one clause means. Null in its place means that the parser does not understand it. */
+export type Interpretation =
+  | Question
+  | { kind: 'actions'; actions: Action[] }
+  | { kind: 'query'; query: DataQuery; isCertain: boolean }
+  | { kind: 'reply'; messageKey: MessageKey; isCertain: boolean };
+
+export function createQuestion(
+  messageKey: (typeof QUESTION_KEYS)[number],
+  readAnswer: Question['readAnswer'],
+  parameters: TemplateReply['parameters'] = {}
+): Question {
+  return { kind: 'question', reply: { messageKey, parameters }, isCertain: true, readAnswer };
+}

@@ -1,0 +1,123 @@
+import { amountMinorSchema, type CurrencyCode } from '@homnay/contracts';
+import { findAmounts, parseAmountInput, resolveAmount, type AmountMatch } from '@homnay/core';
+
+import {
+  getSourceText,
+  hasMatch,
+  pattern,
+  removeSpans,
+  slicePhrase,
+  type Extraction,
+  type Phrase,
+} from '../text';
+import {
+  COUNTED_IN_THOUSANDS,
+  IMPLIED_THOUSANDS_CURRENCIES,
+  LABEL_PREFIX,
+  PRICE_PREFIX,
+  PRICE_SUFFIX,
+  QUANTITY_SUFFIX,
+} from '../vocabulary';
+
+/** Why a number is taken for money, from the weakest reason to the strongest. */
+export const PRICE_EVIDENCE = { none: 0, size: 1, position: 2, format: 3, marker: 4 } as const;
+
+export interface PriceMatch extends AmountMatch {
+  evidence: number;
+}
+
+export interface Price {
+  /** Null for a number that is no valid amount, such as 0. */
+  amountMinor: number | null;
+  currency: CurrencyCode;
+  /** True when `amountMinor` is a proposal, as 45,000 ₫ is for `phở 45`. */
+  needsConfirmation: boolean;
+  match: PriceMatch;
+}
+
+/** Enough text on each side of a number for the patterns below. */
+const CONTEXT_LENGTH = 24;
+/** A smaller number before a noun counts it, as in `2 pizzas`. */
+const MIN_UNMARKED_PRICE = 5;
+
+const NOT_MONEY_AFTER = pattern`^ ${COUNTED_IN_THOUSANDS}`;
+const LABEL_BEFORE = pattern`(?:${LABEL_PREFIX} |#|x ?)$`;
+const QUANTITY_AFTER = pattern`^[ -]${QUANTITY_SUFFIX}(?! (?:này|trước|\d))`;
+const PRICE_BEFORE = pattern`${PRICE_PREFIX} $`;
+const PRICE_AFTER = pattern`^(?: {0,2}(?:$|[^ a-z0-9\u00e0-\u1ef9])| ${PRICE_SUFFIX})`;
+const PLURAL_AFTER = /^ (?:\w+ )?[a-z]{2,}[^su ]s\b/;
+
+function getTypedText(phrase: Phrase, { start, end }: AmountMatch): string {
+  return getSourceText(slicePhrase(phrase, start, end));
+}
+
+function weighEvidence(phrase: Phrase, amount: AmountMatch): number {
+  const before = slicePhrase(phrase, Math.max(0, amount.start - CONTEXT_LENGTH), amount.start);
+  const after = slicePhrase(phrase, amount.end, amount.end + CONTEXT_LENGTH);
+  const isWeight = amount.currencies[0] === 'GBP' && /^ of (?!petrol|fuel)/.test(after.text);
+  if (isWeight || hasMatch(after, NOT_MONEY_AFTER)) return PRICE_EVIDENCE.none;
+  if (amount.currencies.length > 0 || amount.hasMultiplier) return PRICE_EVIDENCE.marker;
+
+  const isLabel = hasMatch(before, LABEL_BEFORE);
+  const isQuantity = hasMatch(after, QUANTITY_AFTER) && !amount.literal.endsWith('000');
+  // Words such as `one` and `ba` (three, dad) are seldom prices.
+  const isSpelledDigit = amount.literal.length === 1 && !/\d/.test(getTypedText(phrase, amount));
+  if (isQuantity) return PRICE_EVIDENCE.none;
+  if (/[., ]\d|\d{5}/.test(amount.literal) || amount.sign) return PRICE_EVIDENCE.format;
+  if (isLabel || (isSpelledDigit && phrase.text.length > 1)) return PRICE_EVIDENCE.none;
+  if (hasMatch(after, PRICE_AFTER)) return PRICE_EVIDENCE.position;
+
+  const value = Number(amount.literal);
+  const isIntroduced = amount.start === 0 || hasMatch(before, PRICE_BEFORE);
+  const isCount = PLURAL_AFTER.test(after.text) && !(isIntroduced && value > 12);
+  return isCount || value < MIN_UNMARKED_PRICE ? PRICE_EVIDENCE.none : PRICE_EVIDENCE.size;
+}
+
+export function findPrices(phrase: Phrase): PriceMatch[] {
+  return findAmounts(phrase.text)
+    .map(amount => ({ ...amount, evidence: weighEvidence(phrase, amount) }))
+    .filter(({ evidence }) => evidence > PRICE_EVIDENCE.none);
+}
+
+export function hasMarkedPrice(phrase: Phrase): boolean {
+  return findPrices(phrase).some(({ evidence }) => evidence === PRICE_EVIDENCE.marker);
+}
+
+/** `$` and `dollars` mean the user's own dollar, if they have one. */
+export function selectCurrency(
+  candidates: readonly CurrencyCode[],
+  defaultCurrency: CurrencyCode
+): CurrencyCode {
+  return candidates.includes(defaultCurrency)
+    ? defaultCurrency
+    : (candidates[0] ?? defaultCurrency);
+}
+
+function readPrice(phrase: Phrase, match: PriceMatch, defaultCurrency: CurrencyCode): Price {
+  const currency = selectCurrency(match.currencies, defaultCurrency);
+  const [reading = ''] = match.readings;
+  const omitsThousands = IMPLIED_THOUSANDS_CURRENCIES.has(currency) && Number(reading) < 1000;
+  const result = omitsThousands
+    ? parseAmountInput(`${reading}k`, currency)
+    : resolveAmount({ ...match, sign: null }, currency);
+  // Spoken prices in `trăm` and `chục` always count thousands.
+  const isSpokenPrice = /tr[ăa]m|ch[ụu]c/i.test(getTypedText(phrase, match));
+  return {
+    amountMinor: result.isValid ? (amountMinorSchema.safeParse(result.value).data ?? null) : null,
+    currency,
+    needsConfirmation: omitsThousands && !isSpokenPrice,
+    match,
+  };
+}
+
+/** Extracts the likeliest price. One of several equally likely numbers needs confirmation. */
+export function extractPrice(phrase: Phrase, defaultCurrency: CurrencyCode): Extraction<Price> {
+  const [match, runnerUp] = findPrices(phrase)
+    .reverse()
+    .sort((first, second) => second.evidence - first.evidence);
+  if (!match) return { value: null, rest: phrase };
+
+  const price = readPrice(phrase, match, defaultCurrency);
+  const needsConfirmation = price.needsConfirmation || runnerUp?.evidence === match.evidence;
+  return { value: { ...price, needsConfirmation }, rest: removeSpans(phrase, [match]) };
+}

@@ -1,0 +1,111 @@
+import type { PaymentMethod } from '@homnay/contracts';
+
+import { anyOf, pattern, type Lexicon } from '../text';
+import { CALENDAR_UNIT, CLOCK_UNIT } from './calendar';
+import { CONTAINER } from './drinks';
+import { LOG_VERB, REPORT_START, SPEAKER, VIETNAMESE_OBJECT } from './fillers';
+
+/** Currencies in which people leave out the thousands of a price. */
+export const IMPLIED_THOUSANDS_CURRENCIES = new Set(['VND', 'IDR']);
+
+export const EXPENSE_WORD = anyOf`spent, paid, bought, purchased?, ordered, dropped, blew, splurged,
+  shelled out, forked (?:out|over), charged, cost (?:me|us), set me back, came to, tipped, donated,
+  lent, loaned, gave, sent, transferred, rented, renewed, booked, subscribed, topped up, filled up,
+  refueled, picked up, grabbed, treated, withdrew, repaid, fined, expenses?, spending, payment,
+  transaction, ${REPORT_START}(?:spend|pay|buy)(?=.*§), mua, chi tiêu, khoản chi, chi phí, giao dịch,
+  thanh toán, đổ xăng, đi chợ, đóng (?:tiền|phí|học phí), trả (?:tiền|nợ|góp|lương), bị (?:phạt|trừ),
+  cho (?:\w+ )?(?:\w+ )?(?:vay|mượn), (?:hết|mất|tốn)(?= (?:\w+ )?§),
+  ${REPORT_START}(?:chi|tiêu|xài|trả|đóng|nộp|nạp|sắm|thuê|tặng|biếu|mừng|ủng hộ|bao|khao|đãi|rút|góp)`;
+
+const RELATIVE = anyOf`bố mẹ, 3 mẹ, ông bà, mẹ, má, bố, 3, cha, ông, bà, cô, chú, bác, dì, cậu, vợ,
+  chồng, sếp, công ty, cty, khách(?: hàng)?, bạn, người yêu, ny, (?:anh|chị|em) (?:trai|gái|2),
+  đồng nghiệp`;
+
+export const INCOME_WORD = anyOf`received?, earned, earnings, income, salary, wages?, paycheck,
+  paycheque, payday, pay ?check, bonus, commission, dividends?, pension, stipend, allowance, payout,
+  refund(?:ed)?, reimburse(?:d|ment), cash ?back, rebate, sold, won, inherited, profit, revenue,
+  royalt(?:y|ies), freelanc(?:e|ing), (?:got|been|was|get) paid, came in, deposited, credited,
+  (?:gave|sent|paid|transferred|wired|venmoed|tipped|gifted|lent|repaid) (?:me|us), borrowed,
+  (?:client|boss|company|customer|employer|tenant) (?:just )?(?:paid|sent|payment), payment (?:from|received),
+  (?:made|found|collected|got)(?= (?:\w+ )?§)(?! \w+ §$| (?:an?|the) §(?! (?:tip|gift from))), in tips,
+  (?:bank|savings) interest, interest (?:from|earned), gift(?: §)? from, money back, returned,
+  lương(?! thực), thưởng(?! thức), thu nhập, khoản thu, doanh thu, hoàn (?:tiền|lại|thuế), trợ cấp,
+  phụ cấp, hoa hồng(?= (?:bán|tháng|môi giới)), tiền hoa hồng, học bổng, cổ tức, tiền (?:lãi|lời|về(?! quê| xe| máy)),
+  lãi (?:ngân hàng|tiết kiệm), kiếm được, nhặt được, trúng (?:số|thưởng|xổ số|vé số), được(?= §),
+  được (?:\w+ )?(?:\w+ )?(?:cho|tặng|lì xì|mừng tuổi|trả|hoàn|biếu|bo|tip|chia),
+  (?:trả|chuyển|gửi|đưa)(?: khoản| lại| nợ| tiền)?(?: cho)? ${SPEAKER}, (?:cho|tặng|lì xì) ${SPEAKER}(?= §),
+  ${REPORT_START}(?:${LOG_VERB} )?(?:nhận(?! hàng| đồ)|thu|bán|lãnh|lĩnh|thanh lý|vay của|mượn),
+  ${REPORT_START}${RELATIVE} (?:\w+ )?(?:vừa |mới )?(?:cho|tặng|lì xì|mừng tuổi|gửi|chuyển|trả|thanh toán|bo)`;
+
+/** Words that a note leaves out, since the transaction's type says the same. */
+export const TRANSACTION_WORD = anyOf`${LOG_VERB}, spent, spend, paid, pay, bought, buy, purchased,
+  dropped, received, earned, got, had, (?:new )?(?:expense|income|transaction), (?:want|need) to,
+  chi tiêu, khoản (?:chi|thu), thu nhập, giao dịch, chi(?! phí), tiêu, xài, thu, nhận(?: được)?, hết, mất, tốn`;
+
+/** Marks an amount as a price or a balance, and not as a payment. */
+export const STATEMENT_WORD = anyOf`is, are, have, has, costs, sells?, worth, priced?, prices, budget,
+  goal, limit, balance, owes?, left, only got, quoted?, offer(?:ed)?, on sale, expensive, cheap, too much,
+  (?:i|we|he|she) (?:earns?|makes?), (?:per|an?) (?:hour|year), saved, giá(?! đỗ| vị| đình| sư| hạn| dụng),
+  (?:còn|có|nợ|dư)(?: \w+)?(?= §), ngân sách, hạn mức, mục tiêu, số dư, (?:đắt|mắc|rẻ) (?:quá|thế|vậy|ghê),
+  tiết kiệm được`;
+
+/** Someone other than the user paid. */
+export const THIRD_PARTY_PAYMENT = pattern`^(?:he|she|they|someone|my (?:friend|brother|sister|
+  neighbou?r|coworker|colleague|cousin|roommate)) (?:just )?(?:spent|paid(?! me| back| us)|bought)
+  |^(?:nó|họ|(?:anh|cô|chị) ấy|bạn ${SPEAKER}) (?:vừa |mới )?(?:mua|tiêu)`;
+
+/** Relates two amounts in a way that takes arithmetic. */
+export const ARITHMETIC_WORD = anyOf`split, my (?:share|half|part), discount(?:ed)?, coupon, \d\S* off,
+  down from, instead of, (?:in|got|as) change, change back, chia(?: đôi| đều)?, giảm(?: giá| còn)?,
+  thối(?: lại)? \d\S*, tiền thừa, phần (?:của )?${VIETNAMESE_OBJECT}, thay vì`;
+
+export const PRICE_PREFIX = anyOf`spent, spend, paid, pay, for, was, were, costs?, me, total, of,
+  came to, earned, received, made, tipped, about, around, hết, mất, tốn, giá, tổng, chi, tiêu, trả, là,
+  thu, nhận, được`;
+
+export const PRICE_SUFFIX = anyOf`for, on, at, in, into, from, to, with, by, via, using, and, total,
+  each, cash, card, please, back, tiền, cho, bằng, từ, vào, ở, tại, với, qua, ví, nhé, nha, rồi, thôi,
+  nữa, ạ, mua, ăn, chuyển khoản, mỗi`;
+
+/** Words before a number that is a name and not a price. */
+export const LABEL_PREFIX = anyOf`at, number, no\.?, route, line, room, gate, table, size, page,
+  chapter, level, grade, version, iphone, galaxy, pixel, (?:table|reservation|room) for, age, aged, top,
+  lúc, số, tháng, quý, kỳ, tuần, năm, ngày, lớp, tầng, quận, tuyến, lần, đợt, thứ, ron`;
+
+/** Words after a number that is a quantity and not a price. */
+export const QUANTITY_SUFFIX = anyOf`${CALENDAR_UNIT}, ${CLOCK_UNIT}, ${CONTAINER}, of, x, times, people,
+  persons?, percent, items?, pieces?, packs?, dozen, kg, kilos?, g, grams?, lbs?, km, miles?, gb, ml, l,
+  liters?, litres?, gallons?, oz, inch, eleven, người, đứa, cái, chiếc, con, quả, trái, ổ, tô, bát, đĩa,
+  dĩa, phần, suất, gói, bịch, túi, thùng, bộ, đôi, cuốn, quyển, vé, cây, bó, ký, cân, lạng, lít, lần, buổi`;
+
+/** Things that are counted in thousands, as in `10k steps`. */
+export const COUNTED_IN_THOUSANDS = anyOf`steps, followers, views, likes, subscribers, words, miles,
+  points, calories, people, run, race, tv, monitor, video, bước, lượt, view, like, điểm, calo, dân`;
+
+export const UNIT_PRICE = anyOf`each, apiece, a piece, per (?:item|piece|ticket|cup|person),
+  mỗi ${QUANTITY_SUFFIX}, (?<=§ ?)(?:/ ?|1 )${QUANTITY_SUFFIX}`;
+
+export const PAYMENT_METHODS: Lexicon<PaymentMethod> = [
+  ['cash', anyOf`cash(?! ?back| out), tiền mặt`],
+  [
+    'transfer',
+    anyOf`(?:bank|wire) transfer, (?<=by |via )transfer, bank account, direct deposit, chuyển khoản,
+      (?:tài khoản )?ngân hàng, (?<=vào |từ |qua )tài khoản, banking, ^bank$`,
+  ],
+  [
+    'card',
+    anyOf`(?:credit|debit) card(?! bill), (?<=(?:by|with|on|via|using|my|§) )(?:card|credit|debit|visa),
+      mastercard, amex, (?:quẹt|cà) thẻ, (?<=bằng |qua )thẻ(?: tín dụng| visa)?, thẻ tín dụng`,
+  ],
+  [
+    'ewallet',
+    anyOf`e-?wallet, (?:apple|google|samsung|zalo|shopee) ?pay, paypal, venmo, momo, vnpay,
+      ví điện tử`,
+  ],
+];
+
+/** Introduces a wallet or a payment method, as in `from my` and `trả bằng ví`. */
+export const WALLET_PREFIX = pattern`(?:(?:from|with|by|via|using|use|into|in|on|to(?! the)|out of|
+  (?:trả )?bằng|từ|qua|vào|vô|trong|dùng|sang) (?:my |the |our )?(?:wallet |ví |tài khoản |thẻ )?
+  |(?:wallet|ví|tài khoản|thẻ):? (?:is |là )?)`;
+export const WALLET_SUFFIX = pattern` (?:wallet|account|card|transfer)`;
