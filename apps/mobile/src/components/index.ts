@@ -3,6 +3,7 @@ export { MonthStepper } from './MonthStepper';
 export { PermissionBanner } from './PermissionBanner';
 export { QueryContent } from './QueryContent';
 export { QueryScreen } from './QueryScreen';
+export { RecordScreen } from './RecordScreen';
 export { StackScreen } from './StackScreen';
 export { useDisclosure } from './useDisclosure';
 export { useSaveMutation } from './useSaveMutation';

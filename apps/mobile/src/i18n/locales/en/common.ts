@@ -22,6 +22,7 @@ export const common = {
   errors: {
     loadTitle: 'This could not be loaded',
     loadMessage: 'Nothing is lost. Please try again.',
+    recordDeleted: 'This has been deleted',
     saveFailed: 'That could not be saved. Please try again.',
     unreachable: 'Homnay could not be reached. Check your connection and try again.',
   },

@@ -25,6 +25,7 @@ export const common: Translation<typeof source> = {
   errors: {
     loadTitle: 'Không tải được nội dung này',
     loadMessage: 'Dữ liệu của bạn vẫn còn nguyên. Hãy thử lại.',
+    recordDeleted: 'Mục này đã bị xóa',
     saveFailed: 'Chưa lưu được. Hãy thử lại.',
     unreachable: 'Không kết nối được với Homnay. Hãy kiểm tra mạng rồi thử lại.',
   },
