@@ -1,5 +1,5 @@
 export { parseAmountField } from './amountInput';
-export { listBudgetStatuses, type BudgetStatus } from './budgetStatus';
+export { listBudgetStatuses, type BudgetStatus } from './budgets';
 export { buildTransaction, ConversionError, type TransactionInput } from './buildTransaction';
 export { getCategoryName, listCategories, resolveCategoryId, useCategories } from './categories';
 export { formatTotal } from './formatTotal';

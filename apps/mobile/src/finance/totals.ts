@@ -5,12 +5,12 @@ import {
   type MoneySummary,
   type TransactionSum,
 } from '@homnay/core';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 
 import type { DatabaseReader, Tables } from '../database';
 import { readRateContext } from './rateCache';
 
-export interface SummaryFilter extends DateRange {
+export interface PeriodFilter extends DateRange {
   /** Null or absent selects all wallets. */
   walletId?: string | null;
 }
@@ -33,18 +33,18 @@ export function selectSums(
     .groupBy(groupColumns);
 }
 
+export function buildPeriodCondition({ from, to, walletId }: PeriodFilter): RawBuilder<boolean> {
+  const isInPeriod = sql<boolean>`date between ${from} and ${to}`;
+  // The unary plus keeps SQLite off the wallet indexes, which span the wallet's whole history.
+  return walletId ? sql`${isInPeriod} and +walletId = ${walletId}` : isInPeriod;
+}
+
 /** Resolves with a period's income and spending by category, in the current base currency. */
-export async function readSummary(
-  db: DatabaseReader,
-  { from, to, walletId }: SummaryFilter
-): Promise<MoneySummary> {
+export async function readSummary(db: DatabaseReader, filter: PeriodFilter): Promise<MoneySummary> {
   const sums = await selectSums(db)
     .select('categoryId')
-    .where('date', '>=', from)
-    .where('date', '<=', to)
+    .where(buildPeriodCondition(filter))
     .groupBy('categoryId')
     .execute();
-  // As a SQL condition, walletId would make SQLite scan that wallet's whole history.
-  const walletSums = walletId ? sums.filter(sum => sum.walletId === walletId) : sums;
-  return summarizeSums(walletSums, await readRateContext(db));
+  return summarizeSums(sums, await readRateContext(db));
 }

@@ -1,4 +1,4 @@
-import type { CalendarDate, YearMonth } from '@homnay/contracts';
+import type { CalendarDate, TransactionType, YearMonth } from '@homnay/contracts';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import {
   useNavigation,
@@ -22,16 +22,21 @@ export type TabParamList = {
 /** An editor without an id creates a record. */
 export type RootParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  TransactionEditor: { transactionId: string } | undefined;
+  /** `walletId` preselects the wallet of a new transaction. */
+  TransactionEditor: { transactionId?: string; walletId?: string | null } | undefined;
   Wallets: undefined;
+  WalletEditor: { walletId: string } | undefined;
   Categories: undefined;
+  CategoryEditor: { kind: TransactionType; categoryId?: string };
   Budgets: { month: YearMonth };
+  BudgetEditor: { month: YearMonth; categoryId?: string };
   ScanReview: { scanId: string };
   ScanSplit: { scanId: string };
   WaterSettings: undefined;
   /** `date` is the edited occurrence's start date, or the day of a new event. */
   EventEditor: { eventId?: string; date?: CalendarDate };
   LoveCounter: undefined;
+  LoveCounterSetup: undefined;
   MemoryEditor: { memoryId: string } | undefined;
   Paywall: undefined;
   Settings: undefined;

@@ -1,6 +1,64 @@
-import { Screen } from '@homnay/design';
-import type { ReactElement } from 'react';
+import { IconButton, Row, Screen } from '@homnay/design';
+import { Plus, Search, X } from 'lucide-react-native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function MoneyScreen(): ReactElement {
-  return <Screen title="Money" />;
+import { MonthStepper } from '../components';
+import {
+  ManageMenu,
+  MonthOverview,
+  TransactionSearch,
+  useDashboardFilter,
+  WalletFilter,
+} from '../finance/ui';
+import type { TabScreenProps } from '../routes';
+
+export function MoneyScreen(props: TabScreenProps<'Money'>): ReactElement {
+  const { t } = useTranslation();
+  const { month, walletId, setMonth, setWalletId } = useDashboardFilter(props);
+  const [isSearching, setIsSearching] = useState(false);
+  const closeSearch = (): void => setIsSearching(false);
+  const title = t('common.tabs.Money');
+
+  if (isSearching) {
+    return (
+      <Screen
+        variant="tab"
+        title={title}
+        scroll={false}
+        actions={<IconButton icon={X} label={t('finance.search.close')} onPress={closeSearch} />}
+      >
+        <TransactionSearch onClose={closeSearch} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      variant="tab"
+      title={title}
+      scroll={false}
+      actions={
+        <>
+          <IconButton
+            icon={Search}
+            label={t('finance.search.label')}
+            onPress={() => setIsSearching(true)}
+          />
+          <ManageMenu month={month} />
+          <IconButton
+            icon={Plus}
+            variant="primary"
+            label={t('finance.transactions.add')}
+            onPress={() => props.navigation.navigate('TransactionEditor', { walletId })}
+          />
+        </>
+      }
+    >
+      <Row justify="space-between" wrap>
+        <WalletFilter value={walletId} onChange={setWalletId} />
+        <MonthStepper month={month} onChange={setMonth} />
+      </Row>
+      <MonthOverview month={month} walletId={walletId} />
+    </Screen>
+  );
 }

@@ -4,5 +4,6 @@ export * from './currencies';
 export * from './merchantKey';
 export * from './paymentWallet';
 export * from './rates';
+export * from './shares';
 export * from './summary';
 export * from './totals';

@@ -1,2 +1,20 @@
-export { AmountField, CategorySheet, RateField, useCategoryOptions, WalletSheet } from './fields';
+export * from './dashboard';
+export { TransactionEditor } from './editor';
+export {
+  AmountField,
+  CategorySheet,
+  RateField,
+  TypeField,
+  useCategoryOptions,
+  WalletSheet,
+} from './fields';
+export {
+  BudgetEditor,
+  BudgetList,
+  CategoryEditor,
+  CategoryList,
+  WalletEditor,
+  WalletList,
+} from './management';
+export { useBudgetAlerts } from './useBudgetAlerts';
 export { useFinanceLabels } from './useFinanceLabels';

@@ -2,6 +2,7 @@ import type { CurrencyCode } from '@homnay/contracts';
 import { isWholeUnitCurrency, parseAmountInput } from '@homnay/core';
 import { TextField, type TextFieldProps } from '@homnay/design';
 import type { ReactElement } from 'react';
+import { Controller, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
@@ -43,6 +44,31 @@ export function AmountField({
           : hint
       }
       onChangeText={onChange}
+    />
+  );
+}
+
+interface FormAmountFieldProps<Input extends FieldValues, Output> extends Omit<
+  AmountFieldProps,
+  keyof FieldBinding<string>
+> {
+  control: Control<Input, unknown, Output>;
+  name: FieldPathByValue<Input, string>;
+}
+
+/** Hands the form its ref, so that a refused amount is focused and scrolled into view. */
+export function FormAmountField<Input extends FieldValues, Output>({
+  control,
+  name,
+  ...fieldProps
+}: FormAmountFieldProps<Input, Output>): ReactElement {
+  return (
+    <Controller
+      control={control}
+      name={name}
+      render={({ field: { ref, value, onChange }, fieldState: { error } }) => (
+        <AmountField {...fieldProps} {...{ ref, value, onChange }} error={error?.message} />
+      )}
     />
   );
 }

@@ -1,6 +1,7 @@
-import type { TransactionType } from '@homnay/contracts';
+import type { Category, TransactionType } from '@homnay/contracts';
 import { isTransferCategory } from '@homnay/core';
 import { OptionSheet, type Option } from '@homnay/design';
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +15,15 @@ interface CategorySheetProps extends OverlayProps {
   onSelect: (categoryId: string) => void;
 }
 
+export function buildCategoryOption(t: TFunction, category: Category): Option<string> {
+  return {
+    value: category.id,
+    label: getCategoryName(t, category),
+    description: isTransferCategory(category.id) ? t('finance.categories.transferHint') : undefined,
+    icon: getCategoryIcon(category),
+  };
+}
+
 /** An archived category is an option only while it is selected. */
 export function useCategoryOptions(
   type: TransactionType,
@@ -23,14 +33,7 @@ export function useCategoryOptions(
   const { data: categories = [] } = useCategories();
   return categories
     .filter(({ id, kind, archived }) => kind === type && (!archived || id === selectedId))
-    .map(category => ({
-      value: category.id,
-      label: getCategoryName(t, category),
-      description: isTransferCategory(category.id)
-        ? t('finance.categories.transferHint')
-        : undefined,
-      icon: getCategoryIcon(category),
-    }));
+    .map(category => buildCategoryOption(t, category));
 }
 
 export function CategorySheet({ type, ...sheetProps }: CategorySheetProps): ReactElement {

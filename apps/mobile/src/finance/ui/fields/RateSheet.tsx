@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField, useField, useValidatedForm } from '../../../forms';
-import { AmountField } from './AmountField';
 import type { OverlayProps } from '../overlayProps';
 import { createRateSchema, formatRateInput, RATE_MODES, type Conversion } from '../../rateForm';
+import { FormAmountField } from './AmountField';
 
 interface RateFormProps {
   conversion: Conversion;
@@ -49,7 +49,6 @@ function RateForm({ conversion, onSubmit }: RateFormProps): ReactElement {
     charged: formatCharge(conversion),
   });
   const mode = useField(control, 'mode');
-  const charged = useField(control, 'charged');
   const submitForm = handleSubmit(typedQuote => onSubmit(typedQuote));
   return (
     <>
@@ -68,8 +67,9 @@ function RateForm({ conversion, onSubmit }: RateFormProps): ReactElement {
           selectTextOnFocus
         />
       ) : (
-        <AmountField
-          {...charged}
+        <FormAmountField
+          control={control}
+          name="charged"
           label={t('finance.rate.charged')}
           currency={baseCurrency}
           selectTextOnFocus

@@ -1,4 +1,5 @@
-export { AmountField } from './AmountField';
-export { CategorySheet, useCategoryOptions } from './CategorySheet';
+export { AmountField, FormAmountField } from './AmountField';
+export { buildCategoryOption, CategorySheet, useCategoryOptions } from './CategorySheet';
 export { RateField } from './RateField';
+export { TypeField } from './TypeField';
 export { useWalletOptions, WalletSheet } from './WalletSheet';

@@ -1,7 +1,8 @@
-import type { CurrencyCode, YearMonth } from '@homnay/contracts';
+import type { CurrencyCode, Payload, YearMonth } from '@homnay/contracts';
 import {
   addTotals,
   estimateTotal,
+  getBudgetId,
   getBudgetThreshold,
   getMonthRange,
   negateTotal,
@@ -11,7 +12,7 @@ import {
   type Total,
 } from '@homnay/core';
 
-import type { DatabaseReader } from '../database';
+import { buildUpsert, type DatabaseReader, type Store } from '../database';
 import { readRateContext } from './rateCache';
 import { readSummary } from './totals';
 
@@ -64,4 +65,9 @@ export async function listBudgetStatuses(
     const threshold = limit.hasMissingRate ? 0 : getBudgetThreshold(usage);
     return { ...usage, categoryId, month, currency, remaining, threshold };
   });
+}
+
+export function saveBudget(store: Store, budget: Payload<'budget'>): Promise<void> {
+  const id = getBudgetId(budget.categoryId, budget.month);
+  return store.writeRecords([buildUpsert('budget', { ...budget, id })]);
 }

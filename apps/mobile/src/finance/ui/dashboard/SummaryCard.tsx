@@ -1,0 +1,53 @@
+import { buildCategoryShares, type MoneySummary } from '@homnay/core';
+import { Card, Column, PieChart, Row, Text, useTheme } from '@homnay/design';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../../i18n';
+import { formatTotal } from '../../formatTotal';
+import { RateNotice } from '../RateNotice';
+import { useFinanceLabels } from '../useFinanceLabels';
+
+const FIGURES = [
+  { key: 'income', tone: 'success' },
+  { key: 'expense', tone: 'danger' },
+  { key: 'net', tone: 'text' },
+] as const;
+
+interface SummaryCardProps {
+  summary: MoneySummary;
+}
+
+export function SummaryCard({ summary }: SummaryCardProps): ReactElement {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const { chartColors } = useTheme();
+  const { getCategoryName } = useFinanceLabels();
+  // The one slice beyond the palette is grey.
+  const shares = buildCategoryShares(summary.expense.categories, chartColors.length + 1);
+  const slices = shares.map(({ categoryId, amountMinor, percent }) => ({
+    label: categoryId ? getCategoryName(categoryId) : t('finance.dashboard.remainingCategories'),
+    value: amountMinor,
+    valueLabel: (percent === 0 ? '<' : '') + formatters.formatPercent(Math.max(percent, 1) / 100),
+  }));
+  return (
+    <Card gap="md">
+      <Row gap="sm" justify="space-between" wrap>
+        {FIGURES.map(({ key, tone }) => (
+          <Column key={key} accessible>
+            <Text variant="caption" tone="muted">
+              {t(`finance.dashboard.${key}`)}
+            </Text>
+            <Text variant="label" tone={tone} tabular>
+              {formatTotal(formatters, summary[key], summary.currency)}
+            </Text>
+          </Column>
+        ))}
+      </Row>
+      {slices.length > 0 && (
+        <PieChart label={t('finance.dashboard.spendingChart')} slices={slices} />
+      )}
+      <RateNotice totals={[summary.net]} />
+    </Card>
+  );
+}

@@ -1,0 +1,5 @@
+export { ManageMenu } from './ManageMenu';
+export { MonthOverview } from './MonthOverview';
+export { TransactionSearch } from './TransactionSearch';
+export { useDashboardFilter } from './useDashboardFilter';
+export { WalletFilter } from './WalletFilter';

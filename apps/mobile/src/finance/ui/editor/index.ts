@@ -1,0 +1,1 @@
+export { TransactionEditor } from './TransactionEditor';
