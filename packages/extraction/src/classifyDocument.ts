@@ -1,6 +1,8 @@
-import type { CalendarDate, ScanDraft } from '@homnay/contracts';
+import type { ScanDraft } from '@homnay/contracts';
 
-import { countTaggedRows, isStatusBar, type Row } from './document';
+import type { Analysis } from './analysis';
+import { countTaggedRows, isStatusBar } from './document';
+import { findPrintedDates } from './fields';
 import { getNotation } from './locale';
 import { hasRole, TOTAL_ROLES, type Price, type Role } from './prices';
 import { scoreFeatures, sortByScore } from './ranking';
@@ -50,12 +52,13 @@ function countColumnPrices(prices: readonly Price[]): number {
   ).length;
 }
 
-export function classifyDocument(
-  rows: readonly Row[],
-  prices: readonly Price[],
-  dates: readonly CalendarDate[],
-  today: CalendarDate
-): ScanDraft['kind'] {
+export function classifyDocument(analysis: Analysis): ScanDraft['kind'] {
+  const {
+    document: { rows },
+    prices,
+    today,
+  } = analysis;
+  const dates = findPrintedDates(analysis);
   const countWords = (...tags: Tag[]): number =>
     Math.min(MAX_WORD_COUNT, countTaggedRows(rows, tags));
   const hasCertainRole = (...roles: readonly Role[]): boolean =>
@@ -66,7 +69,9 @@ export function classifyDocument(
   const receiptWordCount = countWords('receiptTitle', 'reference', 'itemHeading', 'quantity');
   const eventWordCount = countWords('event');
   const screenWordCount = countWords('paymentScreen', 'sent', 'received');
-  const isUpcoming = dates.some(date => date > today);
+  const isUpcoming = dates.some(
+    date => !date.hasOtherLabel && (date.localReading?.date ?? '') > today
+  );
   const isSettled = hasTotal || tillRoleCount > 0;
 
   const receiptScore = scoreFeatures(RECEIPT_WEIGHTS, {

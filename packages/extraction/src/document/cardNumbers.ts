@@ -4,9 +4,9 @@ const VISIBLE_DIGIT_COUNT = 4;
 
 // Digits in a card's grouping are masked without a checksum, which one misread digit would fail.
 const GROUPED_NUMBER =
-  /(?<!\d)(?:\d{4}(?:[ -]\d{4}){3}(?:[ -]\d{3}(?![.,]))?|3\d{3}[ -]\d{6}[ -]\d{4,5})(?!\d)/g;
+  /(?<!\d[:.,]?)(?:[2-69]\d{3}(?:[ -]\d{4}){3}(?:[ -]\d{3}(?![.,]))?|3\d{3}[ -]\d{6}[ -]\d{4,5})(?!\d)/g;
 // Shorter runs are product barcodes. 9704 is Vietnam's domestic scheme.
-const DIGIT_RUN = /(?<!\d)(?=[2-6]|9704)(?:\d{14,19}|(?:\d{4} ?){3}\d{4})(?!\d)/g;
+const DIGIT_RUN = /(?<!\d[:.,]?)(?=[2-6]|9704)(?:\d{14,19}|(?:\d{4} ?){3}\d{4})(?!\d)/g;
 
 function hasValidChecksum(cardNumber: string): boolean {
   const digits = Array.from(cardNumber.replaceAll(' ', ''), Number).reverse();

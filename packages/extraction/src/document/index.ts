@@ -1,3 +1,4 @@
+export * from './names';
 export * from './parseDocument';
 export { createPhraseMatcher, getSkeleton } from './phraseMatcher';
 export { eraseSpans } from './repairs';

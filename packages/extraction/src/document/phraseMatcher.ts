@@ -22,9 +22,12 @@ interface Glyph {
 /** A phrase of this length may touch another word on one side, because OCR drops spaces. */
 const MIN_JOINED_LENGTH = 5;
 /** A phrase of this length may have one wrong, missing or extra letter. */
-const MIN_FUZZY_LENGTH = 7;
+const MIN_EDITED_LENGTH = 7;
+/** A phrase of this length may have one letter replaced by a similar one. */
+const MIN_CONFUSED_LENGTH = 5;
 
 const LOOKALIKES: Partial<Record<string, string>> = { 0: 'o', 1: 'i', l: 'i' };
+const SIMILAR_LETTERS = ['hmn', 'fit', 'aceos', 'be', 'cg', 'uv', '5s'];
 const WORD_PATTERN = /\p{Script=Han}|\p{Lu}?\p{Ll}+|\p{Lu}+(?!\p{Ll})|\d+|\p{L}/gu;
 
 function splitGlyphs(text: string): Glyph[] {
@@ -62,35 +65,47 @@ function buildTrie<Key>(entries: Iterable<readonly [Key, PhraseList]>): TrieNode
   return root;
 }
 
-function isAcceptable(skeleton: string, boundaryCount: number, isExact: boolean): boolean {
-  if (!isExact) return boundaryCount === 2 && skeleton.length >= MIN_FUZZY_LENGTH;
-  return boundaryCount >= (skeleton.length >= MIN_JOINED_LENGTH ? 1 : 2);
+function areSimilar(first: string, second: string): boolean {
+  return SIMILAR_LETTERS.some(letters => letters.includes(first) && letters.includes(second));
 }
 
-function matchAt<Key>(root: TrieNode<Key>, glyphs: Glyph[], start: number): PhraseMatch<Key>[] {
+function matchAt<Key>(
+  root: TrieNode<Key>,
+  glyphs: readonly Glyph[],
+  start: number
+): PhraseMatch<Key>[] {
   const matches: PhraseMatch<Key>[] = [];
   const first = glyphs[start];
 
-  function visitNode(node: TrieNode<Key>, position: number, isExact: boolean): void {
+  /** `minLength` is 0 until the path has spent its one error. */
+  function visitNode(node: TrieNode<Key>, position: number, minLength: number): void {
     const { keys, skeleton, children } = node;
+    const isExact = minLength === 0;
     const last = glyphs[position - 1];
     const next = glyphs[position];
-    const boundaryCount = Number(first?.isWordStart) + Number(next?.isWordStart ?? true);
-    if (first && last && keys.length > 0 && isAcceptable(skeleton, boundaryCount, isExact)) {
-      matches.push({ start: first.index, end: last.index + 1, keys, skeleton, isExact });
+    if (first && last && keys.length > 0 && skeleton.length >= minLength) {
+      const boundaryCount = Number(first.isWordStart) + Number(next?.isWordStart ?? true);
+      if (boundaryCount >= (isExact && skeleton.length >= MIN_JOINED_LENGTH ? 1 : 2)) {
+        matches.push({ start: first.index, end: last.index + 1, keys, skeleton, isExact });
+      }
     }
 
     const exactChild = next && children.get(next.letter);
-    if (exactChild) visitNode(exactChild, position + 1, isExact);
+    if (exactChild) visitNode(exactChild, position + 1, minLength);
     if (!isExact || !first?.isWordStart) return;
-    if (next && position > start) visitNode(node, position + 1, false);
-    for (const child of children.values()) {
-      if (next && child !== exactChild) visitNode(child, position + 1, false);
-      visitNode(child, position, false);
+    if (next && position > start) visitNode(node, position + 1, MIN_EDITED_LENGTH);
+    for (const [letter, child] of children) {
+      visitNode(child, position, MIN_EDITED_LENGTH);
+      if (!next || child === exactChild) continue;
+      visitNode(
+        child,
+        position + 1,
+        areSimilar(letter, next.letter) ? MIN_CONFUSED_LENGTH : MIN_EDITED_LENGTH
+      );
     }
   }
 
-  visitNode(root, start, true);
+  visitNode(root, start, 0);
   return matches;
 }
 

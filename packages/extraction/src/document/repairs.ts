@@ -25,8 +25,11 @@ function removeSpaces(text: string): string {
 const DATE_REPAIRS: readonly Repair[] = [
   // `O3/1l/2O26`
   [/(?<![A-Za-z])[\dOoIl]{1,4}([./-])[\dOoIl]{1,2}\1[\dOoIl]{2,4}/g, replaceLookalikes],
-  // `12/03/202614:22`
-  [/(?<=\d[./-]\d\d?[./-](?:20)?\d\d)\d\d?(?=:\d\d)/g, () => ''],
+  // `12/03/202614:22`, `14:2212/03/2026`
+  [/(?<=\D(?:20)?\d\d)\d\d?:\d\d|\d\d?:\d\d(?=\d\d?[./-]\d)/g, () => ''],
+  // `Sep07′18`, `Jun26.15`
+  [/(?<=[A-Z][a-z]{2} ?\d\d)[.′`"] ?(?=\d\d)/g, () => "'"],
+  [/\b0(?=ct|kt)/gi, () => 'O'],
   // `12,03.2026`
   [/(?<!\d)\d\d[.,]\d\d[.,]20\d\d/g, match => match.replaceAll(',', '.')],
 ];
@@ -39,6 +42,10 @@ const AMOUNT_REPAIRS: readonly Repair[] = [
   ],
   // `12. 50`, `12 ,50`
   [/(?<![\d.,])\d+(?:[.,]\d{3})*(?:(?:[.,] | [.,] ?)\d{2,3})+(?![\d%]|[.,]\d)/g, removeSpaces],
+  // `$56 58`
+  [/(?<=\p{Sc} ?\d+) (?=\d\d$)/gu, () => '.'],
+  // `đ45.000`
+  [/(?<![\p{L}\d])[dđ](?=\d{1,3}[.,]\d{3})/gu, () => '₫'],
   // `12.50A`, where the letter is a tax class
   [/(?<=\d[.,]\d\d)(?:[A-Z]|[SZ]R|T[X\d]|\*\w?)(?![\p{L}\d])/gu, () => ''],
   // `TOTAL12.50`, `2x3.50`, and `S3.50` for `$3.50`

@@ -1,9 +1,18 @@
 import type { DraftField, TransactionType } from '@homnay/contracts';
 
-import { countLetters, hasTag, measureTermCoverage, type Document, type Row } from '../document';
+import {
+  countLetters,
+  findLabelledNames,
+  hasTag,
+  measureTermCoverage,
+  readName,
+  toNameCandidate,
+  type Document,
+  type Name,
+  type Row,
+} from '../document';
 import { getTextHeight } from '../layout';
 import { buildField, isDecisive, rankCandidates, scoreFeatures } from '../ranking';
-import { findLabelledNames, readName, toNameCandidate, type Name } from './names';
 
 const SOURCE_SCORES = { label: 5, memo: 3.5, row: 0 };
 const WEIGHTS = {

@@ -1,10 +1,18 @@
 import type { DraftField, TimeOfDay } from '@homnay/contracts';
 
-import { hasTag, isStatusBar, measureTermCoverage, type Document, type Row } from '../document';
+import {
+  findLabelledNames,
+  hasTag,
+  isStatusBar,
+  measureTermCoverage,
+  readName,
+  toNameCandidate,
+  type Document,
+  type Row,
+} from '../document';
 import { getBoxes, getTextHeight } from '../layout';
 import { buildField, isDecisive, rankCandidates, scoreFeatures } from '../ranking';
-import { hasLabel } from './date';
-import { findLabelledNames, readName, toNameCandidate } from './names';
+import { hasTimeLabel } from './timeLabels';
 
 const TIME_WEIGHTS = {
   hasStartLabel: 3,
@@ -37,8 +45,8 @@ export function extractStartTime(
         value: match.time,
         boxes: getBoxes(row, match),
         score: scoreFeatures(TIME_WEIGHTS, {
-          hasStartLabel: hasLabel(rows, row, match.start, ['start']),
-          hasOtherLabel: hasLabel(rows, row, match.start, ['otherDate']),
+          hasStartLabel: hasTimeLabel(rows, row, match, ['start']),
+          hasOtherLabel: hasTimeLabel(rows, row, match, ['otherDate']),
           isOpeningHours: row !== dateRow && hasTag(row, ['greeting', 'contact']),
           nearnessToDate: 1 / (1 + Math.abs(row.index - (dateRow?.index ?? Infinity))),
           isBesideOtherDate: row !== dateRow && row.dates.length > 0,

@@ -1,6 +1,6 @@
 export * from './category';
 export * from './counterparty';
-export { listDates, scoreDates, selectDate, type DateQuery } from './date';
+export * from './date';
 export * from './event';
 export * from './merchant';
 export * from './paymentMethod';

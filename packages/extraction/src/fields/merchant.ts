@@ -1,10 +1,19 @@
 import type { DraftField } from '@homnay/contracts';
 
-import { countLetters, getSkeleton, hasTag, measureTermCoverage, type Document } from '../document';
+import {
+  countLetters,
+  findLabelledNames,
+  getSkeleton,
+  hasTag,
+  measureTermCoverage,
+  readName,
+  toNameCandidate,
+  type Document,
+  type Name,
+} from '../document';
 import { getConfidence, getTextHeight } from '../layout';
 import type { Price } from '../prices';
 import { buildField, isDecisive, rankCandidates, scoreFeatures } from '../ranking';
-import { findLabelledNames, readName, toNameCandidate, type Name } from './names';
 
 const WEIGHTS = {
   isLabelled: 4,

@@ -2,7 +2,14 @@ import { LIMITS, type Box, type LineItem } from '@homnay/contracts';
 
 import { hasTag, measureTermCoverage, type Row } from '../document';
 import { getBoxes, getTitle } from '../layout';
-import { hasRole, PAYMENT_ROLES, TOTAL_ROLES, type Price, type Role } from '../prices';
+import {
+  hasCertainRole,
+  hasRole,
+  PAYMENT_ROLES,
+  TOTAL_ROLES,
+  type Price,
+  type Role,
+} from '../prices';
 import { findNameSpan, isProduct, parseItemRow, type ItemRow } from './itemRow';
 
 export interface Item extends LineItem {
@@ -29,13 +36,15 @@ function isItemPrice(price: Price): boolean {
 
 /** The items end at the first summary row below one of them. */
 function selectItemPrices(prices: readonly Price[]): Price[] {
-  const firstItemIndex = prices.findIndex(isItemPrice);
-  const summary = prices.find(
-    (price, index) => index > firstItemIndex && price.isRoleCertain && hasRole(price, SUMMARY_ROLES)
-  );
-  return prices.filter(
-    price => price.row.index < (summary?.row.index ?? Infinity) && isItemPrice(price)
-  );
+  const itemPrices = prices.filter(isItemPrice);
+  const summaryIndexes = prices
+    .filter(price => hasCertainRole(price, SUMMARY_ROLES))
+    .map(({ row }) => row.index);
+  const endIndex =
+    summaryIndexes.find(index => index > (itemPrices[0]?.row.index ?? 0)) ??
+    summaryIndexes[0] ??
+    Infinity;
+  return itemPrices.filter(({ row }) => row.index < endIndex);
 }
 
 function isNameRow(row: Row | undefined, pricedRows: ReadonlySet<Row>): row is Row {

@@ -1,1 +1,2 @@
 export * from './extractLineItems';
+export * from './reconcileItems';

@@ -1,8 +1,14 @@
-import { getDateOrder, removeOverlaps, type DateOrder } from '@homnay/core';
+import { getDateOrder, removeOverlaps, type DateOrder, type PhraseList } from '@homnay/core';
 
 import { createPhraseMatcher, type Document } from '../document';
 import { scoreFeatures, type Scored } from '../ranking';
-import { REGION_NAMES, REGION_PATTERNS, REGION_PROFILES, type Region } from '../vocabulary';
+import {
+  REGION_HINTS,
+  REGION_NAMES,
+  REGION_PATTERNS,
+  REGION_PROFILES,
+  type Region,
+} from '../vocabulary';
 
 export interface ScoredRegion extends Scored {
   region: Region;
@@ -10,6 +16,7 @@ export interface ScoredRegion extends Scored {
 
 const WEIGHTS = {
   nameCount: 2,
+  hintCount: 0.4,
   patternCount: 2.5,
   hasCallingCode: 3,
   hasDomain: 2.5,
@@ -24,9 +31,20 @@ const MAX_NAME_COUNT = 3;
 const CERTAIN_LANGUAGE_SCORE = 10;
 
 const REGIONS = Object.keys(REGION_PROFILES) as Region[];
-const matchNames = createPhraseMatcher(
-  REGIONS.map(region => [region, REGION_NAMES[region]] as const)
-);
+
+/** The finder lists a region once for each of its distinct phrases in a document. */
+function createRegionFinder(phrases: Record<string, PhraseList>): (document: Document) => string[] {
+  const matchPhrases = createPhraseMatcher(Object.entries(phrases));
+  return ({ rows }) => {
+    const matches = rows.flatMap(row =>
+      removeOverlaps(matchPhrases(row.text).filter(({ isExact }) => isExact))
+    );
+    return [...new Map(matches.map(({ skeleton, keys }) => [skeleton, keys])).values()].flat();
+  };
+}
+
+const findNamedRegions = createRegionFinder(REGION_NAMES);
+const findHintedRegions = createRegionFinder(REGION_HINTS);
 
 const CALLING_CODE_PATTERN = /(?:\+|\(\+?(?=85\d\))|(?<=^|[\s:])00(?=\d\d ))\(?(\d[\d ()./-]{8,})/g;
 const DOMAIN_PATTERN = /(?:www\.|@|\/\/)[\w.-]{2,60}\.([a-z]{2})(?![\w.])|\.com?\.([a-z]{2})\b/g;
@@ -48,10 +66,8 @@ export function findPrintedDateOrder({ rows }: Document): DateOrder | undefined 
 export function scoreRegions(document: Document): ScoredRegion[] {
   const { rows, languageScores } = document;
   const text = rows.map(row => row.text).join('\n');
-  const names = rows
-    .flatMap(row => removeOverlaps(matchNames(row.text)))
-    .filter(name => name.isExact);
-  const distinctNames = [...new Map(names.map(name => [name.skeleton, name])).values()];
+  const namedRegions = findNamedRegions(document);
+  const hintedRegions = findHintedRegions(document);
   const phoneNumbers = Array.from(text.matchAll(CALLING_CODE_PATTERN), ([, digits = '']) => digits);
   const domains = Array.from(text.toLowerCase().matchAll(DOMAIN_PATTERN), match =>
     (match[1] ?? match[2])?.toUpperCase().replace('UK', 'GB')
@@ -66,10 +82,8 @@ export function scoreRegions(document: Document): ScoredRegion[] {
     const patterns = REGION_PATTERNS[region] ?? [];
     const isMonthFirst = getDateOrder(region) === 'mdy';
     const score = scoreFeatures(WEIGHTS, {
-      nameCount: Math.min(
-        MAX_NAME_COUNT,
-        distinctNames.filter(({ keys }) => keys.includes(region)).length
-      ),
+      nameCount: Math.min(MAX_NAME_COUNT, namedRegions.filter(named => named === region).length),
+      hintCount: hintedRegions.filter(hinted => hinted === region).length,
       patternCount: patterns.filter(pattern => rows.some(row => pattern.test(row.text))).length,
       hasCallingCode: phoneNumbers.some(digits => digits.startsWith(String(callingCode))),
       hasDomain: domains.includes(region),

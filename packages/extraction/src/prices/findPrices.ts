@@ -1,24 +1,11 @@
 import type { Candidate, CurrencyCode } from '@homnay/contracts';
-import { resolveAmount, type AmountMatch, type TextSpan } from '@homnay/core';
+import { resolveAmount, type AmountMatch } from '@homnay/core';
 
-import {
-  countLetters,
-  eraseSpans,
-  getTerms,
-  hasTag,
-  measureTermCoverage,
-  type Document,
-  type Row,
-} from '../document';
-import { getBoxes, getRowSpan } from '../layout';
+import { getTerms, hasTag, type Document, type Row } from '../document';
+import { getBoxes } from '../layout';
 import { detectNotation, getNotation, type Notation } from '../locale';
-import { resolveRole, type Role } from './roles';
-
-interface Label {
-  role: Role | null;
-  /** False where the role comes from one word among others, as in `Colgate Total 100ml`. */
-  isRoleCertain: boolean;
-}
+import { findLabel, hasCertainRole, readLabel, type Label } from './labels';
+import type { Role } from './roles';
 
 /** An amount of money in the image. */
 export interface Price extends Label {
@@ -29,77 +16,63 @@ export interface Price extends Label {
   isNegative: boolean;
   /** True for the rightmost price of a row. */
   isLastInRow: boolean;
+  /** True for a whole number on a receipt whose other prices have decimals. */
+  lacksDecimals: boolean;
 }
 
-const MIN_LABEL_COVERAGE = 0.5;
-const MAX_PRICE_COUNT = 1500;
-const NO_LABEL: Label = { role: null, isRoleCertain: false };
-
-export function hasRole(price: Label, roles: readonly Role[]): boolean {
-  return price.role !== null && roles.includes(price.role);
+interface Format {
+  currency: CurrencyCode;
+  notation: Notation;
 }
+
+/** Bounds the running time. The last prices are kept, since the total is among them. */
+const MAX_PRICE_COUNT = 1200;
+const MAX_PLAIN_DIGIT_COUNT = 7;
+/** How far a number can be from a label such as `Tel:` and still be its value. */
+const MAX_IDENTIFIER_GAP = 3;
+/** How many times the largest price with decimals a whole number can plausibly be. */
+const MAX_WHOLE_NUMBER_RATIO = 12;
+const WHOLE_NUMBER_ROLES: readonly Role[] = ['amountDue', 'total', 'subtotal', 'cash', 'change'];
 
 export function toCandidate({ row, number, value }: Price): Candidate<number> {
   return { value, boxes: getBoxes(row, number) };
 }
 
-export function readLabel(row: Row, span: TextSpan = getRowSpan(row)): Label {
-  const role = resolveRole(getTerms(row, span).map(({ tags }) => tags));
-  return {
-    role,
-    isRoleCertain: role !== null && measureTermCoverage(row, span) >= MIN_LABEL_COVERAGE,
-  };
+/** True for a phone, table, order or card number. */
+function isIdentifier(row: Row, number: AmountMatch, maxGap: number): boolean {
+  if (/(?:#|[*xX•]{2}) ?$/.test(row.text.slice(0, number.start))) return true;
+  const term = getTerms(row, { start: 0, end: number.start }).at(-1);
+  if (!term || number.start - term.end > maxGap) return false;
+  return hasTag(row, ['contact', 'reference', 'address', 'receiptTitle', 'bank'], term);
 }
 
-function isMoney(row: Row, number: AmountMatch, notation: Notation): boolean {
+/** The less a number looks like the receipt's prices, the more its context has to say so. */
+function isMoney(row: Row, number: AmountMatch, { currency, notation }: Format): boolean {
   const { literal, currencies, hasMultiplier } = number;
   const trailingText = row.text.slice(number.end);
-  const isAtRowEnd = /^\W*[A-Z]?$/.test(trailingText);
-  if (/^0\d/.test(literal) || /\d{9}/.test(literal)) return false;
+  const isAtRowEnd = /^[^\p{L}\d]*[A-Z]?$/u.test(trailingText);
+  if (/^0\d|\d{9}/.test(literal)) return false;
   if (hasMultiplier) return isAtRowEnd && notation !== 'cents';
-  if (currencies.length > 0 || /^[.,]-/.test(trailingText)) return true;
-
-  const labelSpan = { start: 0, end: number.start };
-  const lastTerm = getTerms(row, labelSpan).at(-1);
-  const isIdentifier =
-    lastTerm !== undefined &&
-    hasTag(row, ['contact', 'reference', 'address', 'receiptTitle'], lastTerm);
-  const ownNotation = getNotation(literal);
-  if (ownNotation === 'cents') return true;
-  if (isIdentifier && number.start - lastTerm.end <= 3) return false;
-  if (ownNotation === 'thousands' && notation !== 'cents') return true;
-  if (!isAtRowEnd || isIdentifier || /[*#xX]\s?$/.test(row.text.slice(0, number.start)))
-    return false;
-  const label = readLabel(row, labelSpan);
-  if (notation === 'cents')
-    return label.isRoleCertain && hasRole(label, ['amountDue', 'total', 'cash', 'change']);
-  return label.isRoleCertain || (notation === 'plain' ? literal.length <= 7 : literal.length === 3);
-}
-
-/** A label precedes its amount in the row. Failing that, it follows it or stands alone above it. */
-function findLabel(rows: readonly Row[], row: Row, span: TextSpan, isOnlyPrice: boolean): Label {
-  const label = readLabel(row, span);
-  if (label.role !== null || !isOnlyPrice) return label;
-  if (countLetters(eraseSpans(row.text, row.numbers)) > 3) {
-    const rowLabel = readLabel(row);
-    return rowLabel.isRoleCertain ? rowLabel : NO_LABEL;
+  if (currencies.includes(currency) || /^[.,]-/.test(trailingText)) return true;
+  if (getNotation(literal) === 'cents') return true;
+  if (getNotation(literal) === 'thousands' && notation === 'thousands') {
+    return !isIdentifier(row, number, MAX_IDENTIFIER_GAP);
   }
-  const previousRow = rows[row.index - 1];
-  const labelAbove = previousRow?.numbers.length === 0 ? readLabel(previousRow) : NO_LABEL;
-  return labelAbove.isRoleCertain ? labelAbove : NO_LABEL;
+  if (!isAtRowEnd || isIdentifier(row, number, Infinity)) return false;
+
+  const label = readLabel(row, { start: 0, end: number.start });
+  if (notation === 'cents') return hasCertainRole(label, WHOLE_NUMBER_ROLES);
+  if (notation === 'plain') return literal.length <= MAX_PLAIN_DIGIT_COUNT;
+  return (
+    literal.endsWith('00') ||
+    (label.isRoleCertain && (literal.length <= 3 || label.role !== 'paid'))
+  );
 }
 
-function findRowPrices(
-  rows: readonly Row[],
-  row: Row,
-  currency: CurrencyCode,
-  notation: Notation
-): Price[] {
+function findRowPrices(rows: readonly Row[], row: Row, format: Format): Price[] {
   const amounts = row.numbers.flatMap(number => {
-    const amount = resolveAmount(number, currency);
-    return amount.isValid && isMoney(row, number, notation)
-      ? [{ number, value: amount.value }]
-      : [];
+    const amount = resolveAmount(number, format.currency);
+    return amount.isValid && isMoney(row, number, format) ? [{ number, value: amount.value }] : [];
   });
   return amounts.map(({ number, value }, index) => {
     const labelSpan = { start: amounts[index - 1]?.number.end ?? 0, end: number.start };
@@ -109,30 +82,33 @@ function findRowPrices(
       row,
       number,
       value: Math.abs(value),
-      isNegative: value < 0 || isBracketed || row.text[number.end] === '-',
+      isNegative: value < 0 || isBracketed || /^-(?!-)/.test(row.text.slice(number.end)),
       isLastInRow: index === amounts.length - 1,
+      lacksDecimals: format.notation === 'cents' && /^\d+$/.test(number.literal),
     };
   });
 }
 
-/** Rows of suggested tips hold percentages and would-be totals, none of which was paid. */
-function isSuggestion(rows: readonly Row[], row: Row): boolean {
-  const rowsAbove = rows.slice(Math.max(0, row.index - 5), row.index + 1);
-  const hasPercentage = (candidate: Row | undefined): boolean =>
-    /\b(?:1[5-9]|2\d|30)(?:\.0+)? ?%/.test(candidate?.text ?? '');
-  if (!hasPercentage(row) || hasTag(row, ['tax'])) return false;
-  const isInList = hasPercentage(rows[row.index - 1]) || hasPercentage(rows[row.index + 1]);
-  return rowsAbove.some(above => hasTag(above, isInList ? ['suggestion', 'tip'] : ['suggestion']));
+/** OCR can miss a faint decimal point: among prices such as 6.85, `1315` is 13.15. */
+function restoreDecimalPoints(prices: readonly Price[]): Price[] {
+  const maxValue = Math.max(
+    ...prices.filter(price => !price.lacksDecimals).map(({ value }) => value)
+  );
+  return prices.map(price =>
+    price.lacksDecimals &&
+    price.number.literal.length > 2 &&
+    maxValue > 0 &&
+    price.value > maxValue * MAX_WHOLE_NUMBER_RATIO
+      ? { ...price, value: Number(price.number.literal) }
+      : price
+  );
 }
 
 /** Finds the amounts of money in reading order, each with the role that its label gives it. */
 export function findPrices(document: Document, currency: CurrencyCode): Price[] {
   const { rows } = document;
-  const notation = detectNotation(document);
-  return rows
-    .flatMap(row => findRowPrices(rows, row, currency, notation))
-    .map((price): Price =>
-      isSuggestion(rows, price.row) ? { ...price, role: 'informational' } : price
-    )
-    .slice(-MAX_PRICE_COUNT);
+  const format = { currency, notation: detectNotation(document) };
+  return restoreDecimalPoints(
+    rows.flatMap(row => findRowPrices(rows, row, format)).slice(-MAX_PRICE_COUNT)
+  );
 }

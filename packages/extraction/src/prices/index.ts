@@ -1,2 +1,3 @@
 export * from './findPrices';
+export { hasCertainRole, hasRole } from './labels';
 export { ADJUSTMENT_ROLES, PAYMENT_ROLES, TOTAL_ROLES, type Role } from './roles';

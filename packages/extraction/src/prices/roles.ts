@@ -43,16 +43,18 @@ const ROLE_PRECEDENCE: readonly (readonly [Role, ...Tag[]])[] = [
 
 const SUM_TAGS: readonly Tag[] = ['amountDue', 'total', 'amount', 'subtotal'];
 
-/** `termTags` holds the tags of each term of a label, in reading order. */
-export function resolveRole(termTags: readonly (readonly Tag[])[]): Role | null {
-  const tags = termTags.flat();
+/** `tags` are those of a label, in reading order. `hasNumber` says whether the label holds one. */
+export function resolveRole(tags: readonly Tag[], hasNumber: boolean): Role | null {
   const sumIndex = tags.findIndex(tag => SUM_TAGS.includes(tag));
+  if (sumIndex >= 0 && tags.includes('excluding')) return 'subtotal';
+
   // In `Total incl. VAT`, the words from `incl.` on qualify the total and do not replace it.
   const includingIndex = tags.indexOf('including');
-  if (sumIndex >= 0 && tags.includes('excluding')) return 'subtotal';
   const ownTags = sumIndex >= 0 && includingIndex > sumIndex ? tags.slice(0, includingIndex) : tags;
-  return (
-    ROLE_PRECEDENCE.find(([, ...roleTags]) => roleTags.some(tag => ownTags.includes(tag)))?.[0] ??
-    null
-  );
+  const [role = null] =
+    ROLE_PRECEDENCE.find(([, ...roleTags]) => roleTags.some(tag => ownTags.includes(tag))) ?? [];
+
+  // In `Total 3 items 12.50`, the quantity is the number inside the label.
+  if (role === 'quantity' && hasNumber) return sumIndex >= 0 ? 'subtotal' : null;
+  return role;
 }

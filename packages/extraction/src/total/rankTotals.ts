@@ -1,28 +1,16 @@
-import type { CurrencyCode } from '@homnay/contracts';
-import { getCurrencyExponent } from '@homnay/core';
-
-import type { Document } from '../document';
-import type { Item } from '../items';
 import { getConfidence, getTextHeight } from '../layout';
-import { ADJUSTMENT_ROLES, hasRole, type Price, type Role } from '../prices';
-import { scoreFeatures, sortByScore, sumValues, type Scored } from '../ranking';
 import {
-  createTaxCheck,
-  findAdjustedSums,
-  findColumnSums,
-  findSettlements,
-  type AdjustedSum,
-  type Settlement,
-} from './arithmetic';
-import { findSpelledNumbers } from './numberWords';
-
-export interface TotalInput {
-  document: Document;
-  prices: readonly Price[];
-  items: readonly Item[];
-  currency: CurrencyCode;
-  isScreenshot: boolean;
-}
+  ADJUSTMENT_ROLES,
+  hasCertainRole,
+  hasRole,
+  PAYMENT_ROLES,
+  TOTAL_ROLES,
+  type Price,
+  type Role,
+} from '../prices';
+import { scoreFeatures, sortByScore, sumValues, type Scored } from '../ranking';
+import type { AdjustedSum } from './arithmetic';
+import { collectEvidence, type Evidence, type TotalInput } from './evidence';
 
 export interface TotalCandidate extends Scored {
   value: number;
@@ -30,16 +18,8 @@ export interface TotalCandidate extends Scored {
   price: Price | undefined;
   /** The subtotal and adjustments that lead to the value. */
   sum: AdjustedSum | undefined;
-  /** How many independent readings agree with the first. */
+  /** How many checks agree with the value. */
   confirmationCount: number;
-}
-
-interface Evidence extends TotalInput {
-  sums: AdjustedSum[];
-  settlements: Settlement[];
-  columnSums: Price[];
-  spelledValues: number[];
-  isGrossValue: (value: number) => boolean;
 }
 
 const ROLE_SCORES: Record<Role, number> = {
@@ -65,10 +45,11 @@ const PRICE_WEIGHTS = {
   roleScore: 1,
   isLarge: 1,
   isScreenHeadline: 3,
+  isFirstOnScreen: 1,
   isOtherCurrency: -5,
+  lacksDecimals: -1.5,
   ocrDoubt: -2,
 };
-
 const CONFIRMATION_WEIGHTS = {
   isTenderedMinusChange: 3,
   isAdjustedSubtotal: 2.5,
@@ -82,78 +63,83 @@ const VALUE_WEIGHTS = {
   isLargest: 1,
   isBelowAnItem: -1.5,
   isAdjustedFurther: -6,
+  isAboveFinalTotal: -2,
   isOverpayment: -4,
   isUnprinted: -1,
 };
 
-const LARGE_TEXT_RATIO = 1.35;
+const LARGE_TEXT_RATIO = 1.3;
 const NON_TOTAL_ROLES: readonly Role[] = [...ADJUSTMENT_ROLES, 'cash', 'change', 'informational'];
+const RESULT_ROLES: readonly Role[] = [...TOTAL_ROLES, 'paid', 'amount', 'rounding'];
 
-function collectEvidence(input: TotalInput): Evidence {
-  const { document, prices, items, currency } = input;
-  const column = prices.filter(price => price.isLastInRow && price.role !== 'informational');
-  const spelledNumbers = findSpelledNumbers(document.rows.map(row => row.text).join(' '));
-  return {
-    ...input,
-    sums: findAdjustedSums(column, items),
-    settlements: findSettlements(column),
-    columnSums: findColumnSums(column),
-    spelledValues: spelledNumbers.map(number => number * 10 ** getCurrencyExponent(currency)),
-    isGrossValue: createTaxCheck(prices),
-  };
-}
-
-function scorePrice(price: Price, { document, currency, isScreenshot }: TotalInput): number {
+function scorePrice(
+  price: Price,
+  { document, prices, currency, isScreenshot }: TotalInput
+): number {
   const { row, number, isRoleCertain } = price;
   // A till prints the amount due as the balance, and a bank prints what is left.
   const role = isScreenshot && price.role === 'balance' ? 'informational' : price.role;
   const isLarge = getTextHeight(row, number) >= LARGE_TEXT_RATIO * document.textHeight;
+  const canBeHeadline = isScreenshot && !hasRole({ role, isRoleCertain }, NON_TOTAL_ROLES);
   return scoreFeatures(PRICE_WEIGHTS, {
     roleScore: role ? ROLE_SCORES[role] * (isRoleCertain ? 1 : UNCERTAIN_ROLE_FACTOR) : 0,
     isLarge,
-    isScreenHeadline:
-      isScreenshot &&
-      !hasRole(price, NON_TOTAL_ROLES) &&
-      role !== 'informational' &&
-      (isLarge || number.sign !== null),
+    isScreenHeadline: canBeHeadline && (isLarge || number.sign !== null),
+    isFirstOnScreen: canBeHeadline && price === prices[0],
     isOtherCurrency: number.currencies.length > 0 && !number.currencies.includes(currency),
+    lacksDecimals: price.lacksDecimals,
     ocrDoubt: 1 - getConfidence(row, number),
   });
 }
 
-/** Returns the prices below the adjustments of `sum` that print its result. */
-function findResults({ adjustments, value }: AdjustedSum, prices: readonly Price[]): Price[] {
-  const lastRowIndex = adjustments.at(-1)?.row.index ?? 0;
+/** Returns the prices that print the result of `sum`: below its terms, or anywhere on a screen. */
+function findResults(sum: AdjustedSum, { prices, isScreenshot }: Evidence): Price[] {
+  const lastRowIndex = isScreenshot ? -1 : (sum.adjustments.at(-1)?.row.index ?? 0);
   return prices.filter(
-    price =>
-      price.value === value && price.row.index > lastRowIndex && price.role !== 'informational'
+    ({ value, row, role }) =>
+      value === sum.value && row.index > lastRowIndex && role !== 'informational'
   );
 }
 
-/** True if a tax, tip, discount or rounding turns `value` into a later total or payment. */
-function isAdjustedFurther(value: number, { sums, prices, settlements }: Evidence): boolean {
-  return sums.some(
-    sum =>
-      sum.baseValue === value &&
-      (settlements.some(settlement => settlement.value === sum.value) ||
-        findResults(sum, prices).some(price =>
-          hasRole(price, ['amountDue', 'total', 'paid', 'amount', 'rounding'])
-        ))
+/** Among unlabelled numbers a sum can be a coincidence, so its terms or its result need a label. */
+function isLabelledSum(sum: AdjustedSum, evidence: Evidence): boolean {
+  const hasLabelledTerms = sum.adjustments.every(({ role }) => role !== null);
+  return (
+    evidence.settlements.some(({ value }) => value === sum.value) ||
+    findResults(sum, evidence).some(
+      price =>
+        hasRole(price, RESULT_ROLES) ||
+        (hasLabelledTerms && price.isLastInRow && sum.value > sum.baseValue)
+    )
+  );
+}
+
+/** True if adjustments and another total follow `price` before the payment, whatever they sum to. */
+function isAboveFinalTotal(price: Price, { column }: Evidence): boolean {
+  const below = column.filter(({ row, value }) => row.index > price.row.index && value > 0);
+  const nextIndex = below.findIndex(other =>
+    hasCertainRole(other, [...TOTAL_ROLES, ...PAYMENT_ROLES])
+  );
+  const next = below[nextIndex];
+  const isAdjusted = below.slice(0, nextIndex).some(other => hasRole(other, ADJUSTMENT_ROLES));
+  return (
+    next !== undefined && next.value !== price.value && hasRole(next, TOTAL_ROLES) && isAdjusted
   );
 }
 
 function scoreValue(value: number, evidence: Evidence): TotalCandidate {
-  const { prices, items, settlements } = evidence;
+  const { prices, items, sums, settlements, isScreenshot } = evidence;
   const ownPrices = prices.filter(price => price.value === value);
   const [best] = sortByScore(
     ownPrices.map(price => ({ price, score: scorePrice(price, evidence) }))
   );
-  const sum = evidence.sums.find(
-    candidate =>
-      candidate.value === value && (!best || findResults(candidate, ownPrices).length > 0)
+  const repeats = ownPrices.filter(({ row }) => row !== best?.price.row);
+  const otherItems = items.filter(({ price }) => price.row !== best?.price.row);
+  const sum = sums.find(
+    other => other.value === value && (!best || findResults(other, evidence).length > 0)
   );
-  const summaryRows = new Set(ownPrices.filter(price => price.role !== null).map(({ row }) => row));
-  const otherItems = items.filter(item => item.price !== best?.price);
+  const cashSettlements = settlements.filter(({ changeValue }) => changeValue > 0);
+
   const confirmations = {
     isTenderedMinusChange: settlements.some(settlement => settlement.value === value),
     isAdjustedSubtotal: sum !== undefined,
@@ -162,16 +148,19 @@ function scoreValue(value: number, evidence: Evidence): TotalCandidate {
       (!sum && evidence.columnSums.some(price => price.value === value)),
     isSpelledOut: evidence.spelledValues.includes(value),
     isGrossOfTax: evidence.isGrossValue(value),
-    isRepeated: summaryRows.size > 0 && ownPrices.some(({ row }) => row !== best?.price.row),
+    isRepeated: repeats.length > 0 && ownPrices.some(({ role }) => role !== null),
   };
   const valueScore = scoreFeatures(VALUE_WEIGHTS, {
-    isAlsoPaid: ownPrices.some(price => price !== best?.price && price.role === 'paid'),
-    isLargest: prices.every(price => price.value <= value || hasRole(price, NON_TOTAL_ROLES)),
-    isBelowAnItem: !sum && items.some(item => item.amountMinor > value),
-    isAdjustedFurther: !confirmations.isTenderedMinusChange && isAdjustedFurther(value, evidence),
-    isOverpayment: settlements.some(
-      ({ tenderedValue, changeValue }) => tenderedValue === value && changeValue > 0
-    ),
+    isAlsoPaid: repeats.some(price => hasRole(price, PAYMENT_ROLES)),
+    isLargest:
+      !isScreenshot &&
+      prices.every(price => price.value <= value || hasRole(price, NON_TOTAL_ROLES)),
+    isBelowAnItem: !isScreenshot && !sum && items.some(item => item.amountMinor > value),
+    isAdjustedFurther:
+      cashSettlements.every(settlement => settlement.value !== value) &&
+      sums.some(other => other.baseValue === value && isLabelledSum(other, evidence)),
+    isAboveFinalTotal: ownPrices.slice(-1).some(price => isAboveFinalTotal(price, evidence)),
+    isOverpayment: cashSettlements.some(({ tenderedValue }) => tenderedValue === value),
     isUnprinted: !best,
   });
   return {

@@ -1,9 +1,10 @@
 import type { Candidate, DraftField } from '@homnay/contracts';
 
-import { getConfidence } from '../layout';
+import { getConfidence, getRowSpan } from '../layout';
 import { hasRole, PAYMENT_ROLES, toCandidate, TOTAL_ROLES, type Role } from '../prices';
 import { buildField, isDecisive, listAlternatives } from '../ranking';
-import { rankTotals, type TotalCandidate, type TotalInput } from './rankTotals';
+import type { TotalInput } from './evidence';
+import { rankTotals, type TotalCandidate } from './rankTotals';
 
 export interface TotalSelection {
   field: DraftField<number | null>;
@@ -22,68 +23,66 @@ const CLOSING_ROLES: readonly Role[] = [
 /** Rows below the last price that can still belong to a cut-off item. */
 const MAX_CROPPED_TRAILING_ROW_COUNT = 2;
 const MIN_SCORE = 2;
-const MIN_ALTERNATIVE_SCORE = -1;
-const CONFIRMED = { minScore: 5, minMargin: 2.5 };
-const UNCONFIRMED = { minScore: 3.4, minMargin: 3 };
-const MIN_UNCONFIRMED_OCR_CONFIDENCE = 0.9;
+const MIN_ALTERNATIVE_SCORE = -2;
+const CONFIRMED_CONFIDENCE = { minScore: 5, minMargin: 2.5 };
+const UNCONFIRMED_CONFIDENCE = { minScore: 3.2, minMargin: 3 };
+const MIN_LEGIBLE_OCR_CONFIDENCE = 0.85;
 
 function detectCropping(
-  { document, prices, isScreenshot }: TotalInput,
-  best: TotalCandidate
+  best: TotalCandidate,
+  { document, prices, items, isScreenshot }: TotalInput
 ): boolean {
   const trailingRowCount = document.rows.length - 1 - (prices.at(-1)?.row.index ?? 0);
+  const isConfirmed = best.confirmationCount > 0;
   const hasClosingRow = prices.some(
-    price => hasRole(price, CLOSING_ROLES) && (price.isRoleCertain || best.confirmationCount > 0)
+    price => hasRole(price, CLOSING_ROLES) && (price.isRoleCertain || isConfirmed)
   );
-  // A number without a readable label is no item, and may be the total in another script.
-  const isUnnamed =
-    best.price !== undefined &&
-    !/[a-z]{3}/i.test(best.price.row.text.slice(0, best.price.number.start));
-  const isSelfEvident =
-    isUnnamed &&
-    (prices.length === 1 || best.confirmationCount > 0) &&
-    best.price?.row.numbers.length === 1;
-  return (
-    !isScreenshot &&
-    !hasClosingRow &&
-    !isSelfEvident &&
-    trailingRowCount <= MAX_CROPPED_TRAILING_ROW_COUNT
+  if (isScreenshot || hasClosingRow || trailingRowCount > MAX_CROPPED_TRAILING_ROW_COUNT)
+    return false;
+
+  // A sum without a legible name can be the total of a receipt in another script.
+  const isNamed = items.some(
+    ({ price, name }) =>
+      price.row === best.price?.row &&
+      /\p{Script=Latin}{2}/u.test(name) &&
+      getConfidence(price.row, getRowSpan(price.row)) >= MIN_LEGIBLE_OCR_CONFIDENCE
   );
+  const isSelfEvident = best.price?.role === null && (prices.length === 1 || isConfirmed);
+  return !isSelfEvident || (isNamed && best.confirmationCount < 2);
 }
 
-/** A total that was read once, with nothing to check it against, has to be clearly legible. */
+/** A total with nothing to check it against has to be clearly legible. */
 function isConfident(ranked: readonly TotalCandidate[], { prices }: TotalInput): boolean {
   const [best] = ranked;
   if (!best?.price) return false;
-  if (best.confirmationCount > 0) return isDecisive(ranked, CONFIRMED);
+  if (best.confirmationCount > 0) return isDecisive(ranked, CONFIRMED_CONFIDENCE);
   const hasFailedCheck = prices.some(price => hasRole(price, ['subtotal', 'change']));
-  const ocrConfidence = getConfidence(best.price.row, best.price.number);
-  return (
-    !hasFailedCheck &&
-    ocrConfidence >= MIN_UNCONFIRMED_OCR_CONFIDENCE &&
-    isDecisive(ranked, UNCONFIRMED)
-  );
+  const isLegible = getConfidence(best.price.row, best.price.number) >= MIN_LEGIBLE_OCR_CONFIDENCE;
+  return !hasFailedCheck && isLegible && isDecisive(ranked, UNCONFIRMED_CONFIDENCE);
 }
 
+function isSupported(best: TotalCandidate, { prices, isScreenshot }: TotalInput): boolean {
+  const isOnlyValue = prices.every(
+    ({ value, role }) => [0, best.value].includes(value) || role === 'informational'
+  );
+  return best.score >= MIN_SCORE || isOnlyValue || isScreenshot;
+}
+
+function locateTotal({ price, value }: TotalCandidate): Candidate<number> {
+  return price ? toCandidate(price) : { value, boxes: [] };
+}
+
+/** Leaves the total empty where nothing supports one. The best guesses are then alternatives. */
 export function selectTotal(input: TotalInput): TotalSelection {
   const ranked = rankTotals(input).filter(({ score }) => score >= MIN_ALTERNATIVE_SCORE);
-  const candidates = ranked.map(({ price, value }): Candidate<number> =>
-    price ? toCandidate(price) : { value, boxes: [] }
-  );
   const [best] = ranked;
-  const isCropped = best !== undefined && detectCropping(input, best);
-  if (
-    best &&
-    !isCropped &&
-    (best.score >= MIN_SCORE || ranked.length === 1 || input.isScreenshot)
-  ) {
-    return {
-      field: buildField(candidates, isConfident(ranked, input), null),
-      candidate: best,
-      isCropped,
-    };
+  const isCropped = best !== undefined && detectCropping(best, input);
+  if (best && !isCropped && isSupported(best, input)) {
+    const field = buildField(ranked.map(locateTotal), isConfident(ranked, input), null);
+    return { field, candidate: best, isCropped };
   }
-  const alternatives = isCropped ? [] : listAlternatives(candidates);
+  const guesses = ranked.filter(({ confirmationCount }) => !isCropped || confirmationCount > 0);
+  const alternatives = listAlternatives(guesses.map(locateTotal));
   return {
     field: { value: null, boxes: [], isConfident: false, alternatives },
     candidate: undefined,

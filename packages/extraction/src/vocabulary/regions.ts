@@ -162,6 +162,18 @@ export const REGION_NAMES: Record<Region, PhraseList> = {
   NG: 'nigeria, lagos, abuja',
 };
 
+/** Words that are usual in a region and occur elsewhere too. */
+export const REGION_HINTS: Partial<Record<Region, PhraseList>> = {
+  US: 'tax, tip, gratuity, server, check, guests',
+  GB: 'vat, till, ltd',
+  IE: 'vat',
+  CA: 'gst, server',
+  AU: 'gst',
+  NZ: 'gst',
+  SG: 'gst, nets',
+  MY: 'gst, jalan, rounding',
+};
+
 const NORTH_AMERICAN_PHONE = /(?<![\d-])(?:\([2-9]\d\d\)[ -]?|[2-9]\d\d[ .-])[2-9]\d\d[.-]\d{4}\b/;
 const US_STATE_AND_ZIP_CODE =
   /(?<![A-Z])(?:A[KLRZ]|C[AOT]|DC|FL|GA|HI|I[ALN]|K[SY]|LA|M[ADEINOST]|N[CDEHJMVY]|O[HKR]|PA|RI|S[CD]|T[NX]|UT|V[AT]|W[AIVY])[ .,]{0,2}\d{5}(?:-\d{4})?$/;

@@ -3,14 +3,14 @@ import type { Vocabulary } from '../types';
 export const ENGLISH: Vocabulary = {
   amountDue: `grand total, total due, amount due, amt due, balance due, bal due, total payable,
     amount payable, net payable, payable, to pay, balance to pay, please pay, you pay, nett total,
-    net total, total net, nett, final total, rounded total, total rounded, order total, check total,
+    nett, final total, rounded total, total rounded, order total, check total,
     bill total, total charged, amount charged, total bill, total amount, total amt, payment due`,
   total:
-    'total, totals, ttl, tot, totl, tota, otal, total sales, total sale, total fare, total price',
+    'total, totals, ttl, tot, totl, tota, otal, total sales, total sale, total fare, total price, net total, total net',
   amount: `amount, amt, sale, purchase, fare, price, due, charge, charged, parking fee, entry fee,
-    admission, gross, fuel sale, withdrawal, sum of`,
+    admission, gross, fuel sale, withdrawal, sum of, net amount, net amt`,
   subtotal: `subtotal, sub ttl, subttl, sub tot, subtl, sbtl, item total, items total, food total,
-    merchandise, net amount, net amt, net sales, gross amount, taxable, vatable`,
+    merchandise, net sales, gross amount, taxable, vatable`,
   discount: `discount, discounts, disc, coupon, voucher, promo, promotion, rebate, markdown, off,
     saving`,
   tax: `tax, taxes, sales tax, state tax, local tax, city tax, service tax, vat, gst, hst, pst, qst,
@@ -94,12 +94,12 @@ export const ENGLISH: Vocabulary = {
     entrees, desserts, sides, specials, quotation, special offer`,
 
   date: `date, dated, invoice date, order date, transaction date, payment date, date paid, issued,
-    date of issue, paid on, closed, exit`,
+    date of issue, paid on, exit`,
   otherDate: `expiry, expires, expire, expiration, exp, valid, until, thru, due date, due by,
     best before, use by, return by, before, arrival, check in, estimated, delivery date, birth, dob,
     period, since, entry, doors, boarding, ends, rsvp, effective`,
   start: 'start, starts, begins, showtime, show, time, when, departure, departs, kick off',
   yesterday: 'yesterday',
   neutral: `exchange, cash carry, cash and carry, cashew, gift card, non refundable, no refund,
-    refundable, refund policy, self service, customer service, service station, tax free`,
+    refundable, refund policy, welcome to our, self service, customer service, service station, tax free`,
 };

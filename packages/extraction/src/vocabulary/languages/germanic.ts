@@ -5,7 +5,8 @@ export const GERMAN: Vocabulary = {
     rechnungsbetrag, rechnungssumme, gesamtpreis`,
   total: 'summe, gesamt, bonsumme, insgesamt',
   amount: 'betrag, brutto, bruttoumsatz, umsatz, preis, fahrpreis, parkgebühr',
-  subtotal: 'zwischensumme, zw summe, zwischentotal, netto, nettobetrag, nettoumsatz, warenwert',
+  subtotal:
+    'zwischensumme, zw summe, zwischentotal, netto, total netto, nettobetrag, nettoumsatz, warenwert',
   discount: 'rabatt, nachlass, gutschein, preisvorteil, skonto, aktion',
   tax: 'mwst, ust, mehrwertsteuer, umsatzsteuer, steuer, kurtaxe',
   tip: 'trinkgeld',

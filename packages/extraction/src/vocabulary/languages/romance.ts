@@ -44,7 +44,7 @@ export const FRENCH: Vocabulary = {
 export const SPANISH: Vocabulary = {
   amountDue: 'a pagar, total a pagar, importe total, monto total, total factura, gran total',
   amount: 'importe, monto, valor, precio, tarifa, venta',
-  subtotal: 'base imponible, base, neto, op gravada',
+  subtotal: 'base imponible, base, neto, total neto, op gravada',
   discount: 'descuento, dto, dcto, promoción',
   tax: 'iva, igv, igic, itbis, impuesto, impuestos, cuota',
   tip: 'propina, servicio',

@@ -31,7 +31,7 @@ export const VIETNAMESE: Vocabulary = {
 
   legalForm: 'công ty, cty, tnhh, cổ phần, dntn, hộ kinh doanh',
   businessType: `nhà hàng, quán, tiệm, cửa hàng, siêu thị, tạp hóa, bách hóa, cà phê, trà sữa, phở,
-    nhà thuốc, nhà sách, khách sạn, bãi xe, phòng khám, nha khoa, bệnh viện, điện lực, rạp`,
+    nhà thuốc, quầy thuốc, nhà sách, khách sạn, bãi xe, phòng khám, nha khoa, bệnh viện, điện lực, rạp`,
   seller: 'đơn vị bán hàng, đơn vị bán, tên người bán, tên cửa hàng, chào mừng đến với',
   buyer: 'khách hàng, người mua, người mua hàng, tên đơn vị, bệnh nhân, họ tên, hành khách',
   payee: `đến, tới, người nhận, tên người nhận, người thụ hưởng, tên người thụ hưởng, người hưởng,

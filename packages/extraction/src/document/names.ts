@@ -1,9 +1,9 @@
 import type { Candidate } from '@homnay/contracts';
 import type { TextSpan } from '@homnay/core';
 
-import { countLetters, findTerm, type Row } from '../document';
 import { getBoxes, getRowSpan, getText, getTitle } from '../layout';
 import type { Tag } from '../vocabulary';
+import { countLetters, hasTag, type Row } from './row';
 
 /** A span that can name a merchant, a person or an event. */
 export interface Name {
@@ -14,6 +14,7 @@ export interface Name {
 
 const MIN_LETTER_COUNT = 2;
 const MAX_NAME_LENGTH = 200;
+const MIN_FREE_LABEL_LENGTH = 6;
 
 const LEADING_DECORATION = /^[^\p{L}\d]*/u;
 // A registration number, a store number or a phone number, and whatever follows it.
@@ -44,17 +45,30 @@ function getSpanUntilValue(row: Row, start: number): TextSpan {
   return { start, end: Math.min(row.text.length, ...ends) };
 }
 
-/** Finds the names that follow a label with one of `tags`, in its row or in the next. */
+/** A short word such as `to` is a label only at the start of a row or right after a value. */
+function isLabel(row: Row, term: TextSpan): boolean {
+  const isAfterAmount = row.numbers.some(({ end }) => end + 1 === term.start);
+  const isAfterTerm = row.terms.some(({ end }) => end + 1 === term.start);
+  const isFirst = countLetters(row.text.slice(0, term.start)) === 0;
+  return isFirst || isAfterAmount || isAfterTerm || term.end - term.start >= MIN_FREE_LABEL_LENGTH;
+}
+
+function readNameAfter(rows: readonly Row[], row: Row, label: TextSpan): Name[] {
+  // A bilingual form repeats the label in brackets.
+  const translation = /^ ?\([^)]*\)/.exec(row.text.slice(label.end))?.[0] ?? '';
+  const names = readName(row, getSpanUntilValue(row, label.end + translation.length));
+  const nextRow = rows[row.index + 1];
+  if (names.length > 0 || !nextRow || nextRow.cells.length > 1) return names;
+  return readName(nextRow, getSpanUntilValue(nextRow, 0));
+}
+
+/** Finds the names that follow a label with one of `tags`, in its row or alone in the next. */
 export function findLabelledNames(rows: readonly Row[], tags: readonly Tag[]): Name[] {
-  return rows.flatMap(row => {
-    const label = findTerm(row, tags);
-    if (!label) return [];
-    // A bilingual form repeats the label in brackets.
-    const translation = /^ ?\([^)]*\)/.exec(row.text.slice(label.end))?.[0] ?? '';
-    const names = readName(row, getSpanUntilValue(row, label.end + translation.length));
-    const nextRow = rows[row.index + 1];
-    return names.length > 0 || !nextRow ? names : readName(nextRow, getSpanUntilValue(nextRow, 0));
-  });
+  return rows.flatMap(row =>
+    row.terms
+      .filter(term => hasTag(row, tags, term) && isLabel(row, term))
+      .flatMap(label => readNameAfter(rows, row, label))
+  );
 }
 
 export function toNameCandidate({ row, span, text }: Name): Candidate<string> {

@@ -1,0 +1,61 @@
+import type { TextDraft, TransactionDraft } from '@homnay/contracts';
+
+import type { Analysis } from './analysis';
+import {
+  extractCategoryKey,
+  extractCounterparty,
+  extractDates,
+  extractMerchant,
+  extractPaymentMethod,
+  extractTransactionType,
+} from './fields';
+import { extractLineItems, reconcileItems } from './items';
+import { hasRole, toCandidate, TOTAL_ROLES } from './prices';
+import { extractBreakdown, selectTotal } from './total';
+
+export function buildTransactionDraft(
+  kind: TransactionDraft['kind'],
+  textDraft: TextDraft,
+  analysis: Analysis
+): TransactionDraft {
+  const { document, locale, prices } = analysis;
+  const { rows } = document;
+  const isScreenshot = kind === 'payment';
+  // Of screens, only orders and rides list items, and those end in a total.
+  const hasItems = !isScreenshot || prices.some(price => hasRole(price, TOTAL_ROLES));
+  const listedItems = hasItems ? extractLineItems(rows, prices) : [];
+  const total = selectTotal({
+    document,
+    prices,
+    items: listedItems,
+    currency: locale.currency.value,
+    isScreenshot,
+  });
+  const totalPrice = total.candidate?.price;
+  const items =
+    totalPrice && hasItems ? reconcileItems(rows, listedItems, totalPrice) : listedItems;
+  const transactionType = extractTransactionType(rows, totalPrice, isScreenshot);
+  const merchant = isScreenshot
+    ? extractCounterparty(document, transactionType.value, totalPrice?.row)
+    : extractMerchant(document, prices);
+  const { date, dates } = extractDates(analysis, 'past');
+
+  return {
+    ...textDraft,
+    kind,
+    defects: total.isCropped
+      ? [...new Set([...textDraft.defects, 'cropped' as const])]
+      : textDraft.defects,
+    transactionType,
+    currency: locale.currency,
+    total: total.field,
+    date,
+    merchant,
+    ...extractBreakdown(prices, items, total.candidate),
+    paymentMethod: extractPaymentMethod(rows, prices),
+    categoryKey: extractCategoryKey(rows, merchant.value, transactionType.value),
+    lineItems: items.map(({ price, ...item }) => item),
+    amounts: prices.filter(({ value }) => value > 0).map(toCandidate),
+    dates,
+  };
+}
