@@ -1,1 +1,3 @@
 export { NotificationPermissionNotice } from './NotificationPermissionNotice';
+export { useNotificationRouting } from './useNotificationRouting';
+export { useReminderScheduler } from './useReminderScheduler';
