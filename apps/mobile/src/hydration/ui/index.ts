@@ -1,1 +1,9 @@
+export { DrinkGrid } from './DrinkGrid';
 export { DRINK_ICONS } from './drinkIcons';
+export { DrinkList } from './DrinkList';
+export { DrinkSheet } from './DrinkSheet';
+export { useWaterProgress } from './useWaterProgress';
+export { WaterHistory } from './WaterHistory';
+export { WaterRing } from './WaterRing';
+export { WaterSettingsEditor } from './WaterSettingsEditor';
+export { WaterSummary } from './WaterSummary';

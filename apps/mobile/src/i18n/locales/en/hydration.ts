@@ -35,6 +35,8 @@ export const hydration = {
     title: 'Today’s drinks',
     empty: 'Nothing yet today. Tap a drink above to add it.',
     delete: 'Delete {{drink}} at {{time}}',
+    deleted: '{{drink}} deleted',
+    undo: 'Undo',
   },
   history: {
     title: 'History',

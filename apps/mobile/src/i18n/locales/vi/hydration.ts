@@ -37,6 +37,8 @@ export const hydration: Translation<typeof source> = {
     title: 'Đã uống hôm nay',
     empty: 'Hôm nay chưa có gì. Chạm vào một đồ uống ở trên để thêm.',
     delete: 'Xóa {{drink}} lúc {{time}}',
+    deleted: 'Đã xóa {{drink}}',
+    undo: 'Hoàn tác',
   },
   history: {
     title: 'Lịch sử',
