@@ -1,5 +1,5 @@
-import type { CalendarEvent, LocalDateTime } from '@homnay/contracts';
-import { addLocalMinutes, normalizeReminderMin } from '@homnay/core';
+import type { CalendarDate, CalendarEvent, LocalDateTime } from '@homnay/contracts';
+import { addLocalMinutes, joinDateTime } from '@homnay/core';
 
 import type { Services } from '../native';
 
@@ -26,7 +26,17 @@ export function buildEvent(
     allDay,
     repeat,
     repeatUntil: null,
-    reminderMin: reminderMin && normalizeReminderMin(reminderMin, allDay),
+    reminderMin,
     exceptions: [],
   };
+}
+
+/** The editor's initial values: no title, and a start on `date` at the clock's next full hour. */
+export function buildBlankEvent(
+  services: Pick<Services, 'clock' | 'generateId'>,
+  date: CalendarDate
+): CalendarEvent {
+  const hour = Math.min(services.clock.now().getHours() + 1, 23);
+  const start = addLocalMinutes(joinDateTime(date, '00:00'), hour * 60);
+  return buildEvent(services, { title: '', start, allDay: false });
 }

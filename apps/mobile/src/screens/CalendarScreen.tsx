@@ -1,6 +1,43 @@
-import { Screen } from '@homnay/design';
+import type { CalendarDate } from '@homnay/contracts';
+import { Button, IconButton, Screen } from '@homnay/design';
+import { Plus } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function CalendarScreen(): ReactElement {
-  return <Screen title="Calendar" />;
+import { DayList, MonthView } from '../calendar/ui';
+import type { TabScreenProps } from '../routes';
+import { useToday } from '../state';
+
+export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const date = route.params?.date ?? today;
+
+  // Today is stored as no date, so that the selection rolls over at midnight.
+  function selectDate(selectedDate: CalendarDate): void {
+    navigation.setParams({ date: selectedDate === today ? undefined : selectedDate });
+  }
+
+  return (
+    <Screen
+      variant="tab"
+      title={t('common.tabs.Calendar')}
+      actions={
+        <>
+          {date !== today && (
+            <Button variant="ghost" label={t('common.today')} onPress={() => selectDate(today)} />
+          )}
+          <IconButton
+            variant="primary"
+            icon={Plus}
+            label={t('calendar.addEvent')}
+            onPress={() => navigation.navigate('EventEditor', { date })}
+          />
+        </>
+      }
+    >
+      <MonthView selectedDate={date} onSelect={selectDate} />
+      <DayList date={date} />
+    </Screen>
+  );
 }

@@ -1,0 +1,50 @@
+import type { CalendarDate, YearMonth } from '@homnay/contracts';
+import { addCalendarDays, getMonthRange, getYearMonth } from '@homnay/core';
+import { Column, MonthGrid } from '@homnay/design';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MonthStepper } from '../../components';
+import { useFormatters } from '../../i18n';
+import { useStoreQuery, useToday } from '../../state';
+import { countMonthOccurrences } from '../queries';
+
+const REFERENCE_MONDAY = '2024-01-01';
+const REFERENCE_WEEK = Array.from({ length: 7 }, (_, index) =>
+  addCalendarDays(REFERENCE_MONDAY, index)
+);
+
+interface MonthViewProps {
+  selectedDate: CalendarDate;
+  onSelect: (date: CalendarDate) => void;
+}
+
+export function MonthView({ selectedDate, onSelect }: MonthViewProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const today = useToday();
+  const month = getYearMonth(selectedDate);
+  const counts = useStoreQuery(['occurrenceCounts', month], db => countMonthOccurrences(db, month));
+  const getCount = (date: CalendarDate): number => counts.data?.[date] ?? 0;
+
+  function selectMonth(nextMonth: YearMonth): void {
+    onSelect(nextMonth === getYearMonth(today) ? today : getMonthRange(nextMonth).from);
+  }
+
+  return (
+    <Column>
+      <MonthStepper month={month} onChange={selectMonth} />
+      <MonthGrid
+        month={month}
+        today={today}
+        selectedDate={selectedDate}
+        weekdayLabels={REFERENCE_WEEK.map(date => formatDate(date, 'weekday'))}
+        getDayLabel={date =>
+          t('calendar.dayLabel', { date: formatDate(date, 'full'), count: getCount(date) })
+        }
+        getDotCount={getCount}
+        onSelect={onSelect}
+      />
+    </Column>
+  );
+}
