@@ -8,9 +8,6 @@ export const home: Translation<typeof source> = {
   chat: 'Trò chuyện',
   noEvents: 'Hôm nay không có sự kiện',
   ongoing: 'Tiếp diễn',
-  moreEvents_other: 'Còn {{count, number}} sự kiện nữa',
-  income: 'Thu',
-  expense: 'Chi',
   addFirstWallet: 'Thêm ví đầu tiên',
   addFirstWalletHint: 'Để xem tiền vào và tiền ra mỗi tháng.',
 };
