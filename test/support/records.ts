@@ -1,4 +1,4 @@
-import type { Transaction, Wallet } from '@homnay/contracts';
+import type { Payload, Transaction, Wallet } from '@homnay/contracts';
 
 export function buildTestWallet(overrides: Partial<Wallet> = {}): Wallet {
   return {
@@ -33,6 +33,19 @@ export function buildTestTransaction(overrides: Partial<Transaction> = {}): Tran
     splitId: null,
     source: 'manual',
     createdAt: 0,
+    ...overrides,
+  };
+}
+
+export function buildTestProfile(overrides: Partial<Payload<'profile'>> = {}): Payload<'profile'> {
+  return {
+    language: 'en',
+    baseCurrency: 'VND',
+    weightKg: null,
+    activity: 'low',
+    wakeTime: '07:00',
+    sleepTime: '23:00',
+    personality: 'friendly',
     ...overrides,
   };
 }
