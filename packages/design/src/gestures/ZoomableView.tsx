@@ -8,24 +8,31 @@ import {
   useSimultaneousGestures,
 } from 'react-native-gesture-handler';
 import { Column, IconButton } from '../primitives';
-import { radii, spacing } from '../tokens';
+import { radii, sizes, spacing } from '../tokens';
 import { useTheme } from '../useTheme';
 import { useDragGesture } from './useDragGesture';
 import {
   constrainTransform,
   fitContent,
+  focusRegion,
   MAX_SCALE,
   MIN_SCALE,
   scaleTransform,
+  type Region,
   type Size,
   type Transform,
 } from './zoomGeometry';
 
 const BUTTON_ZOOM_FACTOR = 2;
+/** Keeps a focused region clear of the zoom buttons. */
+const FOCUS_MARGIN = sizes.control + spacing.sm;
+const IDENTITY_TRANSFORM: Transform = { scale: MIN_SCALE, x: 0, y: 0 };
 
 interface ZoomableViewProps {
   /** The content's width over its height. Without it the content fills the viewport. */
   aspectRatio?: number;
+  /** The region whose width fills the viewport. A new region overrides the user's zoom. */
+  focus?: Region;
   zoomInLabel: string;
   zoomOutLabel: string;
   /** Must size the viewport, with `height` or `flex`. */
@@ -36,6 +43,7 @@ interface ZoomableViewProps {
 
 export function ZoomableView({
   aspectRatio,
+  focus,
   zoomInLabel,
   zoomOutLabel,
   style,
@@ -43,12 +51,21 @@ export function ZoomableView({
 }: ZoomableViewProps): ReactElement {
   const { colors } = useTheme();
   const [viewport, setViewport] = useState<Size>({ width: 0, height: 0 });
-  const [transform, setTransform] = useState<Transform>({ scale: MIN_SCALE, x: 0, y: 0 });
+  const [userZoom, setUserZoom] = useState<{ focusKey: string; transform: Transform }>();
   const content = aspectRatio ? fitContent(viewport, aspectRatio) : viewport;
-  const { scale, x, y } = constrainTransform(transform, content, viewport);
+  const focusKey = JSON.stringify(focus ?? null);
+  const baseTransform = focus
+    ? focusRegion(focus, content, viewport.width - 2 * FOCUS_MARGIN)
+    : IDENTITY_TRANSFORM;
+  const { scale, x, y } = resolveTransform(userZoom);
+
+  function resolveTransform(zoom: typeof userZoom): Transform {
+    const transform = zoom?.focusKey === focusKey ? zoom.transform : baseTransform;
+    return constrainTransform(transform, content, viewport);
+  }
 
   function updateTransform(update: (current: Transform) => Transform): void {
-    setTransform(current => update(constrainTransform(current, content, viewport)));
+    setUserZoom(current => ({ focusKey, transform: update(resolveTransform(current)) }));
   }
 
   function zoomContent(factor: number, focalPoint = { x: 0, y: 0 }): void {
@@ -69,10 +86,11 @@ export function ZoomableView({
     },
   });
   const gesture = useSimultaneousGestures(pinchGesture, dragGesture);
+  // Laying the content out at the base scale keeps its images and borders sharp there.
   const contentStyle = {
-    height: content.height,
-    width: content.width,
-    transform: [{ translateX: x }, { translateY: y }, { scale }],
+    height: content.height * baseTransform.scale,
+    width: content.width * baseTransform.scale,
+    transform: [{ translateX: x }, { translateY: y }, { scale: scale / baseTransform.scale }],
   };
 
   // An Android modal is outside the app's gesture root, so the viewer brings its own.

@@ -18,6 +18,12 @@ export interface Transform extends Point {
   scale: number;
 }
 
+/** Fractions of the content. */
+export interface Region extends Size {
+  left: number;
+  top: number;
+}
+
 /** Returns the largest size with `aspectRatio` that fits inside `viewport`. */
 export function fitContent(viewport: Size, aspectRatio: number): Size {
   const width = Math.min(viewport.width, viewport.height * aspectRatio);
@@ -44,4 +50,14 @@ export function constrainTransform(
   const maxX = Math.max(0, content.width * scale - viewport.width) / 2;
   const maxY = Math.max(0, content.height * scale - viewport.height) / 2;
   return { scale, x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY) };
+}
+
+/** Centres `region` at the scale that makes it `targetWidth` wide. */
+export function focusRegion(region: Region, content: Size, targetWidth: number): Transform {
+  const scale = clamp(targetWidth / (region.width * content.width), MIN_SCALE, MAX_SCALE);
+  return {
+    scale,
+    x: (0.5 - region.left - region.width / 2) * content.width * scale,
+    y: (0.5 - region.top - region.height / 2) * content.height * scale,
+  };
 }
