@@ -1,5 +1,6 @@
 export { defineLocalValue } from './localValue';
-export { findRecord, selectRecords } from './records';
+export { findRecord, listRecordsById, selectRecords } from './records';
+export type { DraftItem, ScanEdits, ScanFailure } from './scanTables';
 export { openStore } from './store';
 export type { Commit, Store, StoreTransaction, TrackedResult } from './store';
 export type { Database, DatabaseReader, Tables } from './tables';

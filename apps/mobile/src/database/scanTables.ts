@@ -1,3 +1,62 @@
+import type {
+  ActionResult,
+  CurrencyCode,
+  DraftEdits,
+  ImageDefect,
+  LineItem,
+  ScanDraft,
+  TimeOfDay,
+} from '@homnay/contracts';
+import type { Money, RateQuote } from '@homnay/core';
+
+import type { JsonColumn } from './rowCodec';
+
+export interface DraftItem extends LineItem {
+  /** Null follows the draft's category. */
+  categoryId: string | null;
+  /** True for an item that is not the user's own. */
+  isExcluded: boolean;
+}
+
+/** What the user set on a draft. Amounts keep the currency in which they were entered. */
+export interface ScanEdits extends Omit<DraftEdits, 'amountMinor' | 'time'> {
+  total?: Money;
+  itemList?: { currency: CurrencyCode; items: DraftItem[] };
+  rate?: RateQuote;
+  /** Null makes an all-day event. */
+  time?: TimeOfDay | null;
+  /** Makes a transaction draft of an image that was classified as text or as an event. */
+  isTransaction?: boolean;
+}
+
+export interface ScanFailure {
+  reason:
+    | 'cancelled'
+    | 'corrupt'
+    | 'credits'
+    | 'noText'
+    | 'server'
+    | 'timeout'
+    | 'tooLarge'
+    | 'unreachable'
+    | 'unsupported';
+  defects: ImageDefect[];
+}
+
 export interface ScanTables {
-  scan: { id: string; mediaUrl: string; createdAt: number };
+  scan: {
+    /** Also the `requestId` of every attempt, so that the server charges a photo once. */
+    id: string;
+    mediaUrl: string;
+    imageHash: string;
+    caption: string;
+    createdAt: number;
+    updatedAt: number;
+    status: 'queued' | 'failed' | 'scanned' | 'saved' | 'attached' | 'discarded';
+    failureJson: JsonColumn<ScanFailure | null>;
+    resultJson: JsonColumn<ActionResult | null>;
+    editsJson: JsonColumn<ScanEdits>;
+    /** What the server read. It is written once. */
+    readingJson: JsonColumn<ScanDraft | null>;
+  };
 }

@@ -1,4 +1,4 @@
-export { parseAmountField } from './amountInput';
+export { parseAmountField, parseBalanceField } from './amountInput';
 export { listBudgetStatuses, type BudgetStatus } from './budgets';
 export { buildTransaction, ConversionError, type TransactionInput } from './buildTransaction';
 export { getCategoryName, listCategories, resolveCategoryId, useCategories } from './categories';

@@ -4,6 +4,7 @@ import { useRateRefresh } from '../finance';
 import { useBudgetAlerts } from '../finance/ui';
 import { deleteUnusedPhotos } from '../media';
 import { useNotificationRouting, useReminderScheduler } from '../reminders/ui';
+import { useScanQueue } from '../scan';
 import { useSession } from '../state';
 
 /** Starts the work that runs for as long as a user is signed in, whichever screen is open. */
@@ -12,6 +13,7 @@ export function useBackgroundTasks(): void {
   useBudgetAlerts();
   useRateRefresh();
   useEffect(() => void deleteUnusedPhotos(session), [session]);
+  useScanQueue();
   useReminderScheduler();
   useNotificationRouting();
 }

@@ -1,6 +1,14 @@
-import { Screen } from '@homnay/design';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function ScanReviewScreen(): ReactElement {
-  return <Screen title="ScanReview" />;
+import type { RootScreenProps } from '../routes';
+import { DraftReview, DraftScreen } from '../scan/ui';
+
+export function ScanReviewScreen({ route }: RootScreenProps<'ScanReview'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <DraftScreen title={t('scan.draft.review')} scanId={route.params.scanId}>
+      {draft => <DraftReview key={draft.kind} draft={draft} />}
+    </DraftScreen>
+  );
 }

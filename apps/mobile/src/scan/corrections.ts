@@ -1,0 +1,73 @@
+import type { DraftUpdate, OpenDraft } from '@homnay/contracts';
+import type { TFunction } from 'i18next';
+
+import type { DatabaseReader, StoreTransaction } from '../database';
+import { toScanEdits } from './draft';
+import { readDraft, type DraftView } from './readDraft';
+import { confirmDraft, type ConfirmOutcome } from './saveDraft';
+import { discardScan, findFirstScan, findScan, updateScan, type ScanSession } from './scans';
+
+/** `scan.outcomes.<outcome>` is the reply for every outcome but `updated`. */
+export type DraftUpdateOutcome = ConfirmOutcome | 'updated' | 'discarded';
+
+function toOpenDraft(draft: DraftView): OpenDraft {
+  if (draft.kind === 'event') return { kind: 'event' };
+  return {
+    kind: 'transaction',
+    transactionType: draft.transactionType.value,
+    currency: draft.currency.value,
+  };
+}
+
+async function hasActionSince(db: DatabaseReader, timestamp: number): Promise<boolean> {
+  const message = await db
+    .selectFrom('chatMessage')
+    .select('id')
+    .where('createdAt', '>', timestamp)
+    .where(({ eb, fn }) => eb(fn('json_array_length', ['actions']), '>', 0))
+    .limit(1)
+    .executeTakeFirst();
+  return message !== undefined;
+}
+
+/**
+ * Finds the draft that was last scanned or edited. Once anything else has been saved, "it was 54k"
+ * could mean that record instead, so no draft is open.
+ */
+export async function findOpenDraft(
+  db: DatabaseReader
+): Promise<{ scanId: string; openDraft: OpenDraft } | null> {
+  const scan = await findFirstScan(
+    db
+      .selectFrom('scan')
+      .where('status', 'not in', ['queued', 'failed', 'discarded'])
+      .orderBy('updatedAt', 'desc')
+  );
+  if (!scan || (await hasActionSince(db, scan.updatedAt))) return null;
+  const draft = await readDraft(db, scan);
+  return draft && { scanId: scan.id, openDraft: toOpenDraft(draft) };
+}
+
+export async function applyDraftUpdate(
+  storeTransaction: StoreTransaction,
+  { t, ...services }: Omit<ScanSession, 'store'> & { t: TFunction },
+  scanId: string,
+  update: DraftUpdate
+): Promise<DraftUpdateOutcome> {
+  const transaction = { ...services, ...storeTransaction };
+  const scan = await findScan(transaction.db, scanId);
+  const draft = scan && (await readDraft(transaction.db, scan));
+  if (!draft) return 'closed';
+
+  const currency = draft.kind === 'transaction' ? draft.currency.value : null;
+  const edits = { ...scan.edits, ...toScanEdits(update.edits, currency) };
+  await updateScan(transaction, scan, { edits });
+  if (update.command === null) return 'updated';
+  if (update.command === 'discard') return discardScan(transaction, scan).then(() => 'discarded');
+  // The card has shown the duplicate of the draft as it was before these edits.
+  return confirmDraft(
+    transaction,
+    { ...scan, edits },
+    { t, acknowledgedDuplicateId: draft.duplicate?.id }
+  );
+}

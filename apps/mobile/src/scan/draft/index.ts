@@ -1,0 +1,12 @@
+export { toScanEdits } from './amounts';
+export { addDateSuggestions, getDateNotice } from './dates';
+export { resolveEventValues, type EventValues } from './eventValues';
+export { listFieldValues, type Field } from './field';
+export { sumAmounts } from './items';
+export { getFullText } from './text';
+export { toTransactionReading } from './transactionReading';
+export {
+  resolveTransactionValues,
+  type MerchantPreference,
+  type TransactionValues,
+} from './transactionValues';

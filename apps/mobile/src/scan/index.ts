@@ -1,0 +1,2 @@
+export { applyDraftUpdate, findOpenDraft, type DraftUpdateOutcome } from './corrections';
+export { useScanQueue } from './useScanQueue';

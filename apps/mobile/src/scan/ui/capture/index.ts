@@ -1,0 +1,1 @@
+export { useScanCapture } from './useScanCapture';

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+
+import { useQuoteRate } from '../../../finance';
+import { RateField } from '../../../finance/ui';
+import type { TransactionDraftView } from '../../readDraft';
+import { useScanCommands } from '../useScanCommands';
+
+export function DraftRateField({ draft }: { draft: TransactionDraftView }): ReactElement {
+  const quoteRate = useQuoteRate();
+  const { applyEdits } = useScanCommands(draft.scan);
+  const currency = draft.currency.value;
+  return (
+    <RateField
+      amountMinor={draft.total.value}
+      currency={currency}
+      value={quoteRate({ currency, date: draft.date.value, rate: draft.scan.edits.rate })}
+      onChange={rate => applyEdits({ rate })}
+    />
+  );
+}

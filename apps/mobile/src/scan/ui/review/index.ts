@@ -1,0 +1,1 @@
+export { DraftReview } from './DraftReview';

@@ -1,0 +1,1 @@
+export { SplitEditor } from './SplitEditor';
