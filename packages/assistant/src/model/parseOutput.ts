@@ -4,7 +4,7 @@ import {
   type ChatContext,
   type TransactionType,
 } from '@homnay/contracts';
-import { getCurrencyExponent } from '@homnay/core';
+import { resolveAmount } from '@homnay/core';
 
 import { omitNulls } from '../output';
 import { modelOutputSchema, type ModelOutput } from './outputSchema';
@@ -15,8 +15,10 @@ interface References {
   transactionType?: TransactionType | null;
 }
 
+/** Returns NaN, which fails validation, for an amount that `currency` cannot hold. */
 function toMinorUnits(amount: string, currency: string): number {
-  return Number(`${amount}e${getCurrencyExponent(currency)}`);
+  const result = resolveAmount({ literal: amount, readings: [amount], sign: null }, currency);
+  return result.isValid ? result.value : NaN;
 }
 
 function parseJson(content: string): unknown {

@@ -9,6 +9,7 @@ import {
   findCategoryKey,
   findPrices,
   hasDayOrTime,
+  hasMarkedPrice,
 } from './slots';
 import { findMatches, hasMatch, pattern, slicePhrase, splitPhrase, type Phrase } from './text';
 import {
@@ -87,7 +88,7 @@ function startsClause(current: Outline, next: Outline, isAfterPunctuation: boole
   if (current.hasDrink) {
     // `had a coffee and a bagel for $8` is one purchase, and `drank tea, 200ml` one drink.
     if (next.hasPrice && !next.hasRequest)
-      return next.hasNote && (current.hasVolume || next.hasVerb || isAfterPunctuation);
+      return next.hasNote && (current.hasVolume || next.isPast || isAfterPunctuation);
     return (
       startsTopic || next.hasServing || (next.hasDrink && (current.hasVolume || next.hasDrinkName))
     );
@@ -133,7 +134,7 @@ function splitAtSeparators(message: Phrase, context: ParserContext): Phrase[] {
 function splitPriceList(clause: Phrase, context: ParserContext): Phrase[] {
   const allPrices = findPrices(clause);
   const markedPrices = allPrices.filter(({ evidence }) => evidence >= PRICE_EVIDENCE.format);
-  const prices = markedPrices.length > 1 ? markedPrices : allPrices;
+  const prices = markedPrices.length > 1 || hasMarkedPrice(clause) ? markedPrices : allPrices;
   if (prices.length < 2 || hasMatch(clause, REQUEST) || hasMatch(clause, QUESTION)) return [clause];
 
   const isItem = (item: Phrase): boolean => {

@@ -29,7 +29,7 @@ import {
   POLITE_REQUEST,
   QUESTION,
   REMINDER_REQUEST,
-  THIRD_PARTY_PAYMENT,
+  THIRD_PARTY_ACTION,
 } from './vocabulary';
 
 export const NOTHING_LOGGED: Interpretation = {
@@ -43,7 +43,7 @@ const NOT_UNDERSTOOD: Interpretation = {
   isCertain: false,
 };
 
-const UNREAL = pattern`${NEGATION}|${HYPOTHESIS}|${THIRD_PARTY_PAYMENT}`;
+const UNREAL = pattern`${NEGATION}|${HYPOTHESIS}|${THIRD_PARTY_ACTION}`;
 const DECLINED = pattern`(?:dont|do not|never|no need (?:to|for)|stop|đừng|không cần|khỏi|không phải) (?:\w+ ){0,3}$`;
 const CALENDAR_MENTION = pattern`calendar|schedule|lịch|sự kiện`;
 
@@ -102,9 +102,9 @@ function interpretReport(clause: Phrase, context: ClauseContext): (Interpretatio
   if (isForeign) return [null];
 
   // With a time of day, a bare number is a room or an address, and not a price.
-  const canBeEvent = !hasVerb && (!hasPrice || (timing.times !== null && timing.days !== null));
-  const event =
-    canBeEvent && !hasDrinkingVerb(clause) ? interpretImpliedEvent(clause, context) : null;
+  const hasDayAndTime = timing.times !== null && timing.days !== null;
+  const canBeEvent = hasDayAndTime || !(hasPrice || hasVerb || hasDrinkingVerb(clause));
+  const event = canBeEvent ? interpretImpliedEvent(clause, context) : null;
   if (event) return [event];
   if (hasMatch(clause, INTENTION)) return [NOTHING_LOGGED];
   if (hasPrice) return interpretPricedReport(clause, context);

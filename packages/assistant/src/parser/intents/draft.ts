@@ -1,7 +1,7 @@
 import { LIMITS, type DraftEdits, type DraftUpdate, type OpenDraft } from '@homnay/contracts';
 
 import type { ParserContext } from '../interpretation';
-import { countWords, describePhrase, formatDescription } from '../slots';
+import { countWords, describePhrase, findPrices, formatDescription } from '../slots';
 import { extractWord, getSourceText, hasMatch, pattern, removeMatches, type Phrase } from '../text';
 import {
   AFFIRMATION,
@@ -21,14 +21,24 @@ import { consistsOf } from './smallTalk';
 const MAX_LEFTOVER_WORD_COUNT = 3;
 
 const OTHER_REQUEST = pattern`^(?!(?:can|could|would|will) you |do (?:it|not))${QUESTION}|(?!^)${QUESTION}
-  |${REMINDER_REQUEST}|${DRINK_VERB}(?! (?:\w+ )?(?:nhé|nha)$|$)|another|also|bought|spent`;
+  |${REMINDER_REQUEST}|${DRINK_VERB}(?!$)|another|also|bought|spent`;
 const LEADING_REFERENCE = pattern`^(?:\S+ ){0,2}${DRAFT_REFERENCE}(?= .*\w)`;
 const CAPTION_FILLER = pattern`this|paid|(?:scan|log|add|save|receipt|quét|lưu|ghi)(?: this)?|${LEADING_FILLER}`;
+
+/** True for a message that is nothing but a word such as `taxi` or `ăn uống`. */
+function isCategoryKeyword({ edits, rest }: DraftReading, leftover: string): boolean {
+  return (
+    edits.categoryId !== undefined && countWords(leftover) <= 2 && getSourceText(rest) === leftover
+  );
+}
 
 /** Reads the `Highlands` of `it was at Highlands`, and the `coffee` of `that's coffee`. */
 function applyLeftover({ edits, rest }: DraftReading, draft: OpenDraft): DraftEdits | null {
   const leftover = describeLeftover(rest);
   if (leftover === '') return edits;
+  // A number that set no field is the price of something new, as in `phở 45`.
+  if (findPrices(rest).length > 0) return null;
+  if (isCategoryKeyword({ edits, rest }, leftover)) return edits;
   const isValue =
     draft.kind === 'transaction' &&
     hasMatch(rest, LEADING_REFERENCE) &&
@@ -60,6 +70,10 @@ export function interpretCorrection(
   const edits = applyLeftover({ edits: statedEdits, rest: command.rest }, draft);
   if (!edits) return null;
 
+  const isNewPurchase =
+    edits.amountMinor && edits.categoryId && !hasMatch(message, DRAFT_REFERENCE);
+  if (isNewPurchase) return null;
+
   const hasEdits = Object.keys(edits).length > 0;
   // `delete yesterday's 50k` is about a saved record.
   if (command.value === 'discard' && hasEdits) return null;
@@ -73,8 +87,7 @@ export function interpretCaption(
   context: ParserContext
 ): DraftEdits {
   const { edits, rest } = readDraftEdits(caption, draft, context);
-  if (draft.kind === 'event' || describeLeftover(extractWord(rest, DRAFT_COMMANDS).rest) === '')
-    return edits;
+  if (draft.kind === 'event' || describeLeftover(rest) === '') return edits;
   return {
     note: formatDescription(describePhrase(rest, CAPTION_FILLER), LIMITS.noteLength),
     ...edits,

@@ -22,7 +22,7 @@ import {
   extractWord,
   findMatches,
   getSourceText,
-  hasMatch,
+  mergeLexicon,
   pattern,
   removeMatches,
   removeSpans,
@@ -35,6 +35,7 @@ import {
   AFFIRMATION,
   CORRECTION_FILLER,
   COURTESY,
+  DRAFT_COMMANDS,
   TEXT_FIELD_LABELS,
   TRANSACTION_TYPE_NAMES,
 } from '../vocabulary';
@@ -47,7 +48,7 @@ export interface DraftReading {
   rest: Phrase;
 }
 
-const FILLER = pattern`${CORRECTION_FILLER}|${AFFIRMATION}|${COURTESY}`;
+const FILLER = pattern`${CORRECTION_FILLER}|${AFFIRMATION}|${COURTESY}|${mergeLexicon(DRAFT_COMMANDS)}`;
 
 /** Returns the words of `rest` that are neither a value nor a part of asking for a correction. */
 export function describeLeftover(rest: Phrase): string {
@@ -70,13 +71,18 @@ function extractTextField(phrase: Phrase, label: Pattern, maxLength: number): Ex
   };
 }
 
+/** Among other words, a name is a part of the note: `gift for mom`, `đồng nghiệp`. */
+function requireAlone<Value>(phrase: Phrase, extraction: Extraction<Value>): Extraction<Value> {
+  return describeLeftover(extraction.rest) === '' ? extraction : { value: null, rest: phrase };
+}
+
 function extractCurrency(phrase: Phrase, { baseCurrency }: ParserContext): Extraction<string> {
   const [marker] = findCurrencyMarkers(phrase.text);
-  const rest = marker ? removeSpans(phrase, [marker]) : phrase;
-  // Among other words, `won` and `đồng` (as in `đồng nghiệp`) are no currencies.
-  return marker && describeLeftover(rest) === ''
-    ? { value: selectCurrency(marker.currencies, baseCurrency), rest }
-    : { value: null, rest: phrase };
+  if (!marker) return { value: null, rest: phrase };
+  return {
+    value: selectCurrency(marker.currencies, baseCurrency),
+    rest: removeSpans(phrase, [marker]),
+  };
 }
 
 function extractAmount(phrase: Phrase, draft: TransactionDraft): DraftReading {
@@ -98,22 +104,19 @@ function readTransactionEdits(
   const merchant = extractTextField(note.rest, TEXT_FIELD_LABELS.merchant, LIMITS.titleLength);
   const date = extractDate(merchant.rest, context);
   const payment = extractPayment(date.rest, context.wallets);
-  const wallet = extractWallet(payment.rest, context.wallets);
-  const isWalletAlone = describeLeftover(wallet.rest) === '';
-  const type = extractWord(isWalletAlone ? wallet.rest : payment.rest, TRANSACTION_TYPE_NAMES);
+  const type = extractWord(payment.rest, TRANSACTION_TYPE_NAMES);
+  const amount = extractAmount(type.rest, draft);
   const kind = type.value ?? draft.transactionType;
-  const category = extractCategoryName(
-    type.rest,
-    context.categories.filter(each => each.kind === kind)
-  );
-  const amount = extractAmount(category.rest, draft);
-  const currency = extractCurrency(amount.rest, context);
+  const categories = context.categories.filter(category => category.kind === kind);
+  const wallet = requireAlone(amount.rest, extractWallet(amount.rest, context.wallets));
+  const category = requireAlone(wallet.rest, extractCategoryName(wallet.rest, categories));
+  const currency = requireAlone(category.rest, extractCurrency(category.rest, context));
 
   const edits = omitNulls({
     note: note.value,
     merchant: merchant.value,
     date: date.value && resolvePastDate(date.value, context.today),
-    walletId: payment.value?.walletId ?? (isWalletAlone ? wallet.value?.id : null) ?? null,
+    walletId: payment.value?.walletId ?? wallet.value?.id ?? null,
     transactionType: type.value,
     categoryId: (category.value ?? findCategory(currency.rest, kind, context))?.id ?? null,
     currency: currency.value,

@@ -1,5 +1,5 @@
 import { RANGES, type ActionOf, type DrinkType, type LocalDateTime } from '@homnay/contracts';
-import { addLocalMinutes, getTimePart, joinDateTime } from '@homnay/core';
+import { addLocalMinutes, getDefaultVolumeMl, getTimePart, joinDateTime } from '@homnay/core';
 
 import { createQuestion, type ClauseContext, type Interpretation } from '../interpretation';
 import { extractTiming, extractVolumeMl, hasContent, resolvePastDate, type Timing } from '../slots';
@@ -7,6 +7,7 @@ import {
   extractValue,
   findValue,
   hasMatch,
+  mergeLexicon,
   pattern,
   removeMatches,
   type Extraction,
@@ -21,8 +22,11 @@ import {
   DRINK_MODIFIER,
   DRINK_VERB,
   DRINKS,
+  LEADING_FILLER,
   LOG_VERB,
   OTHER_LIQUID,
+  RELATIVE_DAYS,
+  STATED_DAY_PERIOD,
 } from '../vocabulary';
 
 type Drink = ActionOf<'add_drink'>;
@@ -35,7 +39,12 @@ const BARE_NUMBER = pattern`\d+`;
 const TOTAL_WORD = pattern`total|altogether|tổng|tất cả`;
 const CONSUMPTION = pattern`${CONSUMPTION_VERB} (?:\S+ ){0,5}${DRINK}`;
 const DRINK_WORD = pattern`${DRINK}|${DRINK_MODIFIER}|${CONTAINER}|${LOG_VERB}|${COURTESY}|${DRINK_VERB}|${CONSUMPTION_VERB}`;
-const LOGGING_WORD = pattern`${LOG_VERB}|${CONTAINER}|another|more|nữa`;
+const CONTINUATION_WORD = pattern`another|more|thêm|nữa`;
+const SERVING_WORD = pattern`${LOG_VERB}|${CONTAINER}|${CONTINUATION_WORD}|\d\d?`;
+/** At most one unknown word, as in `mango juice 300ml`, and so not `spilled 200ml of juice`. */
+const LEADING_DRINK = pattern`^(?:(?:${DRINK_WORD}|${LEADING_FILLER}|${mergeLexicon(RELATIVE_DAYS)}|${STATED_DAY_PERIOD}) ?){0,6}
+  (?:\d\S*|(?:\w+ )?${DRINK})`;
+const LEADING_SERVING = pattern`^(?:an? |\d )?${CONTAINER} of (?:\w+ )?${DRINK} (?:with|at|after|before)`;
 const DRINK_REQUEST = pattern`${LOG_VERB} (?:an? |1 )?(?:drink|đồ uống|thức uống)`;
 
 /** True when `phrase` says that something was drunk, and not only bought. */
@@ -100,7 +109,7 @@ function completeDrink(drink: Drink): Interpretation {
 /** Servings make one entry, unless that would exceed the largest volume of an entry. */
 function completeServings(serving: Drink, count: number): Interpretation {
   if (count === 1) return completeDrink(serving);
-  const servingMl = serving.volumeMl ?? DEFAULT_SERVING_ML;
+  const servingMl = serving.volumeMl ?? getDefaultVolumeMl(serving.drinkType);
   const volumeMl = Math.round(servingMl * count);
   const { max } = RANGES.volumeMl;
   return volumeMl > max && servingMl <= max && count <= MAX_SERVING_COUNT && Number.isInteger(count)
@@ -108,39 +117,37 @@ function completeServings(serving: Drink, count: number): Interpretation {
     : completeDrink({ ...serving, volumeMl });
 }
 
-export function interpretDrink(clause: Phrase, context: ClauseContext): Interpretation | null {
-  const statedType = findValue(clause, DRINKS);
+/** `remainder` is `clause` without its time, volume and count. */
+function isDrinkEntry(clause: Phrase, remainder: Phrase): boolean {
+  const drinkType = findValue(clause, DRINKS);
   const hasVolume = extractVolumeMl(clause).value !== null;
   const hasVerb = hasDrinkingVerb(clause) || hasMatch(clause, DRINK_REQUEST);
-  if (!(statedType ?? (hasVolume || hasVerb)) || hasMatch(clause, OTHER_LIQUID)) return null;
+  if (isOnlyAboutDrink(remainder)) {
+    // `coffee` alone could as well be a purchase.
+    const isServing = drinkType !== null && hasMatch(clause, SERVING_WORD);
+    return hasVolume || hasVerb || isServing || drinkType === 'water';
+  }
+  if (hasVerb) return drinkType !== null || hasVolume;
+  const isLabel = hasMatch(clause, hasVolume ? LEADING_DRINK : LEADING_SERVING);
+  return drinkType !== null && (isLabel || hasMatch(clause, DEFERRAL));
+}
 
+export function interpretDrink(clause: Phrase, context: ClauseContext): Interpretation | null {
   const { timing, rest } = extractTiming(clause, context);
   const volume = extractVolumeOrNumber(rest);
   const count = extractValue(volume.rest, [[SERVING_COUNT, groups => Number(groups.count)]]);
-  const isDeferred = hasMatch(clause, DEFERRAL);
-  const signCount = [statedType, hasVolume, hasVerb, isDeferred].filter(Boolean).length;
-  const isTerseEntry =
-    (hasVolume ||
-      hasVerb ||
-      count.value !== null ||
-      statedType === 'water' ||
-      hasMatch(clause, LOGGING_WORD)) &&
-    isOnlyAboutDrink(count.rest);
-  if (timing.repeat || timing.delayMin !== null || (signCount < 2 && !isTerseEntry)) return null;
+  if (hasMatch(clause, OTHER_LIQUID) || !isDrinkEntry(clause, count.rest)) return null;
 
-  const isContinuation = !hasVerb || hasMatch(clause, LOGGING_WORD);
-  const drink: Drink = {
-    type: 'add_drink',
-    drinkType: statedType ?? (isContinuation ? findPreviousType(context) : null) ?? 'water',
-    volumeMl: volume.value,
-    loggedAt: findLoggedAt(timing, context),
-  };
-  if (drink.loggedAt && drink.loggedAt > context.now) return null;
-  const isUnspecified = !statedType && !hasMatch(clause, CONTAINER);
-  if (volume.value === null && (isDeferred || isUnspecified)) return askVolume(drink);
-  return completeServings(
-    drink,
-    hasMatch(clause, TOTAL_WORD) && hasVolume ? 1 : (count.value ?? 1)
-  );
+  const loggedAt = findLoggedAt(timing, context);
+  if (timing.repeat || timing.delayMin !== null || (loggedAt ?? '') > context.now) return null;
+
+  const statedType = findValue(clause, DRINKS);
+  const isContinuation = !hasDrinkingVerb(clause) || hasMatch(clause, CONTINUATION_WORD);
+  const drinkType = statedType ?? (isContinuation ? findPreviousType(context) : null) ?? 'water';
+  const drink: Drink = { type: 'add_drink', drinkType, volumeMl: volume.value, loggedAt };
+  const isUnspecified = hasMatch(clause, DEFERRAL) || (!statedType && !hasMatch(clause, CONTAINER));
+  if (volume.value === null && isUnspecified) return askVolume(drink);
+
+  const isTotal = volume.value !== null && hasMatch(clause, TOTAL_WORD);
+  return completeServings(drink, isTotal ? 1 : (count.value ?? 1));
 }
-const DEFAULT_SERVING_ML = 250;

@@ -25,7 +25,7 @@ const UPCOMING_DAY_COUNT = 30;
 const QUERY_WORD = pattern`${mergeLexicon(QUERY_TOPICS)}|${QUERY_FILLER}`;
 const OWN_RECORDS = pattern`${SPEAKER}|my|our|me|§`;
 /** `meeting tomorrow` states an event, while `meetings tomorrow` asks for them. */
-const SINGLE_RECORD = pattern`meeting|appointment|event|reminder|alarm|spent|earned|drank|họp|hẹn|uống`;
+const SINGLE_RECORD = pattern`meeting|appointment|event|remind|reminder|alarm|(?<!total )(?:spent|earned)|drank|họp|hẹn|uống`;
 /** Asks for something that a total does not give, or about an item that has no category. */
 const DETAIL_WORD = pattern`last|latest|biggest|largest|most|average|compare|than|nhất|so với|trung bình|(?:on|at|cho) \w+`;
 

@@ -92,7 +92,9 @@ function readAnswer(
     hasMarkedPrice(answer) ||
     (title !== '' && (hasMatch(answer, PAST_EVENT) || hasMatch(answer, REMINDER_REQUEST))) ||
     (hasOwnSubject && countWords(pending.title) > 1);
-  if (isNewRequest || !hasDayOrTime(timing)) return null;
+  // An untitled entry takes its title from an answer without a time, and asks again.
+  const addsTitle = pending.title === '' && title !== '' && !/\d/.test(title);
+  if (isNewRequest || !(hasDayOrTime(timing) || addsTitle)) return null;
 
   const mergedSlots = {
     kind: pending.kind,

@@ -15,24 +15,35 @@ import {
   extractPayment,
   extractPrice,
   findCategory,
-  findCategoryKey,
   formatDescription,
   resolvePastDate,
   type DateResolver,
   type Payment,
   type Price,
 } from '../slots';
-import { findMatches, hasMatch, joinPhrases, pattern, removeMatches, type Phrase } from '../text';
+import {
+  findMatches,
+  hasMatch,
+  joinPhrases,
+  pattern,
+  removeMatches,
+  type Extraction,
+  type Phrase,
+} from '../text';
 import {
   ARITHMETIC_WORD,
   CONFIRMATION,
+  COURTESY,
   DEFERRAL,
   EXPENSE_WORD,
   INCOME_WORD,
   LEADING_FILLER,
+  LOG_VERB,
   PAST_EVENT,
+  PREPAYMENT,
   REFUSAL,
   STATEMENT_WORD,
+  TRAILING_REQUEST,
   TRANSACTION_WORD,
   UNIT_PRICE,
 } from '../vocabulary';
@@ -42,7 +53,8 @@ interface TransactionSlots {
   price: Price | null;
   resolveDate: DateResolver | null;
   payment: Payment | null;
-  /** The words that give the type, the category and the note. */
+  statedType: TransactionType | null;
+  /** The words that give the category and the note. */
   subject: Phrase;
 }
 
@@ -51,10 +63,12 @@ const MAX_NOTE_WORD_COUNT = 14;
 /** The length of a note such as `lunch with Sam`, which needs no verb. */
 const MAX_LABEL_WORD_COUNT = 6;
 
-const NOTE_FILLER = pattern`${TRANSACTION_WORD}|${LEADING_FILLER}`;
+const NOTE_FILLER = pattern`${COURTESY}|${TRANSACTION_WORD}|${LEADING_FILLER}`;
 const CLOCK_TIME = pattern`\d\d?(?:[:.]\d\d)? ?[ap]m|\d\d?:\d\d|lúc \d\d? ?(?:giờ|h) ?(?:\d\d)?`;
-const DEFERRED_TAIL = pattern`${DEFERRAL}.*`;
+const NOT_FOR_NOTE = pattern`${DEFERRAL}.*|${TRAILING_REQUEST}|${UNIT_PRICE}`;
 const LEADING_REFUSAL = pattern`^${REFUSAL}`;
+const REPORT_WORD = pattern`${PAST_EVENT}|${LOG_VERB}`;
+const POSSESSIVE_DAY = pattern`for (?:this |next )?(?!yester)\w+days \w+`;
 const QUANTITY = pattern`[1-9]\d?`;
 
 function describeSubject(subject: Phrase): string {
@@ -68,20 +82,31 @@ function applyQuantity(price: Price | null, subject: Phrase): Price | null {
   return { ...price, amountMinor: price.amountMinor * quantity };
 }
 
+/** In `bought a cake for tomorrow's party`, the day describes the cake and not the payment. */
+function extractPaymentDate(clause: Phrase, context: ParserContext): Extraction<DateResolver> {
+  const date = extractDate(clause, context);
+  const isFuture =
+    ((date.value && resolvePastDate(date.value, context.today)) ?? '') > context.today;
+  const describesItem =
+    hasMatch(clause, POSSESSIVE_DAY) || (isFuture && hasMatch(date.rest, PREPAYMENT));
+  return describesItem ? { value: null, rest: clause } : date;
+}
+
 function extractSlots(clause: Phrase, context: ParserContext): TransactionSlots {
-  const date = extractDate(removeMatches(clause, CLOCK_TIME), context);
+  const date = extractPaymentDate(removeMatches(clause, CLOCK_TIME), context);
   const price = extractPrice(date.rest, context.baseCurrency);
   const payment = extractPayment(price.rest, context.wallets);
   return {
     price: applyQuantity(price.value, price.rest),
     resolveDate: date.value,
     payment: payment.value,
-    subject: removeMatches(removeMatches(payment.rest, UNIT_PRICE), DEFERRED_TAIL),
+    statedType: findStatedType(price.rest, price.value),
+    subject: removeMatches(payment.rest, NOT_FOR_NOTE),
   };
 }
 
 /** The first verb decides, so that `paid the maid's salary` is an expense. */
-function findStatedType({ subject, price }: TransactionSlots): TransactionType | null {
+function findStatedType(subject: Phrase, price: Price | null): TransactionType | null {
   const [income] = findMatches(subject, INCOME_WORD);
   const [expense] = findMatches(subject, EXPENSE_WORD);
   if (income && income.index <= (expense?.index ?? Infinity)) return 'income';
@@ -92,9 +117,7 @@ function findStatedType({ subject, price }: TransactionSlots): TransactionType |
 function findType(slots: TransactionSlots, { categories }: ParserContext): TransactionType {
   const ownCategories = categories.filter(({ defaultKey }) => defaultKey === null);
   return (
-    findStatedType(slots) ??
-    extractCategoryName(slots.subject, ownCategories).value?.kind ??
-    'expense'
+    slots.statedType ?? extractCategoryName(slots.subject, ownCategories).value?.kind ?? 'expense'
   );
 }
 
@@ -130,6 +153,7 @@ function readAnswer(
     price: slots.price ?? pending.price,
     resolveDate: slots.resolveDate ?? pending.resolveDate,
     payment: slots.payment ?? pending.payment,
+    statedType: pending.statedType ?? slots.statedType,
     subject: needsSubject ? joinPhrases(pending.subject, slots.subject) : pending.subject,
   };
   return completeTransaction(mergedSlots, context);
@@ -155,7 +179,7 @@ function completeTransaction(slots: TransactionSlots, context: ClauseContext): I
   }
 
   const note = formatDescription(describeSubject(subject), LIMITS.noteLength);
-  if (note === '' && !findStatedType(slots)) return createQuestion('askPurpose', continueWith);
+  if (note === '' && !slots.statedType) return createQuestion('askPurpose', continueWith);
   if (!date) return createQuestion('askDate', continueWith);
 
   const transactionType = findType(slots, context);
@@ -186,15 +210,14 @@ function assessIntent(
   const { price, subject } = slots;
   const wordCount = countWords(describeSubject(subject));
   const isPlain = wordCount <= MAX_NOTE_WORD_COUNT && !hasMatch(subject, ARITHMETIC_WORD);
-  if (findStatedType(slots)) return isPlain ? 'certain' : 'possible';
+  if (slots.statedType) return isPlain ? 'certain' : 'possible';
   if (hasMatch(subject, STATEMENT_WORD)) return null;
 
   const hasCategory = findCategory(subject, findType(slots, context), context) !== null;
   const isLabel = wordCount <= MAX_LABEL_WORD_COUNT;
   if (!price) {
-    return hasCategory && (wordCount <= 2 || (isLabel && hasMatch(subject, PAST_EVENT)))
-      ? 'possible'
-      : null;
+    const isReport = slots.resolveDate !== null || hasMatch(subject, REPORT_WORD);
+    return hasCategory && (wordCount <= 2 || (isLabel && isReport)) ? 'possible' : null;
   }
   const isMoney = price.match.evidence >= PRICE_EVIDENCE.format;
   const signCount = [hasCategory, isLabel, isMoney].filter(Boolean).length;
@@ -231,6 +254,6 @@ export function outlinePurchase(phrase: Phrase, context: ParserContext): Purchas
   return {
     hasPrice: slots.price !== null,
     hasNote: countWords(describeSubject(slots.subject)) > 0,
-    hasVerb: findStatedType(slots) !== null,
+    hasVerb: slots.statedType !== null,
   };
 }

@@ -79,4 +79,6 @@ export const SPELLING_RULES: readonly Rule<string>[] = [
   ],
   [pattern`\w+(?![$&])`, (_, word) => CORRECTIONS.get(word) ?? null],
   [pattern`w/(?= )`, () => 'with'],
+  // Elsewhere, `toi` can also be `tối` (evening).
+  [pattern`(?<=(?:nhắc|nhở|giúp|cho|của|gọi|thức|chúng|với) )toi`, () => 'tôi'],
 ];

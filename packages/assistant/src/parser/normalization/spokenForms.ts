@@ -74,7 +74,7 @@ export const SPOKEN_AMOUNT_RULES: readonly Rule<string>[] = [
     ({ count = '', half }) =>
       `${Math.round(Number(count.replace(',', '.')) * 100) + (half ? 50 : 0)}k`,
   ],
-  [pattern`(?<count>\d+) cành(?! hoa| đào| mai)`, ({ count = '' }) => `${count}k`],
+  [pattern`(?<count>\d+)(?:n|ng| cành(?! hoa| đào| mai))`, ({ count = '' }) => `${count}k`],
   [pattern`(?<=\d )đô(?: la)? mỹ`, () => 'usd'],
   // One space would group the digits of `tháng 3 450k` into 3,450k.
   [

@@ -1,5 +1,13 @@
 import { calendarDateSchema, type CalendarDate } from '@homnay/contracts';
-import { addCalendarDays, findDates, getDateOrder, getWeekday, type DateMatch } from '@homnay/core';
+import {
+  addCalendarDays,
+  areSpansOverlapping,
+  findAmounts,
+  findDates,
+  getDateOrder,
+  getWeekday,
+  type DateMatch,
+} from '@homnay/core';
 
 import type { ParserContext } from '../interpretation';
 import {
@@ -107,7 +115,10 @@ const RELATIVE_RULES: readonly Rule<DateResolver>[] = [
     pattern`${OFFSET} (?:from (?<origin>now|today|tomorrow)|nữa|sau)`,
     groups => resolveOffset(groups, 1),
   ],
-  [pattern`(?:in|after|sau) ${OFFSET}(?: time)?`, groups => resolveOffset(groups, 1)],
+  [
+    pattern`(?:in|after|(?<!(?:tuần|tháng) )sau) ${OFFSET}(?: time)?`,
+    groups => resolveOffset(groups, 1),
+  ],
   ...createDayRules(RELATIVE_DAYS),
 ];
 
@@ -125,12 +136,7 @@ const FALLBACK_RULES: readonly Rule<DateResolver>[] = [
     words,
     () => resolveRecurringDay(day, 'year'),
   ]),
-  [
-    END_OF_MONTH,
-    () =>
-      ({ today, direction }) =>
-        direction > 0 ? getUnitRange(today, 'month').to : today,
-  ],
+  [END_OF_MONTH, () => reference => getUnitRange(reference.today, 'month').to],
   ...createDayRules(INFORMAL_DAYS),
   [VAGUE_DATE, () => () => null],
 ];
@@ -147,7 +153,11 @@ function extractShift(phrase: Phrase, unit: CalendarUnit): Extraction<number> {
 }
 
 function findAbsoluteDate(text: string, today: CalendarDate): DateMatch | undefined {
-  const [match] = findDates(text, today);
+  // `may 20 nghin` is the end of `xe máy` and a price.
+  const match = findDates(text, today).find(
+    date =>
+      !findAmounts(text).some(amount => amount.hasMultiplier && areSpansOverlapping(amount, date))
+  );
   // In a message, the two digits after `3 March` are a price or an hour, and not a year.
   const hasShortYear = match?.hasYear && /[a-z].* \d\d$/.test(text.slice(match.start, match.end));
   return hasShortYear ? findDates(text.slice(0, match.end - 2), today)[0] : match;

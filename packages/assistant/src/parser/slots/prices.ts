@@ -11,9 +11,9 @@ import {
   type Phrase,
 } from '../text';
 import {
-  COUNTED_IN_THOUSANDS,
   IMPLIED_THOUSANDS_CURRENCIES,
   LABEL_PREFIX,
+  NON_MONETARY_UNIT,
   PRICE_PREFIX,
   PRICE_SUFFIX,
   QUANTITY_SUFFIX,
@@ -40,7 +40,7 @@ const CONTEXT_LENGTH = 24;
 /** A smaller number before a noun counts it, as in `2 pizzas`. */
 const MIN_UNMARKED_PRICE = 5;
 
-const NOT_MONEY_AFTER = pattern`^ ${COUNTED_IN_THOUSANDS}`;
+const NOT_MONEY_AFTER = pattern`^[ -]${NON_MONETARY_UNIT}`;
 const LABEL_BEFORE = pattern`(?:${LABEL_PREFIX} |#|x ?)$`;
 const QUANTITY_AFTER = pattern`^[ -]${QUANTITY_SUFFIX}(?! (?:này|trước|\d))`;
 const PRICE_BEFORE = pattern`${PRICE_PREFIX} $`;
@@ -62,7 +62,7 @@ function weighEvidence(phrase: Phrase, amount: AmountMatch): number {
   const isQuantity = hasMatch(after, QUANTITY_AFTER) && !amount.literal.endsWith('000');
   // Words such as `one` and `ba` (three, dad) are seldom prices.
   const isSpelledDigit = amount.literal.length === 1 && !/\d/.test(getTypedText(phrase, amount));
-  if (isQuantity) return PRICE_EVIDENCE.none;
+  if (isQuantity && !hasMatch(after, PRICE_AFTER)) return PRICE_EVIDENCE.none;
   if (/[., ]\d|\d{5}/.test(amount.literal) || amount.sign) return PRICE_EVIDENCE.format;
   if (isLabel || (isSpelledDigit && phrase.text.length > 1)) return PRICE_EVIDENCE.none;
   if (hasMatch(after, PRICE_AFTER)) return PRICE_EVIDENCE.position;

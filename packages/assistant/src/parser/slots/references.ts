@@ -1,5 +1,10 @@
 import type { CategoryKey, ChatContext, PaymentMethod, TransactionType } from '@homnay/contracts';
-import { buildAlternation, foldText, suggestCategoryKey } from '@homnay/core';
+import {
+  buildAlternation,
+  filterWalletsByPayment,
+  foldText,
+  suggestCategoryKey,
+} from '@homnay/core';
 
 import { normalizeMessage } from '../normalization';
 import {
@@ -61,11 +66,6 @@ function embedPayingWallet(name: Pattern): Pattern {
   return pattern`(?:${WALLET_PREFIX}${name}|(?<=^|[,§(] ?)${name}(?= ?(?:$|[,.:)§])|${WALLET_SUFFIX}))${WALLET_SUFFIX}?`;
 }
 
-function findMethodOfWallet({ name }: Wallet): PaymentMethod | null {
-  const text = name.toLowerCase();
-  return findValue({ text, sources: [], isUnaccented: true }, PAYMENT_METHODS);
-}
-
 /** A payment method names a wallet when exactly one is called after it, as `Cash` is for `tiền mặt`. */
 export function extractPayment(phrase: Phrase, wallets: readonly Wallet[]): Extraction<Payment> {
   const wallet = extractWord(phrase, indexNames(phrase, wallets, embedPayingWallet));
@@ -75,9 +75,7 @@ export function extractPayment(phrase: Phrase, wallets: readonly Wallet[]): Extr
   if (!paymentMethod) return { value: null, rest };
 
   const namesWallet = paymentMethod === 'cash' || paymentMethod === 'transfer';
-  const [implied, other] = namesWallet
-    ? wallets.filter(each => findMethodOfWallet(each) === paymentMethod)
-    : [];
+  const [implied, other] = namesWallet ? filterWalletsByPayment(wallets, paymentMethod) : [];
   return { value: { walletId: implied && !other ? implied.id : null, paymentMethod }, rest };
 }
 

@@ -57,7 +57,7 @@ const DURATION = pattern`(?<![\d.,:]|(?:giờ|h) )(?<count>\d{1,3}(?:[.,]\d\d?)?
 
 const DELAYS = [
   pattern`(?:sau |trong )?${DURATION} (?:from now|later|nữa|(?<=(?:phút|p|tiếng) )(?:sau|tới))`,
-  pattern`(?:in|after|sau) (?:about |khoảng )?${DURATION}(?! ${VIETNAMESE_DAY_PERIOD})`,
+  pattern`(?:in|after|(?<!(?:tuần|tháng|năm|hôm) )sau) (?:about |khoảng )?${DURATION}(?! ${VIETNAMESE_DAY_PERIOD})`,
 ];
 const LEAD_TIMES = [
   pattern`${DURATION} (?:before|ago|earlier|ahead|in advance|(?<=(?:phút|p|tiếng) )trước)`,

@@ -66,7 +66,7 @@ export function joinPhrases(first: Phrase, second: Phrase): Phrase {
   return {
     text: `${first.text} ${second.text}`,
     sources: [...first.sources, ' ', ...second.sources],
-    isUnaccented: first.isUnaccented || second.isUnaccented,
+    isUnaccented: first.isUnaccented,
   };
 }
 

@@ -45,7 +45,7 @@ export const DRAFT_REFERENCE = anyOf`it, its, that, thats, this, these, those, a
 export const CORRECTION_FILLER = anyOf`${DRAFT_REFERENCE}, no, nope, sorry, oops, wait, make, set, put,
   move, use, used, file, mark, update, switch, add, log, record, scan, read, heres?, go(?:es)?, belongs,
   should, be, paid, pay, charged?, cost, came, price, date, day, time, wallet, currency, starts?, really,
-  instead, now, photo, image, bill, 1, không, ghi, lưu, quét, sửa, đổi, chỉnh, chuyển, xếp, tính, đặt, trả,
+  instead, in, the, my, cho, là, nha, now, photo, image, bill, 1, không, ghi, lưu, quét, sửa, đổi, chỉnh, chuyển, xếp, tính, đặt, trả,
   thanh toán, trừ, dùng, thành, sang, bằng, lại, đi, mà, chứ, cơ, mới đúng, đúng, này, đây, ngày, giờ, ví,
   tiền(?: tệ)?, đơn vị, hóa đơn, ảnh, bản nháp, hết, mua, bắt đầu`;
 

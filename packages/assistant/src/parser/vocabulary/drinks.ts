@@ -77,7 +77,7 @@ export const CONTAINER = anyOf`glass(?:es)?, cups?, mugs?, bottles?, cans?, shot
 /** Words that describe a drink without making the message about anything else. */
 export const DRINK_MODIFIER = anyOf`big, large, small, medium, tall, full, hot, cold, iced?, warm, fresh,
   black, green, white, red, herbal, orange, apple, sparkling, still, tap, mineral, plain, diet, double,
-  more, another, intake, hydration, drink, lọc, suối, khoáng, đá, nóng, lạnh, ấm, đen, xanh, tươi, ép,
+  more, another, done, morning, afternoon, intake, hydration, drink, lọc, suối, khoáng, đá, nóng, lạnh, ấm, đen, xanh, tươi, ép,
   lớn, nhỏ, đầy, (?:không|ít) đường, lượng`;
 
 /** Liquids that are measured in litres and not drunk. */

@@ -29,13 +29,16 @@ export const REPORT_START = pattern`^(?:(?:${COURTESY}|${SPEAKER}|${VIETNAMESE_D
 export const LOG_VERB = anyOf`log, add, record, track, save, note(?: down)?, enter, put(?: down)?,
   register, write down, jot down, ghi(?: lại| nhận| sổ| chép)?, lưu(?: lại)?, thêm, nhập`;
 
-const PARTICLE = anyOf`please, thanks, thank you, lol, haha, ${FOR_ME}, nhé, nhá, nha, nhen, nghen,
-  nè, ạ, á, giúp, giùm, dùm, với, rồi, xong, nữa, luôn, thôi, đó, đấy, lận, được không, cảm ơn`;
+/** Ends a message such as `vừa ăn trưa xong, ghi lại nhé`. */
+export const TRAILING_REQUEST = pattern`, (?:please )?${LOG_VERB}(?: (?:it|that|this|chi tiêu|${FOR_ME}|nhé|nha|đi|please))*\W*$`;
 
-const APPROXIMATION = anyOf`about, around, roughly, approximately, approx, exactly, only, just, like,
+const PARTICLE = anyOf`please, thanks, thank you, lol, haha, ${FOR_ME}, nhé, nhá, nha, nhen, nghen,
+  nè, ạ, á, giúp, giùm, dùm, với, rồi, xong, nữa, luôn, thôi, đó, đấy, lận, (?:được )?không(?=\W*$), cảm ơn`;
+
+const APPROXIMATION = anyOf`about, around, roughly, approximately, approx, exactly, only, just, (?<=^|was |spent |paid )like,
   (?:in )?total(?: of)?, altogether, khoảng, tầm, cỡ, chừng, gần, tổng(?: cộng)?, tất cả, chỉ`;
 
-const PREPOSITION = anyOf`on, for, at, in, of, to, into, from, by, as, vào, lúc, cho, từ, về, của,
+const PREPOSITION = anyOf`on, for, at, in, of, to, into, from, by, as, vào, lúc, (?<!^(?:mẹ|bố|má|3|ông|bà) )cho(?! \w+ (?:mượn|vay)), từ, về, của,
   là, trong, hồi`;
 
 const DETERMINER = anyOf`a, an, the, my, some, another`;
@@ -43,14 +46,14 @@ const DETERMINER = anyOf`a, an, the, my, some, another`;
 /** Words with which a title or a note does not start. */
 export const LEADING_FILLER = anyOf`${PUNCTUATION}, ${PARTICLE}, ${APPROXIMATION}, ${PREPOSITION},
   ${DETERMINER}, ${SPEAKER}, me, that, thats, it, its, is, was, were, and, but, also, then, plus, so,
-  hi, hey, hello, ok, okay, oh, um, uh, yes, yeah, (?:i )?(?:have|need|got) to, (?:i|we) have,
+  hi, hey, hello, ok, okay, oh, um, uh, yes, yeah, sorry, oops, i meant?, nhầm, (?:i )?(?:have|need|got) to, (?:i|we) have,
   ive got, there is, theres, called, named, titled, labell?ed, saying, regarding, make it, lets say,
   (?<=^ )${STATED_DAY_PERIOD}, i think, và, nhưng, còn, rằng, để, việc, cần, phải, sẽ, nhớ, có, vừa, mới, đã, thì, à, ừ`;
 
 /** Words with which a title or a note does not end, and that go with an extracted value. */
 export const TRAILING_FILLER = anyOf`${PUNCTUATION}, ${PARTICLE}, ${APPROXIMATION}, ${PREPOSITION},
   ${DETERMINER}, this, and, with, is, was, were, it, which, that, costs?(?: me| us)?, came to, worth,
-  starting, starts, repeat(?:s|ing)?, sharp, và, hết, mất, tốn, giá, ngày, bắt đầu, lặp lại, đúng,
+  starting, starts, repeat(?:s|ing)?, sharp, và, hết, mất, tốn, giá, ngày, hôm, bắt đầu, lặp lại, đúng, hãy, vui lòng, nhớ,
   ${STATED_DAY_PERIOD}`;
 
 /** Fillers that are content words in unaccented Vietnamese: `an` is `ăn`, and `nha` is `nhà`. */

@@ -11,15 +11,17 @@ const ENGLISH_QUESTION = pattern`${REQUEST_START}${anyOf`what, whats, when, when
 const VIETNAMESE_QUESTION = anyOf`bao nhiêu, nhiêu, bao lâu, bao giờ, khi nào, lúc nào, ở đâu,
   thế nào, ra sao, sao rồi, tại sao, vì sao, làm sao, mấy (?:giờ|ngày|tiền|ly|cốc|lít|tháng|năm),
   (?:thứ|ngày) mấy, (?<!(?:không|chưa|chẳng) (?:\w+ )?(?:\w+ )?(?:\w+ )?)(?:gì|nào)(?! cũng),
-  cho ${SPEAKER} (?:biết|xem|hỏi), có phải, có nên,
+  cho ${SPEAKER} (?:biết|xem|hỏi), muốn (?:biết|xem (?:lịch|số dư|chi|các)), nói (?:cho|với) ${SPEAKER},
+ (?:thông tin|chi tiết) (?:về|của), có phải, có nên,
   (?<!được |hàng |sữa |canh |cà |nem )(?:không|chưa|hả|nhỉ)(?: vậy| ạ| nhỉ| ta| bạn)?\W*$,
-  ${REQUEST_START}(?:liệt kê|hiển thị|thống kê|báo cáo(?! .*\d(?:h| giờ))|tổng kết|kiểm tra (?:lịch|số dư|ví|chi|ngân sách|các|lời|xem)|xem (?:lại|lịch|số dư|ví|chi|thu|ngân sách|báo cáo|các|tổng))`;
+  ${REQUEST_START}(?:liệt kê|hiển thị|(?:đọc|mở|tìm|những|các|danh sách) (?:lịch|lời nhắc|nhắc nhở|báo thức|sự kiện|cuộc)|thống kê|báo cáo(?! .*\d(?:h| giờ))|tổng kết|kiểm tra (?:lịch|số dư|ví|chi|ngân sách|các|lời|xem)|xem (?:lại|lịch|số dư|ví|chi|thu|ngân sách|báo cáo|các|tổng))`;
 
 export const QUESTION = anyOf`${ENGLISH_QUESTION}, ${VIETNAMESE_QUESTION}, how (?:much|many)`;
 
 /** A request in the form of a question, such as `can you add...?`. */
 export const POLITE_REQUEST = pattern`${REQUEST_START}${anyOf`log, add, record, track, save, note, put,
-  set, create, make, schedule, book, mark, wake, (?:an? )?(?:reminder|alarm), notify, alert,
+  set, create, make, schedule, book, mark, wake, (?:give me )?(?:an? )?(?:reminder|alarm|wake[ -]up), tell me to,
+ let me know (?:at|to|in), notify, alert,
   remind(?! me (?:what|when|where|how|who|which|if)), ghi, lưu, thêm, đặt, tạo, lên lịch, đánh thức,
   nhắc(?! nhở (?:nào|của|gì))`}`;
 
@@ -38,6 +40,12 @@ export const NEGATION = anyOf`${NEGATOR} (?:(?:actually|really|even|yet|been|end
   decided (?:not to|against), skipped, (?:for|was) free, cancell?ed, called off, postponed,
   miễn phí, bị (?:hủy|hoãn), nghỉ (?:họp|học), nhịn`;
 
+export const THIRD_PARTY_ACTION = pattern`^(?:he|she|they|someone|my (?:friend|brother|sister|neighbou?r
+  |coworker|colleague|cousin|roommate)) (?:just )?(?:spent|paid(?! me| back| us)|bought)
+  |^(?:he|she|they|(?:my|the) \w+) (?:just )?(?:drank|drinks|had)
+  |^(?:nó|họ|(?:anh|cô|chị) ấy|bạn ${SPEAKER}) (?:vừa |mới )?(?:mua|tiêu|uống)
+  |^(?:bé|(?:con|vợ|chồng|mẹ|bố) ${SPEAKER}) (?:vừa |mới )?uống`;
+
 /** Marks what may never happen. */
 export const HYPOTHESIS = anyOf`if, unless, suppose, supposing, imagine, hypothetically, maybe, might,
   perhaps, i may, would(?! like| you), could(?! you| i), should, wish, hope, hoping, considering,
@@ -45,17 +53,17 @@ export const HYPOTHESIS = anyOf`if, unless, suppose, supposing, imagine, hypothe
   (?:almost|nearly) (?:bought|spent|paid|got|ordered|drank), plan(?:ning|ned|s)? (?:to|on), intend,
   (?:want|wanted|wants|like|love|looking|trying) to(?! log| add| record| track| save an?| note| enter),
   wanna(?! log| add), i want(?! to), was (?:going to|gonna), usually, normally, used to, typically,
-  nếu, giả sử, giá (?:như|mà), ước(?: gì)?, lỡ như, có lẽ, hình như, hay là, suýt, xém, phân vân,
+  nếu, giả sử, giá (?:như|mà), ước(?: gì)?, lỡ như, có lẽ, hình như, hay là, suýt, xém (?:mua|tiêu), phân vân,
   dự (?:định|tính|kiến), (?<!gia |cố |quy )định (?:mua|đi|ăn|uống|chi|đặt|bán|trả|đóng|sẽ|là|gửi|đổi),
   (?<!máy )tính (?:mua|đi|ăn|uống|đặt|bán|đổi), đang (?:tính|định|nghĩ|ngắm|cân nhắc), thèm (?:ăn|uống) quá,
   muốn (?:mua|ăn|uống|đi|có|bán|đổi|tiết kiệm), nên (?:mua|uống|ăn|đi), để dành, kế hoạch mua,
-  thường (?:ăn|uống|đi|mua|tiêu), chắc (?:sẽ|phải|mua)`;
+  thường (?:ăn|uống|đi|mua|tiêu), chắc (?:sẽ|phải|mua|hết|khoảng|tầm|tốn)`;
 
 /** Marks what has not happened yet. It can be scheduled, but not logged. */
 export const INTENTION = anyOf`will(?! you), going to, gonna, about to, must, due, gotta, later, soon,
   (?:need|needs|have|has) to(?! log| add| record| track), i need(?! to), next (?:week|month|year),
   someday, sẽ, sắp, cần (?:mua|trả|đóng|uống|phải|nộp|chi|\d\S*), phải (?:uống|mua), chuẩn bị,
-  (?:lát|tí|chút|xíu) nữa, (?:tuần|tháng|năm) (?:sau|tới)(?= (?:\w+ )?(?:mua|đóng|trả|nhận|đi))`;
+  (?:lát|tí|chút|xíu) nữa, ^(?:lát|tí|chút) (?:uống|mua|ăn|đi), ^drink (?:more|less|some), (?:tuần|tháng|năm) (?:sau|tới)(?= (?:\w+ )?(?:mua|đóng|trả|nhận|đi))`;
 
 export const PAST_EVENT = anyOf`was, were, had, went, did, took, ate, got, saw, met, missed, came,
   left, woke, paid, spent, bought, sold, drank, just, \w\w\w+(?<!e|schedul|plann|book|call|nam|titl|label)ed, vừa, mới, đã(?! (?:bóng|banh|lạt|nẵng)), xong`;
@@ -70,13 +78,15 @@ export const FOREIGN_COMMAND = pattern`${REQUEST_START}${anyOf`play(?! (?:tennis
   (?:make|get|buy|call|book|order|rent|grab) (?:me|us|an?|some|the|my), (?:make|order|book) \d+ \w+,
   pay (?:.* )?(?:my|off), pay the, (?:add|put) .*(?:list|playlist|cart), i (?:need|want|would like) an?,
   add \d+ (?:and|to|plus) \d+, bật, tắt (?:đèn|nhạc|tv|tivi|máy|âm), mở, phát (?:nhạc|bài|lại|danh|podcast|radio|đài|sách|tập|kênh),
-  chơi (?:bài|nhạc|trò), tìm, tra cứu, dịch (?:từ|câu|sang), tăng (?:âm|độ|nhiệt), giảm, khởi động, kể, đọc, pha,
+  chơi (?:bài|nhạc|trò), tìm, tra cứu, dịch (?:từ|câu|sang), tăng (?:âm|độ|nhiệt), giảm, khởi động, kể, đọc, pha, làm cà phê,
   quy đổi, chuyển đổi, đổi \d\S*, gửi (?:1 )?(?:email|thư|tin|mail), trả lời, soạn, hẹn giờ \d+ ?\w+$,
-  (?:đặt|gọi|làm|lấy) ${FOR_ME}, (?<=(?:hãy|lòng|ơn|thể) )(?:mua|đặt|gọi|chuyển|trả|gửi|thanh toán)`}`;
+  (?:đặt|gọi|làm|lấy) ${FOR_ME}, mua ${FOR_ME}(?!.*\d\d), đăng (?:lên|bài), (?:cho ${SPEAKER}|${SPEAKER} (?:muốn|cần)) (?:\d|vài|ít),
+  thêm .*danh sách, (?:đặt|gọi) (?:\w+ )?(?:\w+ )?(?:vé|bàn|xe|taxi|uber|grab|phòng|chỗ)(?!.*\d ?(?:k|nghìn|ngàn|tr|đ|củ|000)), (?<=(?:hãy|lòng|ơn|thể) )(?:mua|đặt|gọi|chuyển|trả|gửi|thanh toán)`}`;
 
 /** Subjects whose numbers and times are not the user's records. */
-export const FOREIGN_TOPIC = anyOf`weather, forecast, rain(?:ing|y)?, snow(?:ing)?, sunny, temperature,
-  degrees, traffic, news, stocks?, exchange rate, time ?zone, timer, lights?, volume, songs?, playlist,
+export const FOREIGN_TOPIC = anyOf`weather, forecast, rain(?:ing|y)?(?! jacket| coat| boots), snow(?:ing)?, sunny, temperature,
+  degrees, traffic, news, stocks?, exchange rate, time ?zone, timer, lights, born, square root, some (?:jazz|music),
+ \d+ (?:cộng|trừ|nhân|chia) \d+$, call \d+, volume, songs?, playlist,
   radio, podcast, channel, episode, recipe, score, opens, closes, ran, walked, weighs?, credit limit,
   times \d+, \d+ (?:plus|minus) \d+, divided, (?:in|to|into) (?:dollars|euros|pounds|yen|usd|eur|vnd),
   thời tiết, dự báo, trời, nhiệt độ, giao thông, tin tức, cổ phiếu, (?:tỷ|tỉ) giá, múi giờ, âm lượng,

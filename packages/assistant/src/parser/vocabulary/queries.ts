@@ -19,12 +19,12 @@ export const QUERY_TOPICS: Lexicon<QueryTopic> = [
   [
     'income',
     anyOf`income, earn(?:ed|ings)?, (?:did|have) i (?:make|made|received?|get paid|been paid), my salary,
-      came in, thu nhập, tổng thu, kiếm được, (?:thu|nhận) (?:được|vào|về|bao), lương (?:tháng|của)`,
+      came in, thu nhập, tổng thu(?: nhập)?, kiếm được, (?:thu|nhận) (?:được|vào|về|bao), lương (?:tháng|của)`,
   ],
   [
     'expense',
     anyOf`spend, spent, spending, expenses?, expenditures?, transactions?, purchases, cost (?:me|us),
-      (?:did|have) (?:i|we) (?:pay|paid|buy|bought), my money go, chi tiêu, chi phí, khoản chi, tổng chi,
+      (?:did|have) (?:i|we) (?:pay|paid|buy|bought), my money go, chi tiêu, chi phí, khoản chi, tổng chi(?: tiêu| phí)?,
       thu chi, giao dịch, (?<!mục )tiêu, xài, chi(?! tiết), đã (?:mua|trả|tốn), báo cáo, thống kê, tổng kết,
       (?<=§.*)(?:hết|tốn|mất) (?:bao )?nhiêu, (?:hết|tốn) bao nhiêu(?=.*§), tiền .*§.* bao nhiêu`,
   ],
@@ -48,7 +48,7 @@ export const QUERY_TOPICS: Lexicon<QueryTopic> = [
       reminders?, alarms?, events?, plans, planned, am i (?:free|busy|available|doing|meeting|seeing),
       do (?:i|we) have (?:anything|something|on|going on|to do|§|coming), have i got, coming up,
       whats (?:on|up|happening) (?:for |on )?§, anything (?:on |for )?§, my (?:day|week), remind(?:ed)?,
-      (?:when|time) (?:is|was) (?:my|our), whens (?:my|our),
+      (?:when|time) (?:is|was) (?:my|our), whens (?:my|our), (?:sinh nhật|tiệc) .{0,30}(?:khi nào|ngày nào|mấy giờ),
       (?<!du |âm )lịch(?! sử| chiếu| tàu| thi đấu| âm| phát| trình (?:tàu|xe)), (?:cuộc |buổi )?(?:hẹn|họp), sự kiện,
       lời nhắc, nhắc nhở, báo thức, kế hoạch, rảnh, có bận, (?:phải|cần) làm (?:những )?gì, có việc gì,
       § (?:${SPEAKER} )?có gì(?! mới| hot| hay)`,

@@ -1,7 +1,14 @@
 import type { Language } from '@homnay/contracts';
 
 import { anyOf, pattern } from '../text';
-import { FOR_ME, LOG_VERB, REQUEST_START, SPEAKER, VIETNAMESE_OBJECT } from './fillers';
+import {
+  FOR_ME,
+  LOG_VERB,
+  REQUEST_START,
+  SPEAKER,
+  TRAILING_REQUEST,
+  VIETNAMESE_OBJECT,
+} from './fillers';
 
 /** Titles of entries that the user did not name. */
 export const DEFAULT_TITLES = {
@@ -10,24 +17,26 @@ export const DEFAULT_TITLES = {
   event: { en: 'Event', vi: 'Sự kiện', es: 'Evento', fr: 'Événement' },
 } satisfies Record<string, Record<Language, string>>;
 
-const SCHEDULING_VERB = anyOf`add, set(?: up)?, setup, create, make, put(?: in| down)?, schedule, book,
+const SCHEDULING_VERB = anyOf`add, set(?: up)?, setup, create, make(?: sure)?, put(?: in| down)?, schedule, book,
   plan, arrange, organi[sz]e, enter, insert, save, mark(?: down)?, note(?: down)?, pencil in, place, include,
   block(?: off| out)?, update, new, give me, send me, (?:i )?(?:need|want|would like), id like, thêm,
   đặt, tạo, lên, lập, thiết lập, cài(?: đặt)?, xếp, sắp xếp, ghi(?: chú| lại)?, lưu, đánh dấu, cập nhật,
-  bổ sung, đưa, hẹn(?= 1| lịch| giờ), ${SPEAKER} (?:cần|muốn)`;
+  bổ sung, đưa, gửi(?= cho ${SPEAKER} ), hẹn(?= 1| lịch| giờ), ${SPEAKER} (?:cần|muốn)`;
 
 /** The words of a scheduling request before its subject. */
-export const SCHEDULING_PREFIX = pattern`${REQUEST_START}(?:${SCHEDULING_VERB}(?: ${FOR_ME})?
-  (?: 1(?= (?!giờ|tiếng|tháng|[ap]m)))?)?`;
+export const SCHEDULING_PREFIX = pattern`(?<=^(?:(?:on|at|§|please)[ ,]{1,2}){1,6})(?:add|schedule|set|create|put)
+ |${REQUEST_START}(?:${SCHEDULING_VERB}(?: ${FOR_ME})?
+  )?(?: ?1(?= (?!giờ|tiếng|tháng|[ap]m)))?`;
 
-export const ALARM = anyOf`alarms?(?: clock)?(?: set)?, wake[ -]up call, wake (?:me|us)(?: up)?, get me up,
-  (?:đồng hồ |chuông )?báo thức, (?:đặt |hẹn )chuông, đánh thức(?: ${VIETNAMESE_OBJECT})?(?: dậy)?,
+export const ALARM = anyOf`alarms?(?: clock)?(?: set)?, wake[ -]up call, wake (?:me|us)(?: up)?, get me up, (?:wake|get) up, (?:im|i am) (?:up|awake), thức dậy,
+ (?:đồng hồ |chuông )?báo thức, chuông(?: báo)?(?! cửa| báo thức), đánh thức(?: ${VIETNAMESE_OBJECT})?(?: dậy)?,
   (?:gọi|kêu) ${VIETNAMESE_OBJECT} (?:thức )?dậy`;
 
 /** Asks for a reminder wherever it stands. */
 const REMINDER_VERB = anyOf`remind(?: me| us)?, be (?:reminded|notified|alerted), (?:notify|alert|ping|nudge|warn|buzz) me,
   (?:dont|do not) (?:let me )?forget, ^remember to, i (?:need|have) to remember, wake (?:me|us)(?: up)?,
-  get me up, nhắc(?: nhở| lại)?(?: cho| giúp| giùm)? ${VIETNAMESE_OBJECT}, ${REQUEST_START}nhắc(?: nhở)?,
+  get me up, (?<=i (?:want|need|have) to )(?:wake|get) up, (?<=make )sure (?:im|i am) (?:up|awake), tell me(?= to),
+ let me know(?= at| to| in), (?<=(?:cần|muốn|phải) )(?:thức )?dậy, nhắc(?: nhở| lại)?(?: cho| giúp| giùm)? ${VIETNAMESE_OBJECT}, ${REQUEST_START}nhắc(?: nhở)?,
   (?<=(?:nữa|mai|nay|nhớ|\dh|\dh\d\d) )nhắc, đừng (?:để ${SPEAKER} )?quên, (?:thông )?báo (?:cho )?${SPEAKER}(?! biết),
   đánh thức ${VIETNAMESE_OBJECT}(?: dậy)?, (?:gọi|kêu) ${VIETNAMESE_OBJECT} (?:thức )?dậy`;
 
@@ -52,7 +61,7 @@ const OCCASION = anyOf`meetings?, appointments?, events?, interview, conference,
   anniversary, wedding, exams?, deadline, presentation, workshop, seminar, webinar, stand-?up, check-?up,
   ceremony, graduation, reunion, offsite, recital, funeral, (?:lunch|dinner|breakfast|brunch|coffee|call|date|drinks) with,
   (?:cuộc|buổi|lịch|đi|có) (?:họp|hẹn|gặp), họp(?! sữa| bánh| cơm), hẹn, sự kiện, phỏng vấn, hội (?:nghị|thảo), tiệc, sinh nhật,
-  đám (?:cưới|giỗ|hỏi), ăn cưới, liên hoan, tất niên, thuyết trình, lễ tốt nghiệp, hạn (?:nộp|chót)`;
+  đám (?:cưới|giỗ|hỏi), ăn cưới, giỗ (?:ông|bà|cụ), liên hoan, tất niên, thuyết trình, lễ tốt nghiệp, hạn (?:nộp|chót)`;
 
 /** Activities that are events when they come with a future day or time. */
 const ACTIVITY = anyOf`dentist, doctors?, dr, vet, therapy, physio, haircut, massage, gym, yoga,
@@ -86,10 +95,11 @@ const MEMORY_VERB = anyOf`${LOG_VERB}, create, make, keep, store, mark, capture,
 export const MEMORY_REQUEST = pattern`${REQUEST_START}(?:${MEMORY_VERB} (?:\S+ ){0,4})?${MEMORY_NOUN}
   |(?:as|to|in|into|vào|làm|thành) (?:an? |our |my |the |1 )?(?:\w+ )?${MEMORY_NOUN}
   |${MEMORY_VERB} (?:this |that |an? |1 )?${MEMORY_NOUN}
-  |${REQUEST_START}(?:remember|ghi nhớ)(?= .{0,40}(?:we|our|2 đứa|(?:bọn|tụi|chúng) mình) )`;
+  |${REQUEST_START}(?:remember|ghi nhớ)(?= today| (?:this|the) day| .{0,40}(?:we|our|2 đứa|(?:bọn|tụi|chúng) mình) )`;
 
 /** Words that ask for a memory, which its title leaves out. */
 export const MEMORY_WORD = pattern`${REQUEST_START}(?:${MEMORY_VERB}|remember)(?: this| ${FOR_ME})?
+  |${TRAILING_REQUEST}
   |(?:${MEMORY_VERB} (?:(?:it|this|that|as|a|làm|thành|vào) ){0,3})?
   (?:(?:our|1|new|couple|couples|relationship|special|love|sweet) ){0,3}${MEMORY_NOUN}(?: mới| đẹp| này)?`;
 

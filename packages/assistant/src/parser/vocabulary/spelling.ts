@@ -5,11 +5,11 @@ import { anyOf } from '../text';
 /** Frequent English words that are not Vietnamese syllables. */
 export const ENGLISH_WORD = anyOf`i, for, at, and, of, with, was, is, are, from, this, that, our, we,
   you, what, how, when, please, remind, add, set, had, have, got, paid, spent, bought, drank, today,
-  tomorrow, yesterday, next, last, every, first, new, \w+day, \w\w\w+ing`;
+  tomorrow, yesterday, next, last, every, first, new, (?<!(?:nap|quet|bang|ca|co|qua|nhu|mua|tien|vao|tu) )the(?= \w)(?! thao| duc| nao| tin| cao), should, its, dont, don't, pay, rent, not, dollars, bucks, \w+day, \w\w\w+ing`;
 
 /** Abbreviations and misspellings, by the words that the grammar uses. */
 export const SPELLING_VARIANTS: Record<string, PhraseList> = {
-  tomorrow: 'tmr, tmrw, tmw, tmrow, tomoro, tomo, tommorow, 2moro, 2morrow',
+  tomorrow: 'tmr, tmrw, tmw, tmrow, tomoro, tommorow, 2moro, 2morrow',
   today: 'tdy, 2day',
   tonight: 'tonite, 2nite',
   yesterday: 'yday, ystd, ytd, yest, ystrdy',
@@ -40,7 +40,7 @@ export const SPELLING_VARIANTS: Record<string, PhraseList> = {
   'cà phê': 'cf, cphe, caphe, cafê',
   'sinh nhật': 'sn',
   'điện thoại': 'đt',
-  'bao nhiêu': 'bnhieu, bnhiêu, bnh',
+  'bao nhiêu': 'bnhieu, bnhiêu, bnh, bn',
   'người yêu': 'ngyeu',
   nhiêu: 'nhiu',
   không: 'ko, hok, khg, hông',

@@ -5,6 +5,8 @@ export const THOUSAND_WORDS: PhraseList = 'k, nghìn, nghin, ngàn, ngan, thousa
 /** Words after a number, by the power of ten that they multiply it with. */
 export const MULTIPLIERS: readonly (readonly [number, PhraseList])[] = [
   [3, THOUSAND_WORDS],
+  [5, 'lakh, lakhs'],
+  [7, 'crore, crores'],
   [6, 'tr, triệu, trieu, củ, cu, m, million, millions, millón, millones, juta, jt'],
   [9, 'tỷ, tỉ, ty, billion, bn'],
 ];

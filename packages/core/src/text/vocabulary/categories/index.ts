@@ -1,4 +1,5 @@
 import { BRANDS } from './brands';
+import { CONVERSATIONAL } from './conversational';
 import { ENGLISH } from './english';
 import { OTHER_LANGUAGES } from './otherLanguages';
 import type { CategoryKeywords } from './types';
@@ -9,5 +10,6 @@ export const CATEGORY_KEYWORDS: readonly CategoryKeywords[] = [
   ENGLISH,
   VIETNAMESE,
   BRANDS,
+  CONVERSATIONAL,
   ...Object.values(OTHER_LANGUAGES),
 ];
