@@ -1,4 +1,5 @@
 export { LoadError } from './LoadError';
+export { MessageBubble } from './MessageBubble';
 export { MonthStepper } from './MonthStepper';
 export { PermissionBanner } from './PermissionBanner';
 export { QueryContent } from './QueryContent';

@@ -16,13 +16,23 @@ export function selectRecords<E extends Entity>(
   return query as SelectQueryBuilder<Tables, E, EntityRecord<E>>;
 }
 
+/** Keeps the order of `ids`, and leaves out those without a record. */
+export async function listRecordsById<E extends Entity>(
+  db: DatabaseReader,
+  entity: E,
+  ids: readonly string[]
+): Promise<EntityRecord<E>[]> {
+  const records = (await selectRecords(db, entity)
+    .where(sql<boolean>`id in (${sql.join(ids)})`)
+    .execute()) as EntityRecord<E>[];
+  return records.sort((left, right) => ids.indexOf(left.id) - ids.indexOf(right.id));
+}
+
 export async function findRecord<E extends Entity>(
   db: DatabaseReader,
   entity: E,
   id: string
 ): Promise<EntityRecord<E> | null> {
-  const [record] = await selectRecords(db, entity)
-    .where(sql<boolean>`id = ${id}`)
-    .execute();
-  return (record as EntityRecord<E> | undefined) ?? null;
+  const [record] = await listRecordsById(db, entity, [id]);
+  return record ?? null;
 }

@@ -1,4 +1,4 @@
-import type { Change, Consent, Entity, EntityRecord } from '@homnay/contracts';
+import type { Change, ChatRequest, Consent, Entity, EntityRecord } from '@homnay/contracts';
 import type { Generated, Kysely } from 'kysely';
 
 import type { DerivedColumns } from './derivedColumns';
@@ -27,6 +27,13 @@ export interface Tables extends RecordTables, FinanceTables, ScanTables {
   pendingUpload: { mediaUrl: string; rejection: string | null };
   /** Consents that the user revoked and the server has not yet confirmed. */
   pendingRevocation: { consent: Consent };
+  /** A chat message that has no reply yet. Its `id` is the `requestId` of every attempt. */
+  outgoingMessage: Pick<ChatRequest, 'text' | 'inputMode'> & {
+    id: string;
+    createdAt: number;
+    /** The scan whose draft was open when the user wrote the message. */
+    scanId: string | null;
+  };
   localValue: { key: string; valueJson: JsonColumn<unknown> };
 }
 

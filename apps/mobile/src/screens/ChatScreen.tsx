@@ -1,6 +1,32 @@
 import { Screen } from '@homnay/design';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CreditCounter } from '../billing/ui';
+import { ChatIntroduction, Composer, ConsentPrompt, Timeline, useMessageSender } from '../chat/ui';
+import { useAccount } from '../profile';
 
 export function ChatScreen(): ReactElement {
-  return <Screen title="Chat" />;
+  const { t } = useTranslation();
+  const { consents } = useAccount();
+  const sender = useMessageSender();
+  const [text, setText] = useState('');
+  return (
+    <Screen
+      variant="tab"
+      title={t('common.tabs.Chat')}
+      actions={<CreditCounter />}
+      scroll={false}
+      padded={false}
+      footer={
+        consents.ai ? (
+          <Composer sender={sender} text={text} onChangeText={setText} />
+        ) : (
+          <ConsentPrompt />
+        )
+      }
+    >
+      <Timeline sender={sender} emptyState={<ChatIntroduction onSelectExample={setText} />} />
+    </Screen>
+  );
 }

@@ -15,4 +15,11 @@ export const createChatTables = [
     summary text not null,
     summarizedThrough integer not null
   ) strict`,
+  `create table outgoingMessage (
+    id text primary key,
+    createdAt integer not null,
+    text text not null,
+    inputMode text not null,
+    scanId text
+  ) strict`,
 ];

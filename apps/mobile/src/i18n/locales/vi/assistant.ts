@@ -1,4 +1,87 @@
 import type { assistant as source } from '../en/assistant';
 import type { Translation } from '../translation';
 
-export const assistant: Translation<typeof source> = {};
+export const assistant: Translation<typeof source> = {
+  friendly: {
+    actionsDone: 'Xong rồi nhé, mình đã lưu giúp bạn.',
+    queryAnswered: 'Mình tìm được đây nhé.\n{{answer}}',
+    imageScanned: 'Mình đọc xong rồi, bạn xem qua nhé!',
+    draftUpdated: 'Được thôi, mình đã sửa bản nháp.',
+    askAmount: 'Được nhé! Số tiền là bao nhiêu vậy bạn?',
+    askAmountConfirmation: 'Mình hỏi lại chút: ý bạn là {{amount}} phải không?',
+    askPurpose: 'Mình có số tiền rồi! Khoản này là gì vậy bạn?',
+    askVolume: 'Bạn uống bao nhiêu vậy? Mỗi lần mình ghi được từ 10 đến 2.000 ml.',
+    askDate: 'Ý bạn là ngày nào vậy?',
+    askDateTime: 'Được nhé! Ngày nào, mấy giờ vậy bạn?',
+    askTitle: 'Mình nên ghi nội dung là gì nhỉ?',
+    askRephrase: 'Xin lỗi, mình chưa hiểu lắm. Bạn nói cách khác được không?',
+    nothingLogged: 'Được nhé, mình chưa ghi gì cả.',
+    cannotEdit:
+      'Mình không sửa được mục đã lưu. Bạn chạm Hoàn tác hoặc Sửa trên thẻ, hoặc mở mục đó trong tab của nó nhé.',
+    capabilities:
+      'Mình ghi được thu chi, đồ uống, sự kiện, lời nhắc, kỷ niệm và đọc hóa đơn. Bạn thử “phở 45k” hoặc “họp 3h chiều mai” nhé.',
+    greeting: 'Chào bạn! Hôm nay mình ghi gì giúp bạn đây?',
+    thanks: 'Không có gì đâu, cần gì cứ nhắn mình nhé.',
+  },
+  professional: {
+    actionsDone: 'Nội dung đã được ghi nhận.',
+    queryAnswered: 'Theo dữ liệu đã ghi nhận:\n{{answer}}',
+    imageScanned: 'Ảnh đã được đọc. Vui lòng kiểm tra kết quả.',
+    draftUpdated: 'Bản nháp đã được cập nhật.',
+    askAmount: 'Vui lòng cho biết số tiền.',
+    askAmountConfirmation: 'Vui lòng xác nhận số tiền: {{amount}}?',
+    askPurpose: 'Vui lòng cho biết nội dung của khoản tiền.',
+    askVolume: 'Vui lòng cho biết dung tích, từ 10 đến 2.000 ml.',
+    askDate: 'Vui lòng cho biết một ngày hợp lệ.',
+    askDateTime: 'Vui lòng cho biết ngày giờ sắp tới.',
+    askTitle: 'Vui lòng cho biết tiêu đề.',
+    askRephrase: 'Yêu cầu chưa rõ. Vui lòng diễn đạt lại.',
+    nothingLogged: 'Đã rõ. Không có nội dung nào được ghi nhận.',
+    cannotEdit:
+      'Không thể sửa mục đã lưu tại đây. Vui lòng dùng Hoàn tác hoặc Sửa trên thẻ, hoặc mở mục trong tab tương ứng.',
+    capabilities:
+      'Tôi ghi nhận thu chi, đồ uống, sự kiện, lời nhắc, kỷ niệm và đọc hóa đơn. Ví dụ: “họp 3h chiều mai”.',
+    greeting: 'Xin chào. Tôi có thể hỗ trợ gì?',
+    thanks: 'Rất hân hạnh được hỗ trợ.',
+  },
+  playful: {
+    actionsDone: 'Tèn ten, vào sổ liền!',
+    queryAnswered: 'Hồi hộp chưa nè…\n{{answer}}',
+    imageScanned: 'Mắt cú vọ đã soi xong!',
+    draftUpdated: 'Úm ba la, bản nháp đã sửa!',
+    askAmount: 'Rồi rồi, bao nhiêu tiền khai mau!',
+    askAmountConfirmation: 'Để mình đoán nha… {{amount}} đúng hông?',
+    askPurpose: 'Khoản tiền bí ẩn ghê! Dùng vào việc gì đó?',
+    askVolume: 'Ực ực! Bao nhiêu nè, từ 10 đến 2.000 ml nha?',
+    askDate: 'Cuốn lịch của mình đang bối rối. Ngày nào ta?',
+    askDateTime: 'Chốt kèo! Mà… khi nào?',
+    askTitle: 'Kế hoạch xịn phải có tên chứ. Tên gì nè?',
+    askRephrase: 'Ối, mình lú mất rồi! Nói kiểu khác thử nha?',
+    nothingLogged: 'Cất bút! Chưa ghi gì đâu nha.',
+    cannotEdit:
+      'Bút của mình không có gôm! Chạm Hoàn tác hoặc Sửa trên thẻ, hoặc mở tab của nó nha.',
+    capabilities:
+      'Tuyệt chiêu của mình: tiền nong, nước nôi, lịch hẹn, kỷ niệm và hóa đơn. Thử “phở 45k” coi!',
+    greeting: 'Hế lô! Có gì hot không?',
+    thanks: 'Hihi, ngại quá à!',
+  },
+  concise: {
+    actionsDone: 'Đã lưu.',
+    queryAnswered: '{{answer}}',
+    imageScanned: 'Đã quét.',
+    draftUpdated: 'Đã sửa.',
+    askAmount: 'Bao nhiêu?',
+    askAmountConfirmation: '{{amount}}?',
+    askPurpose: 'Khoản gì?',
+    askVolume: 'Bao nhiêu? 10–2.000 ml.',
+    askDate: 'Ngày nào?',
+    askDateTime: 'Khi nào?',
+    askTitle: 'Nội dung?',
+    askRephrase: 'Hãy nói cách khác.',
+    nothingLogged: 'Không ghi gì.',
+    cannotEdit: 'Dùng Hoàn tác hoặc Sửa trên thẻ, hoặc mở tab.',
+    capabilities: 'Ghi thu chi, đồ uống, sự kiện, lời nhắc, kỷ niệm, hóa đơn.',
+    greeting: 'Chào bạn.',
+    thanks: 'Không có gì.',
+  },
+};

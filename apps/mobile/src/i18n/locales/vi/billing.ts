@@ -1,4 +1,30 @@
 import type { billing as source } from '../en/billing';
 import type { Translation } from '../translation';
 
-export const billing: Translation<typeof source> = {};
+export const billing: Translation<typeof source> = {
+  title: 'Gói và lượt dùng',
+  credits_other: '{{count, number}} lượt',
+  costs:
+    'Mỗi tin nhắn tốn {{chat}} lượt, mỗi lần quét tốn {{ocr}} lượt. Tự nhập tay thì luôn miễn phí.',
+  outOfCredits: 'Bạn đã hết lượt',
+  plansTitle: 'Các gói',
+  packsTitle: 'Mua thêm lượt',
+  plans: { free: 'Miễn phí', pro: 'Pro', ultra: 'Ultra' },
+  currentPlan: 'Gói hiện tại',
+  freeBenefits: '{{credits, number}} lượt mỗi tháng',
+  paidBenefits: '{{credits, number}} lượt mỗi tháng, ảnh được ưu tiên quét trước',
+  packBenefits: 'Không bao giờ hết hạn',
+  monthlyPrice: '{{price}}/tháng',
+  buy: 'Mua {{product}} với giá {{price}}',
+  restore: 'Khôi phục giao dịch mua',
+  storeUnavailable:
+    'Hiện chưa thể mua trong ứng dụng. Lượt dùng của gói được làm mới vào đầu mỗi tháng.',
+  offline: 'Cần có mạng để mua.',
+  outcomes: {
+    purchased: 'Cảm ơn bạn! Lượt dùng đã sẵn sàng.',
+    restored: 'Đã khôi phục các giao dịch mua',
+    nothingToRestore: 'Không có giao dịch mua nào để khôi phục',
+    failed: 'Giao dịch không thành công và bạn chưa bị trừ tiền. Hãy thử lại.',
+    unverified: 'Chưa xác nhận được giao dịch. Hãy chạm Khôi phục giao dịch mua để thử lại.',
+  },
+};

@@ -1,0 +1,3 @@
+export { CreditBalance } from './CreditBalance';
+export { CreditCounter } from './CreditCounter';
+export { StoreOffers } from './StoreOffers';

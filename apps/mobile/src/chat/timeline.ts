@@ -1,0 +1,34 @@
+import type { ChatMessage } from '@homnay/contracts';
+
+import { selectRecords, type DatabaseReader } from '../database';
+import type { OutgoingMessage } from './outgoingMessages';
+
+export type TimelineEntry =
+  | ({ kind: 'message' } & ChatMessage)
+  | ({ kind: 'outgoing' } & OutgoingMessage)
+  | { kind: 'scan'; id: string; createdAt: number };
+
+/** Lists the newest `entryCount` entries of the chat, newest first. */
+export async function listTimeline(
+  db: DatabaseReader,
+  entryCount: number
+): Promise<TimelineEntry[]> {
+  const messages = await selectRecords(db, 'chatMessage')
+    .orderBy('createdAt', 'desc')
+    .limit(entryCount)
+    .execute();
+  const outgoingMessages = await db.selectFrom('outgoingMessage').selectAll().execute();
+  const scans = await db
+    .selectFrom('scan')
+    .select(['id', 'createdAt'])
+    .orderBy('createdAt', 'desc')
+    .limit(entryCount)
+    .execute();
+  return [
+    ...messages.map(message => ({ ...message, kind: 'message' as const })),
+    ...outgoingMessages.map(message => ({ ...message, kind: 'outgoing' as const })),
+    ...scans.map(scan => ({ ...scan, kind: 'scan' as const })),
+  ]
+    .sort((left, right) => right.createdAt - left.createdAt)
+    .slice(0, entryCount);
+}

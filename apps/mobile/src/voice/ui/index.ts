@@ -1,0 +1,3 @@
+export { MicrophoneButton } from './MicrophoneButton';
+export { useVoiceInput } from './useVoiceInput';
+export { VoiceStatus } from './VoiceStatus';
