@@ -29,6 +29,7 @@ const EVENT_WEIGHTS = {
   isUpcoming: 2,
   isUpcomingEvent: 4,
   hasTime: 0.5,
+  isPastPurchase: -3,
   tillRoleCount: -1,
 };
 /** The score that another kind has to exceed. */
@@ -39,9 +40,14 @@ const MIN_LIST_LENGTH = 5;
 const MAX_SCREEN_ROW_COUNT = 30;
 const TILL_ROLES: readonly Role[] = ['subtotal', 'tax', 'cash', 'paid', 'change', 'rounding'];
 
-function isClearlyMoney({ number, isRoleCertain, role }: Price): boolean {
-  if (role === 'informational' || role === 'quantity') return false;
-  return isRoleCertain || number.currencies.length > 0;
+function hasCurrency({ number, role }: Price): boolean {
+  return number.currencies.length > 0 && role !== 'informational';
+}
+
+/** True for a price that has a label or stands apart, as opposed to one inside a sentence. */
+function isStatedPrice(price: Price): boolean {
+  if (price.isRoleCertain) return !hasRole(price, ['informational', 'quantity', 'discount']);
+  return hasCurrency(price) && price.row.cells.some(({ start }) => start === price.number.start);
 }
 
 /** Formatted numbers at the ends of rows, as in a column of prices. */
@@ -63,7 +69,7 @@ export function classifyDocument(analysis: Analysis): ScanDraft['kind'] {
     Math.min(MAX_WORD_COUNT, countTaggedRows(rows, tags));
   const hasCertainRole = (...roles: readonly Role[]): boolean =>
     prices.some(price => price.isRoleCertain && hasRole(price, roles));
-  const hasMoney = prices.some(isClearlyMoney) || countColumnPrices(prices) >= 2;
+  const hasMoney = prices.some(isStatedPrice) || countColumnPrices(prices) >= 2;
   const hasTotal = hasCertainRole(...TOTAL_ROLES);
   const tillRoleCount = TILL_ROLES.filter(role => hasCertainRole(role)).length;
   const receiptWordCount = countWords('receiptTitle', 'reference', 'itemHeading', 'quantity');
@@ -99,13 +105,14 @@ export function classifyDocument(analysis: Analysis): ScanDraft['kind'] {
     isUpcoming,
     isUpcomingEvent: isUpcoming && eventWordCount > 0,
     hasTime: rows.some(row => row.times.length > 0),
+    isPastPurchase: hasMoney && !isUpcoming,
     tillRoleCount,
   });
 
   const [best] = sortByScore([
     { kind: 'text', score: TEXT_SCORE },
     { kind: 'receipt', score: receiptScore },
-    { kind: 'payment', score: hasMoney ? paymentScore : 0 },
+    { kind: 'payment', score: hasMoney || prices.some(hasCurrency) ? paymentScore : 0 },
     { kind: 'event', score: dates.length > 0 ? eventScore : 0 },
   ] as const);
   return best?.kind ?? 'text';

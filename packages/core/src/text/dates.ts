@@ -56,7 +56,7 @@ const YEAR = String.raw`((?:19|20|25)\d\d)`;
 const SHORT_YEAR = String.raw`(\d\d)(?![.,:]\d|h| ?[ap]m\b)`;
 const SEPARATOR = ' ?[./-] ?';
 const GAP = String.raw`(?: (?:of|del?) |[ .,/'-]{0,3})`;
-const VIETNAMESE_MONTH = String.raw`(?:ng[aà]y ?)?${NUMBER},? ?(?:th[aá]ng|thg|th) ?${NUMBER}`;
+const VIETNAMESE_MONTH = String.raw`(?:ng[aà]y *)?${NUMBER},? ?(?:th[aá]ng|thg|th) *${NUMBER}`;
 
 function createFormat(source: string, orders: readonly DateOrder[], yearOffset = 0): DateFormat {
   // The lookahead finds overlapping matches, so that an invalid one does not hide a valid one.
@@ -68,7 +68,7 @@ function createFormat(source: string, orders: readonly DateOrder[], yearOffset =
 const FORMATS = [
   createFormat(`${YEAR} ?[年년] ?${NUMBER} ?[月월] ?${NUMBER}(?: ?[日일])?`, ['ymd']),
   createFormat(`令和 ?${NUMBER} ?年 ?${NUMBER} ?月 ?${NUMBER}日?`, ['ymd'], REIWA_YEAR_OFFSET),
-  createFormat(`${VIETNAMESE_MONTH}(?: ?n[aă]m ?|[ ,/]{1,2})${YEAR}`, ['dmy']),
+  createFormat(`${VIETNAMESE_MONTH}(?: ?n[aă]m *|[ ,/]{1,2})${YEAR}`, ['dmy']),
   createFormat(`${YEAR}[./-]${NUMBER}[./-]${NUMBER}`, ['ymd']),
   createFormat(`${NUMBER}${SEPARATOR}${NUMBER}${SEPARATOR}${YEAR}`, ['dmy', 'mdy']),
   createFormat(`${YEAR}${SEPARATOR}${NUMBER}${SEPARATOR}${NUMBER}`, ['ymd']),

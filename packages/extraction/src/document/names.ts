@@ -3,7 +3,7 @@ import type { TextSpan } from '@homnay/core';
 
 import { getBoxes, getRowSpan, getText, getTitle } from '../layout';
 import type { Tag } from '../vocabulary';
-import { countLetters, hasTag, type Row } from './row';
+import { countLetters, findTerm, hasTag, type Row } from './row';
 
 /** A span that can name a merchant, a person or an event. */
 export interface Name {
@@ -34,6 +34,11 @@ export function readName(row: Row, span: TextSpan = getRowSpan(row)): Name[] {
   return countLetters(text) >= MIN_LETTER_COUNT ? [{ row, span: nameSpan, text }] : [];
 }
 
+/** Reads each cell of `row` as a name. */
+export function readCellNames(row: Row): Name[] {
+  return row.cells.flatMap(cell => readName(row, cell));
+}
+
 /** Returns the span from `start` to the next amount, date or time, or to the end of the row. */
 function getSpanUntilValue(row: Row, start: number): TextSpan {
   const values = [
@@ -42,7 +47,9 @@ function getSpanUntilValue(row: Row, start: number): TextSpan {
     ...row.numbers.filter(({ currencies }) => currencies.length > 0),
   ];
   const ends = values.map(value => value.start).filter(index => index >= start);
-  return { start, end: Math.min(row.text.length, ...ends) };
+  const end = Math.min(row.text.length, ...ends);
+  const preposition = / \p{Ll}{2,3} $/u.exec(row.text.slice(start, end))?.[0] ?? '';
+  return { start, end: end - preposition.length };
 }
 
 /** A short word such as `to` is a label only at the start of a row or right after a value. */
@@ -58,8 +65,10 @@ function readNameAfter(rows: readonly Row[], row: Row, label: TextSpan): Name[] 
   const translation = /^ ?\([^)]*\)/.exec(row.text.slice(label.end))?.[0] ?? '';
   const names = readName(row, getSpanUntilValue(row, label.end + translation.length));
   const nextRow = rows[row.index + 1];
-  if (names.length > 0 || !nextRow || nextRow.cells.length > 1) return names;
-  return readName(nextRow, getSpanUntilValue(nextRow, 0));
+  if (names.length > 0 || !nextRow) return names;
+  const nameLabel = findTerm(nextRow, ['name'], { start: 0, end: 1 });
+  const isOtherField = !nameLabel && nextRow.cells.length > 1;
+  return isOtherField ? [] : readName(nextRow, getSpanUntilValue(nextRow, nameLabel?.end ?? 0));
 }
 
 /** Finds the names that follow a label with one of `tags`, in its row or alone in the next. */

@@ -19,15 +19,16 @@ interface Glyph {
   isWordStart: boolean;
 }
 
-/** A phrase of this length may touch another word on one side, because OCR drops spaces. */
-const MIN_JOINED_LENGTH = 5;
+// A phrase of these lengths may start or end a longer word, because OCR drops spaces.
+const MIN_PREFIX_LENGTH = 5;
+const MIN_SUFFIX_LENGTH = 6;
 /** A phrase of this length may have one wrong, missing or extra letter. */
 const MIN_EDITED_LENGTH = 7;
 /** A phrase of this length may have one letter replaced by a similar one. */
 const MIN_CONFUSED_LENGTH = 5;
 
-const LOOKALIKES: Partial<Record<string, string>> = { 0: 'o', 1: 'i', l: 'i' };
-const SIMILAR_LETTERS = ['hmn', 'fit', 'aceos', 'be', 'cg', 'uv', '5s'];
+const LOOKALIKES: Partial<Record<string, string>> = { 0: 'o', l: 'i', ß: 'b' };
+const SIMILAR_LETTERS = ['hmn', 'fit', 'aceos', 'be', 'cg', 'uv', '1i', '5s', '6o'];
 const WORD_PATTERN = /\p{Script=Han}|\p{Lu}?\p{Ll}+|\p{Lu}+(?!\p{Ll})|\d+|\p{L}/gu;
 
 function splitGlyphs(text: string): Glyph[] {
@@ -69,6 +70,18 @@ function areSimilar(first: string, second: string): boolean {
   return SIMILAR_LETTERS.some(letters => letters.includes(first) && letters.includes(second));
 }
 
+function isDelimited(
+  { start, end, skeleton, isExact }: PhraseMatch<unknown>,
+  startsWord: boolean,
+  endsWord: boolean
+): boolean {
+  if (startsWord === endsWord) return startsWord;
+  const isUnbroken = end - start === skeleton.length;
+  return (
+    isExact && isUnbroken && skeleton.length >= (startsWord ? MIN_PREFIX_LENGTH : MIN_SUFFIX_LENGTH)
+  );
+}
+
 function matchAt<Key>(
   root: TrieNode<Key>,
   glyphs: readonly Glyph[],
@@ -84,10 +97,8 @@ function matchAt<Key>(
     const last = glyphs[position - 1];
     const next = glyphs[position];
     if (first && last && keys.length > 0 && skeleton.length >= minLength) {
-      const boundaryCount = Number(first.isWordStart) + Number(next?.isWordStart ?? true);
-      if (boundaryCount >= (isExact && skeleton.length >= MIN_JOINED_LENGTH ? 1 : 2)) {
-        matches.push({ start: first.index, end: last.index + 1, keys, skeleton, isExact });
-      }
+      const match = { start: first.index, end: last.index + 1, keys, skeleton, isExact };
+      if (isDelimited(match, first.isWordStart, next?.isWordStart ?? true)) matches.push(match);
     }
 
     const exactChild = next && children.get(next.letter);

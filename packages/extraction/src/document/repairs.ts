@@ -1,4 +1,6 @@
-import type { TextSpan } from '@homnay/core';
+import { findCurrencyMarkers, type TextSpan } from '@homnay/core';
+
+import { UNIT_PATTERN } from '../vocabulary';
 
 // A repair undoes an OCR error or a till's notation before the shared parsers see the text. It
 // keeps the length of the text, so that a span of the result is also a span of the row.
@@ -22,36 +24,49 @@ function removeSpaces(text: string): string {
   return text.replaceAll(' ', '');
 }
 
+/** A letter that touches a price is a tax class, a label or a misread currency sign. */
+function removeStrayLetters(letters: string): string {
+  const isCurrency = findCurrencyMarkers(letters).length > 0 && letters !== 'D';
+  return isCurrency || UNIT_PATTERN.test(letters) ? letters : '';
+}
+
 const DATE_REPAIRS: readonly Repair[] = [
   // `O3/1l/2O26`
   [/(?<![A-Za-z])[\dOoIl]{1,4}([./-])[\dOoIl]{1,2}\1[\dOoIl]{2,4}/g, replaceLookalikes],
   // `12/03/202614:22`, `14:2212/03/2026`
-  [/(?<=\D(?:20)?\d\d)\d\d?:\d\d|\d\d?:\d\d(?=\d\d?[./-]\d)/g, () => ''],
+  [/(?<=\D(?:20)?\d\d)\/?\d\d?:\d\d|\d\d?:\d\d(?=\d\d?[./-]\d)/g, () => ''],
   // `Sep07′18`, `Jun26.15`
   [/(?<=[A-Z][a-z]{2} ?\d\d)[.′`"] ?(?=\d\d)/g, () => "'"],
+  // `0ct`
   [/\b0(?=ct|kt)/gi, () => 'O'],
   // `12,03.2026`
   [/(?<!\d)\d\d[.,]\d\d[.,]20\d\d/g, match => match.replaceAll(',', '.')],
+  // `03 tháng (month) 08`
+  [/\((?:date|day|month|year)\)/gi, () => ''],
 ];
 
 const AMOUNT_REPAIRS: readonly Repair[] = [
   // `1O.5O`, `45.OOO`
   [
-    /(?<![A-Za-z\d])(?:\d[\dOoIlSB]*|[OoIl]\d*)(?:[.,][\dOoQIlSB]{2,3})+(?<![.,]\d\d[A-Za-z])(?![A-Za-z\d])/g,
+    /(?<!\d)(?:\d[\dOoIlSB]*|(?<![A-Za-z]{3})[Oo]\d*)(?:[.,][\dOoQIlSB]{2}[\dOo]?)+(?![A-Za-ce-z\d])/g,
     replaceLookalikes,
   ],
   // `12. 50`, `12 ,50`
-  [/(?<![\d.,])\d+(?:[.,]\d{3})*(?:(?:[.,] | [.,] ?)\d{2,3})+(?![\d%]|[.,]\d)/g, removeSpaces],
-  // `$56 58`
-  [/(?<=\p{Sc} ?\d+) (?=\d\d$)/gu, () => '.'],
+  [
+    /(?<![\d.,])\d+(?:[.,]\d{3})*(?:(?:[.,] | [.,] ?)\d{2,3})+(?![\d%]|[.,-]\d| \p{L}{4})/gu,
+    removeSpaces,
+  ],
+  // `12..50`, `12·50`, `12€50`, `$12 50`
+  [/(?<=\d)(?:[.,:]{2}|[·€])\d\d(?!\d)|(?<=\p{Sc} ?\d+) \d\d$/gu, match => `.${match.slice(-2)}`],
   // `đ45.000`
   [/(?<![\p{L}\d])[dđ](?=\d{1,3}[.,]\d{3})/gu, () => '₫'],
-  // `12.50A`, where the letter is a tax class
-  [/(?<=\d[.,]\d\d)(?:[A-Z]|[SZ]R|T[X\d]|\*\w?)(?![\p{L}\d])/gu, () => ''],
-  // `TOTAL12.50`, `2x3.50`, and `S3.50` for `$3.50`
-  [/(?:(?<=\p{L}{3})\p{L}|(?<!\p{L})[SXsx])(?=\d+[.,]\d\d)/gu, () => ''],
-  // `Total.....12.50`, `Total: - - 12.50`
-  [/[.:_=-]{2,}(?=\d)/g, () => ''],
+  // `12.50A`, `TOTAL12.50`, `2x3.50`, `S3.50`
+  [
+    /(?<=\d[.,]\d{2,3})[A-Z]{1,3}\d?(?![\p{L}\d])|(?<!\p{L})\p{L}+(?=\d+[.,]\d\d)/gu,
+    removeStrayLetters,
+  ],
+  // `Total.....12.50`
+  [/[.:_=-]+[._=-](?<!:-)(?=\d)/g, () => ''],
   // `- 250.000`
   [/(?<=^|[:\s])[+-] (?=\p{Sc}?\d)/gu, match => ` ${match.trim()}`],
 ];

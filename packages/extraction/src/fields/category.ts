@@ -10,7 +10,7 @@ export function extractCategoryKey(
   transactionType: TransactionType
 ): CategoryKey {
   const bodyText = rows
-    .filter(row => !hasTag(row, ['address', 'contact', 'greeting', 'seller']))
+    .filter(row => !hasTag(row, ['address', 'contact', 'greeting', 'seller', 'neutral']))
     .map(row => row.text)
     .join('\n');
   return (

@@ -3,6 +3,7 @@ import type { DraftField, TransactionType } from '@homnay/contracts';
 import {
   countLetters,
   findLabelledNames,
+  findTerm,
   hasTag,
   measureTermCoverage,
   readName,
@@ -14,7 +15,7 @@ import {
 import { getTextHeight } from '../layout';
 import { buildField, isDecisive, rankCandidates, scoreFeatures } from '../ranking';
 
-const SOURCE_SCORES = { label: 5, memo: 3.5, row: 0 };
+const SOURCE_SCORES = { label: 5, sentence: 3.5, row: 0 };
 const WEIGHTS = {
   isBesideAmount: 2,
   isNearTop: 1,
@@ -44,6 +45,13 @@ function findMemoNames(rows: readonly Row[]): Name[] {
     );
     return readName(row, { start: span.start, end: Math.min(nameEnd, verb?.start ?? nameEnd) });
   });
+}
+
+/** Finds `Jon` in `Jon paid you`. */
+function findSubjects(rows: readonly Row[]): Name[] {
+  return rows.flatMap(row =>
+    readName(row, { start: 0, end: findTerm(row, ['received'])?.start ?? 0 })
+  );
 }
 
 /** Finds who was paid in a payment screenshot, or who paid if it shows income. */
@@ -76,7 +84,7 @@ export function extractCounterparty(
 
   const sources = [
     [SOURCE_SCORES.label, findLabelledNames(rows, [isIncome ? 'payer' : 'payee'])],
-    [SOURCE_SCORES.memo, isIncome ? findMemoNames(rows) : []],
+    [SOURCE_SCORES.sentence, isIncome ? [...findMemoNames(rows), ...findSubjects(rows)] : []],
     [SOURCE_SCORES.row, rows.flatMap(row => readName(row))],
   ] as const;
   const candidates = sources.flatMap(([sourceScore, names]) =>

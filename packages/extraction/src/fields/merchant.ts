@@ -6,6 +6,7 @@ import {
   getSkeleton,
   hasTag,
   measureTermCoverage,
+  readCellNames,
   readName,
   toNameCandidate,
   type Document,
@@ -117,7 +118,7 @@ export function extractMerchant(
   const scoreName = createNameScorer(document, prices);
   const rows = document.rows.slice(0, MAX_CANDIDATE_ROW_COUNT);
   const labelledNames = findLabelledNames(rows, ['seller']);
-  const candidates = [...labelledNames, ...rows.flatMap(row => readName(row))].map(name => ({
+  const candidates = [...labelledNames, ...rows.flatMap(readCellNames)].map(name => ({
     ...toNameCandidate(name),
     score: scoreName(name, labelledNames.includes(name)),
   }));

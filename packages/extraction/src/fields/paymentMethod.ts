@@ -5,7 +5,7 @@ import type { Price } from '../prices';
 import { scoreFeatures, sortByScore } from '../ranking';
 
 const METHODS = ['ewallet', 'card', 'transfer', 'cash'] as const satisfies PaymentMethod[];
-const WEIGHTS = { termCoverage: 2, isBesideAmount: 2, isBesideZero: -5 };
+const WEIGHTS = { termCoverage: 2, isBesideAmount: 2, isBesideZero: -5, hasMaskedNumber: 1.5 };
 const CHANGE_SCORE = 3;
 const MIN_SCORE = 1.2;
 
@@ -23,6 +23,7 @@ export function extractPaymentMethod(
           termCoverage: measureTermCoverage(row),
           isBesideAmount: lastPrices.get(row)?.isRoleCertain ?? false,
           isBesideZero: lastPrices.get(row)?.value === 0,
+          hasMaskedNumber: /[*xX•·]{2} ?\d{4}/.test(row.text),
         }),
       }))
   );

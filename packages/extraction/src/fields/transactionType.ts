@@ -16,15 +16,15 @@ const WEIGHTS = {
   saysSent: -2,
 };
 const MIN_CONFIDENT_SCORE = 2;
-const MAX_HEADING_WORD_COUNT = 4;
+const MIN_HEADING_COVERAGE = 0.9;
 
-/** The word also occurs in the returns policy at the foot of many receipts. */
-function isRefundHeading(row: Row, totalRow: Row | undefined): boolean {
-  const isHeading =
-    row.index < (totalRow?.index ?? 0) &&
-    row.words.length <= MAX_HEADING_WORD_COUNT &&
-    measureTermCoverage(row) > 0.5;
-  return hasTag(row, ['refund']) && (isHeading || row === totalRow);
+/** The word also occurs in returns policies: `No cash refund`, `Refund within 30 days`. */
+function isRefundHeading(row: Row, totalRow: Row | undefined, isScreenshot: boolean): boolean {
+  if (!hasTag(row, ['refund']) || row.index > (totalRow?.index ?? 0)) return false;
+  if (row === totalRow) return true;
+  if (isScreenshot) return hasTag(row, ['refund'], { start: 0, end: 1 });
+  const isTitle = row.terms.every(term => hasTag(row, ['refund', 'receiptTitle'], term));
+  return isTitle && measureTermCoverage(row) >= MIN_HEADING_COVERAGE;
 }
 
 export function extractTransactionType(
@@ -32,7 +32,7 @@ export function extractTransactionType(
   total: Price | undefined,
   isScreenshot: boolean
 ): DraftField<TransactionType> {
-  const refundRow = rows.find(row => isRefundHeading(row, total?.row));
+  const refundRow = rows.find(row => isRefundHeading(row, total?.row, isScreenshot));
   const receivedRow = rows.find(row => isScreenshot && hasTag(row, ['received']));
   const score = scoreFeatures(WEIGHTS, {
     isReceipt: !isScreenshot,

@@ -24,14 +24,17 @@ const SUMMARY_ROLES: readonly Role[] = [
   'balance',
   'change',
 ];
-/** Fares and fees are what a taxi or parking receipt sells. */
-const ITEM_ROLES: readonly Role[] = ['amount', 'fee', 'discount'];
 const MAX_NAME_TERM_COVERAGE = 0.6;
 
 function isItemPrice(price: Price): boolean {
   const isMetadata = price.row.dates.length > 0 && price.row.times.length > 0;
   if (!price.isLastInRow || price.value === 0 || isMetadata) return false;
-  return !price.isRoleCertain || hasRole(price, ITEM_ROLES);
+  // Fares and fees are what a taxi or a car park sells.
+  return (
+    !price.isRoleCertain ||
+    hasRole(price, ['fee', 'discount']) ||
+    (price.role === 'amount' && hasTag(price.row, ['fare']))
+  );
 }
 
 /** The items end at the first summary row below one of them. */

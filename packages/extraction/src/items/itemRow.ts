@@ -18,14 +18,15 @@ const MIN_NAME_LETTER_COUNT = 2;
 const MAX_QUANTITY = 10_000;
 const QUANTITY_TOLERANCE = 0.005;
 
-// A position, a quantity or an article number.
-const NAME_PREFIX = /^(?:\W*\d+(?:[.,]\d+)?(?: ?[x×*](?!\p{L})|[.)])?(?: +|$))*[^\p{L}\d(]*/iu;
-// Columns of numbers, each perhaps with a unit or an operator, and a tax class.
-const NAME_SUFFIX = /(?: (?:[x×*@]?[\d.,]+[x×*]?|[^\p{L}\d )]+|[x×]))*[\s.:]*$/iu;
+// A position, a date, a quantity or an article number.
+const NAME_PREFIX = /^(?:[^\p{L}\d]*\d[\d.,/-]*(?: ?[x×*](?!\p{Ll})| ?X |\)? |$))*[^\p{L}\d(]*/u;
+// Columns of numbers with their operators, units and tax rates.
+const NAME_SUFFIX =
+  /(?: (?:[xX×*@%(]?\d[\d.,]*(?:[xX×*%)]| [A-Z]{2})?|[^\p{L}\d )]+|[xX×à]))*[ .:]*$/u;
 const QUANTITY_WITH_UNIT =
-  /^\W*[\d.,]+ ?(?:\p{L}{1,5}\.? ?(?:[×*@]|\bx\b)|(?:kg|lb|pcs?|ks|stk?|ea|unit)\b)/iu;
+  /^\W*[\d.,]+ ?(?:\p{L}{1,5}\.? ?(?:[×*@]|x(?= ?\d))|(?:kg|lb|pcs?|pkt|ks|stk?|ea|unit)\b(?! \p{L}{3}))/iu;
 const WRITTEN_QUANTITY =
-  /^(\d{1,2}) ?[x×*]? ?\p{L}|(?:^| )[x×] ?(\d{1,3})(?: |$)|(?:^| )(\d{1,2}) ?[x×*@]? *$/iu;
+  /^(\d{1,2})(?: ?[x×*] ?| )\p{L}|(?:^| )[x×] ?(\d{1,3})(?: |$)|(?:^| )(\d{1,2}) ?[x×*@] *$/u;
 
 /** Trims numbering, quantities and codes from the text before `end`. */
 export function findNameSpan(text: string, end = text.length): TextSpan | null {
@@ -60,7 +61,11 @@ function findQuantity(
     if (quantity !== undefined) return quantity;
   }
   const [, ...groups] = WRITTEN_QUANTITY.exec(leadingText) ?? [];
-  return Number(groups.find(Boolean)) || null;
+  const countCell = price.row.cells
+    .map(cell => getText(price.row, cell))
+    .slice(0, -1)
+    .findLast(text => /^\d\d?$/.test(text));
+  return Number(groups.find(Boolean) ?? countCell) || null;
 }
 
 /** `price` is the last of a row's prices, and `unitPrices` are those before it. */
@@ -69,7 +74,9 @@ export function parseItemRow(price: Price, unitPrices: readonly Price[]): ItemRo
   const leadingSpan = { start: 0, end: (unitPrices[0] ?? price).number.start };
   const leadingText = getText(row, leadingSpan);
   const nameSpan = findNameSpan(row.text, leadingSpan.end);
-  const isUnitPrice = !nameSpan && /[x×*@] *$/i.test(row.text.slice(0, number.start));
+  const isUnitPrice =
+    /^ ?\/ ?\p{L}/u.test(row.text.slice(number.end)) ||
+    (nameSpan ? /@ *$/ : /[x×*@] *$/i).test(row.text.slice(0, number.start));
   const quantity = isUnitPrice
     ? (listQuantities(row.numbers.slice(0, 1)).at(-1) ?? null)
     : findQuantity(price, unitPrices, leadingText);

@@ -23,6 +23,13 @@ export function measureHeight([topLeft, topRight, bottomRight, bottomLeft]: Box)
   return Math.max(1, edgeSum / 2);
 }
 
+/** The distance between two boxes of one row. Negative where they overlap. */
+export function measureGap(left: Box, right: Box): number {
+  const [, leftEnd] = getCenterLine(left);
+  const [rightStart] = getCenterLine(right);
+  return Math.sign(rightStart[0] - leftEnd[0]) * measureDistance(leftEnd, rightStart);
+}
+
 /** Returns the part of `box` between two fractions of its width. */
 export function sliceBox(box: Box, startFraction: number, endFraction: number): Box {
   const [topLeft, topRight, bottomRight, bottomLeft] = box;

@@ -66,14 +66,14 @@ function extrapolateY(segment: Segment, x: number): number {
 }
 
 /** Negative where the segments overlap horizontally. */
-function measureGap(first: Segment, second: Segment): number {
+function measureSegmentGap(first: Segment, second: Segment): number {
   return Math.max(first.left, second.left) - Math.min(first.right, second.right);
 }
 
 function areStacked(first: Segment, second: Segment): boolean {
   const minWidth = Math.min(first.right - first.left, second.right - second.left);
   const minHeight = Math.min(first.height, second.height);
-  return -measureGap(first, second) > Math.min(MAX_OVERLAP * minHeight, 0.7 * minWidth);
+  return -measureSegmentGap(first, second) > Math.min(MAX_OVERLAP * minHeight, 0.7 * minWidth);
 }
 
 /** Extends both segments to the middle of their gap, and links them if they meet there. */
@@ -81,7 +81,7 @@ function createLink(first: Segment, second: Segment): Link[] {
   const middle = (Math.max(first.left, second.left) + Math.min(first.right, second.right)) / 2;
   const height = (first.height + second.height) / 2;
   const offset = Math.abs(extrapolateY(first, middle) - extrapolateY(second, middle)) / height;
-  const cost = offset + (GAP_COST * measureGap(first, second)) / height;
+  const cost = offset + (GAP_COST * measureSegmentGap(first, second)) / height;
   return offset <= MAX_ROW_OFFSET ? [{ first, second, cost }] : [];
 }
 

@@ -2,7 +2,7 @@ import { createTextSchema, LIMITS, type Box, type OcrLine } from '@homnay/contra
 import { areSpansOverlapping, type TextSpan } from '@homnay/core';
 
 import { getMedian } from '../ranking';
-import { joinBoxes, measureHeight, roundBox, sliceBox } from './geometry';
+import { joinBoxes, measureGap, measureHeight, roundBox, sliceBox } from './geometry';
 
 interface Word extends TextSpan {
   box: Box;
@@ -13,24 +13,35 @@ interface Word extends TextSpan {
 export interface TextRow {
   text: string;
   words: Word[];
-  /** One span for each OCR line. */
+  /** The runs of words between the gaps that separate columns. */
   cells: TextSpan[];
 }
 
+// In text heights. OCR having split two words into lines is itself a sign of separate columns.
+const MAX_WORD_GAP = 1.5;
+const MAX_LINE_GAP = 0.6;
+
 const textSchema = createTextSchema(Number.MAX_SAFE_INTEGER);
+
+function isSameCell(previous: Word, box: Box, isSameLine: boolean): boolean {
+  return (
+    measureGap(previous.box, box) <= (isSameLine ? MAX_WORD_GAP : MAX_LINE_GAP) * measureHeight(box)
+  );
+}
 
 export function joinLines(lines: readonly OcrLine[]): TextRow {
   const row: TextRow = { text: '', words: [], cells: [] };
   for (const line of lines) {
-    const cellStart = row.text.length;
-    for (const { text, box, confidence } of line.words) {
+    for (const [index, { text, box, confidence }] of line.words.entries()) {
       const wordText = textSchema.parse(text);
       if (wordText === '') continue;
-      const start = row.text.length;
-      row.words.push({ start, end: start + wordText.length, box, confidence });
+      const span = { start: row.text.length, end: row.text.length + wordText.length };
+      const [previous, cell] = [row.words.at(-1), row.cells.at(-1)];
+      if (previous && cell && isSameCell(previous, box, index > 0)) cell.end = span.end;
+      else row.cells.push(span);
+      row.words.push({ ...span, box, confidence });
       row.text += `${wordText} `;
     }
-    if (row.text.length > cellStart) row.cells.push({ start: cellStart, end: row.text.length - 1 });
   }
   return { ...row, text: row.text.trimEnd() };
 }

@@ -11,14 +11,14 @@ import { hasTag, type Document, type Row } from '../document';
 import { getBoxes, getText } from '../layout';
 import {
   buildField,
+  getMedian,
   isDecisive,
   scoreFeatures,
   sortByScore,
-  sumValues,
   type Scored,
 } from '../ranking';
 import { REGION_PROFILES } from '../vocabulary';
-import { detectNotation } from './notation';
+import { detectNotation, getNotation } from './notation';
 import type { ScoredRegion } from './regions';
 
 interface Marker extends Scored {
@@ -37,6 +37,8 @@ const WEIGHTS = {
 const MARKER_WEIGHTS = { isBesideAmount: 4, isOnTotalRow: 3, isInHeading: 2 };
 const REPEATED_MARKER_SCORE = 0.5;
 const MAX_REPEATED_MARKER_COUNT = 4;
+/** Some tills print `135,000.00` even in a currency without cents. */
+const MIN_WHOLE_UNIT_PRICE = 1000;
 const CONFIDENCE = { minScore: 3, minMargin: 2 };
 
 function scoreMarker(row: Row, marker: CurrencyMarker): number {
@@ -44,8 +46,10 @@ function scoreMarker(row: Row, marker: CurrencyMarker): number {
   const number = row.numbers.find(candidate => areSpansOverlapping(candidate, marker));
   const isOnTotalRow = hasTag(row, ['amountDue', 'total', 'amount', 'subtotal']);
   // Letters in an item's name are a marker by chance only: `6 FT`, `1 CUP`, `GEL 4.50`.
-  const isAlone = number?.start === 0 && number.end === row.text.length;
-  const isTrusted = /\p{Sc}/u.test(text) || row.terms.length > 0 || isAlone;
+  const endsRow = number?.end === row.text.length;
+  const isOutsideName =
+    endsRow && (number.start === 0 || (marker.end === number.end && /\D/.test(number.literal)));
+  const isTrusted = /\p{Sc}/u.test(text) || row.terms.length > 0 || isOutsideName;
   if (!isTrusted || (!number && /^\p{L}$/u.test(text))) return 0;
   return scoreFeatures(MARKER_WEIGHTS, {
     isBesideAmount: number !== undefined && (number.literal.length > 2 || isOnTotalRow),
@@ -66,8 +70,16 @@ function findMarkers({ rows }: Document): Marker[] {
 }
 
 function scoreMarkers([best, ...others]: readonly Marker[]): number {
-  const repeats = others.slice(0, MAX_REPEATED_MARKER_COUNT);
-  return (best?.score ?? 0) + sumValues(repeats.map(() => REPEATED_MARKER_SCORE));
+  return (
+    (best?.score ?? 0) + Math.min(others.length, MAX_REPEATED_MARKER_COUNT) * REPEATED_MARKER_SCORE
+  );
+}
+
+function getMedianDecimalValue({ rows }: Document): number {
+  const numbers = rows
+    .flatMap(row => row.numbers.slice(-1))
+    .filter(({ literal }) => getNotation(literal) === 'cents');
+  return getMedian(numbers.map(({ readings }) => Number(readings[0])).filter(value => value > 0));
 }
 
 /** Weighs signs and codes, the receipt's origin, its number format and the user's own currency. */
@@ -78,6 +90,8 @@ export function inferCurrency(
 ): DraftField<CurrencyCode> {
   const markers = findMarkers(document);
   const notation = detectNotation(document);
+  const hasSmallPrices =
+    notation === 'cents' && getMedianDecimalValue(document) < MIN_WHOLE_UNIT_PRICE;
   const currencies = new Set([
     context.baseCurrency,
     ...regions.map(({ region }) => REGION_PROFILES[region][0]),
@@ -95,7 +109,7 @@ export function inferCurrency(
       isBaseCurrency: currency === context.baseCurrency,
       isHomeCurrency: ownRegions.some(({ region }) => region === context.region),
       contradictsNotation:
-        (notation === 'cents' && isWholeUnitCurrency(currency)) ||
+        (hasSmallPrices && isWholeUnitCurrency(currency)) ||
         (notation === 'thousands' && hasTwoDecimals ? 0.5 : 0),
     });
     return { value: currency, boxes: ownMarkers[0]?.boxes ?? [], score };

@@ -4,6 +4,7 @@ import { resolveAmount, type AmountMatch } from '@homnay/core';
 import { getTerms, hasTag, type Document, type Row } from '../document';
 import { getBoxes } from '../layout';
 import { detectNotation, getNotation, type Notation } from '../locale';
+import { UNIT_PATTERN } from '../vocabulary';
 import { findLabel, hasCertainRole, readLabel, type Label } from './labels';
 import type { Role } from './roles';
 
@@ -50,8 +51,8 @@ function isIdentifier(row: Row, number: AmountMatch, maxGap: number): boolean {
 function isMoney(row: Row, number: AmountMatch, { currency, notation }: Format): boolean {
   const { literal, currencies, hasMultiplier } = number;
   const trailingText = row.text.slice(number.end);
-  const isAtRowEnd = /^[^\p{L}\d]*[A-Z]?$/u.test(trailingText);
-  if (/^0\d|\d{9}/.test(literal)) return false;
+  const isAtRowEnd = /^[^\p{L}\d]*(?:[A-Z]\d{0,2})?$/u.test(trailingText);
+  if (/^0\d|\d{9}/.test(literal) || UNIT_PATTERN.test(trailingText)) return false;
   if (hasMultiplier) return isAtRowEnd && notation !== 'cents';
   if (currencies.includes(currency) || /^[.,]-/.test(trailingText)) return true;
   if (getNotation(literal) === 'cents') return true;
@@ -63,9 +64,13 @@ function isMoney(row: Row, number: AmountMatch, { currency, notation }: Format):
   const label = readLabel(row, { start: 0, end: number.start });
   if (notation === 'cents') return hasCertainRole(label, WHOLE_NUMBER_ROLES);
   if (notation === 'plain') return literal.length <= MAX_PLAIN_DIGIT_COUNT;
+  const isOwnCell =
+    literal.length === 3 && row.cells.slice(1).some(({ start }) => start === number.start);
   return (
     literal.endsWith('00') ||
-    (label.isRoleCertain && (literal.length <= 3 || label.role !== 'paid'))
+    (literal.length <= 3
+      ? label.isRoleCertain || isOwnCell
+      : hasCertainRole(label, WHOLE_NUMBER_ROLES))
   );
 }
 
@@ -75,10 +80,15 @@ function findRowPrices(rows: readonly Row[], row: Row, format: Format): Price[] 
     return amount.isValid && isMoney(row, number, format) ? [{ number, value: amount.value }] : [];
   });
   return amounts.map(({ number, value }, index) => {
-    const labelSpan = { start: amounts[index - 1]?.number.end ?? 0, end: number.start };
+    // In `Balance +500.00`, the sign shows a change of the balance and not the balance itself.
+    const isBalanceChange = number.sign !== null && hasTag(row, ['accountBalance']);
+    const labelSpan = {
+      start: isBalanceChange ? number.start : (amounts[index - 1]?.number.end ?? 0),
+      end: number.start,
+    };
     const isBracketed = row.text[number.start - 1] === '(' && row.text[number.end] === ')';
     return {
-      ...findLabel(rows, row, labelSpan, amounts.length === 1),
+      ...findLabel(rows, row, labelSpan, amounts.length === 1 && !isBalanceChange),
       row,
       number,
       value: Math.abs(value),

@@ -1,14 +1,7 @@
-import { areSpansOverlapping, type TextSpan } from '@homnay/core';
+import { areSpansOverlapping, findCurrencyMarkers, type TextSpan } from '@homnay/core';
 
-import {
-  countLetters,
-  eraseSpans,
-  getTerms,
-  hasTag,
-  measureTermCoverage,
-  type Row,
-} from '../document';
-import { getRowSpan } from '../layout';
+import { countLetters, eraseSpans, getTerms, hasTag, type Row } from '../document';
+import { getRowSpan, getText } from '../layout';
 import { resolveRole, type Role } from './roles';
 
 export interface Label {
@@ -19,9 +12,8 @@ export interface Label {
 
 const NO_LABEL: Label = { role: null, isRoleCertain: false };
 const MIN_CERTAIN_COVERAGE = 0.55;
-/** A currency code or a tax class. */
-const MAX_STRAY_LETTER_COUNT = 3;
 const MAX_SUGGESTION_ROW_COUNT = 5;
+const EARLIER_FIELDS = /^.*: ?[\d.,]+ ?%?(?= \p{L}{3})/u;
 const TIP_PERCENTAGE = /\b(?:1[058]|2[0258]|30)(?:\.0+)? ?%/;
 
 export function hasRole(label: Label, roles: readonly Role[]): boolean {
@@ -32,13 +24,23 @@ export function hasCertainRole(label: Label, roles: readonly Role[]): boolean {
   return label.isRoleCertain && hasRole(label, roles);
 }
 
+/** Counts the letters in `span` that are outside `excludedSpans` and currency markers. */
+function countOtherLetters(row: Row, span: TextSpan, excludedSpans: readonly TextSpan[]): number {
+  const text = eraseSpans(row.text, excludedSpans).slice(span.start, span.end);
+  return countLetters(eraseSpans(text, findCurrencyMarkers(text)));
+}
+
 export function readLabel(row: Row, span: TextSpan = getRowSpan(row)): Label {
-  const tags = getTerms(row, span).flatMap(term => term.tags);
-  const role = resolveRole(tags, /\d/.test(row.text.slice(span.start, span.end)));
-  return {
-    role,
-    isRoleCertain: role !== null && measureTermCoverage(row, span) >= MIN_CERTAIN_COVERAGE,
-  };
+  const terms = getTerms(row, span).filter(
+    ({ tags }) => !tags.includes('businessType') || tags.length > 1
+  );
+  const role = resolveRole(
+    terms.flatMap(({ tags }) => tags),
+    /\d/.test(getText(row, span))
+  );
+  if (role === null) return NO_LABEL;
+  const coverage = 1 - countOtherLetters(row, span, terms) / countOtherLetters(row, span, []);
+  return { role, isRoleCertain: coverage >= MIN_CERTAIN_COVERAGE };
 }
 
 /** Rows of suggested tips hold percentages and would-be totals, none of which was paid. */
@@ -55,32 +57,35 @@ function isTipSuggestion(rows: readonly Row[], row: Row): boolean {
 
 function readLabelAbove(rows: readonly Row[], row: Row): Label {
   const rowAbove = rows[row.index - 1];
-  const isAlone = countLetters(eraseSpans(row.text, row.numbers)) <= MAX_STRAY_LETTER_COUNT;
+  const isAlone = countOtherLetters(row, getRowSpan(row), row.numbers) <= 1;
   return isAlone && rowAbove?.numbers.length === 0 && !hasTag(rowAbove, ['itemHeading'])
     ? readLabel(rowAbove)
     : NO_LABEL;
 }
 
 /**
- * Finds the label of the amount that follows `span`. That is the text in `span`, or its last cell
- * on a page with columns. A row's only amount can also have its label after it or above it.
+ * Finds the label of the amount that follows `leadingSpan`. That is the text after any earlier
+ * `label: value` pairs, or its last cell on a page with columns. A row's only amount can also have
+ * its label after it or above it.
  */
 export function findLabel(
   rows: readonly Row[],
   row: Row,
-  span: TextSpan,
+  leadingSpan: TextSpan,
   isOnlyAmount: boolean
 ): Label {
   if (isTipSuggestion(rows, row)) return { role: 'informational', isRoleCertain: true };
+  const start =
+    leadingSpan.start + (EARLIER_FIELDS.exec(getText(row, leadingSpan))?.[0].length ?? 0);
+  const span = { start, end: leadingSpan.end };
   const label = readLabel(row, span);
+  if (label.isRoleCertain) return label;
+
   const lastTerm = getTerms(row, span).at(-1);
   const lastCell = row.cells.find(cell => lastTerm && areSpansOverlapping(cell, lastTerm));
-  const labels = [
-    label,
-    ...(lastCell
-      ? [readLabel(row, { start: Math.max(span.start, lastCell.start), end: span.end })]
-      : []),
+  const otherLabels = [
+    readLabel(row, { ...span, start: Math.max(start, lastCell?.start ?? 0) }),
     ...(isOnlyAmount && label.role === null ? [readLabel(row), readLabelAbove(rows, row)] : []),
   ];
-  return labels.find(({ isRoleCertain }) => isRoleCertain) ?? label;
+  return otherLabels.find(({ isRoleCertain }) => isRoleCertain) ?? label;
 }

@@ -24,7 +24,7 @@ export const ADJUSTMENT_ROLES: readonly Role[] = ['discount', 'tax', 'tip', 'fee
 
 /** The first entry with a tag of the label decides, so `Total discount` is a discount. */
 const ROLE_PRECEDENCE: readonly (readonly [Role, ...Tag[]])[] = [
-  ['informational', 'informational', 'suggestion', 'unitPrice'],
+  ['informational', 'informational', 'accountBalance', 'suggestion', 'unitPrice'],
   ['change', 'change'],
   ['subtotal', 'subtotal'],
   ['discount', 'discount'],
@@ -34,11 +34,11 @@ const ROLE_PRECEDENCE: readonly (readonly [Role, ...Tag[]])[] = [
   ['fee', 'fee'],
   ['amountDue', 'amountDue'],
   ['quantity', 'quantity'],
+  ['balance', 'balance'],
   ['cash', 'cash'],
   ['paid', 'paid', 'card', 'ewallet', 'transfer'],
   ['total', 'total'],
-  ['balance', 'balance'],
-  ['amount', 'amount', 'refund'],
+  ['amount', 'amount', 'fare', 'refund', 'sent', 'received'],
 ];
 
 const SUM_TAGS: readonly Tag[] = ['amountDue', 'total', 'amount', 'subtotal'];
@@ -48,13 +48,15 @@ export function resolveRole(tags: readonly Tag[], hasNumber: boolean): Role | nu
   const sumIndex = tags.findIndex(tag => SUM_TAGS.includes(tag));
   if (sumIndex >= 0 && tags.includes('excluding')) return 'subtotal';
 
-  // In `Total incl. VAT`, the words from `incl.` on qualify the total and do not replace it.
-  const includingIndex = tags.indexOf('including');
-  const ownTags = sumIndex >= 0 && includingIndex > sumIndex ? tags.slice(0, includingIndex) : tags;
+  // In `Total incl. VAT` and `Total, VAT included`, the tax only qualifies the total.
+  const isQualified = sumIndex >= 0 && tags.indexOf('including') > sumIndex;
+  const ownTags = isQualified
+    ? tags.filter((tag, index) => index < sumIndex || SUM_TAGS.includes(tag))
+    : tags;
   const [role = null] =
     ROLE_PRECEDENCE.find(([, ...roleTags]) => roleTags.some(tag => ownTags.includes(tag))) ?? [];
 
   // In `Total 3 items 12.50`, the quantity is the number inside the label.
-  if (role === 'quantity' && hasNumber) return sumIndex >= 0 ? 'subtotal' : null;
+  if (role === 'quantity' && hasNumber) return tags.includes('total') ? 'amount' : null;
   return role;
 }

@@ -1,4 +1,3 @@
-import { hasTag } from '../document';
 import type { Item } from '../items';
 import {
   ADJUSTMENT_ROLES,
@@ -115,25 +114,4 @@ export function findColumnSums(column: readonly Price[]): Price[] {
       runningSums.push(sumAbove + (listSignedValues(price)[0] ?? 0));
       return isSum;
     });
-}
-
-/** Returns a test for whether a row of a tax table, or an included tax, implies a gross value. */
-export function createTaxCheck(prices: readonly Price[]): (grossValue: number) => boolean {
-  const taxRowPrices = prices.filter(
-    ({ row, role, value }) =>
-      value > 0 && role !== 'informational' && (row.text.includes('%') || hasTag(row, ['tax']))
-  );
-  const grossValues = new Set(
-    taxRowPrices.flatMap((price, index) => {
-      const next = taxRowPrices[index + 1];
-      return next?.row === price.row ? [price.value + next.value] : [];
-    })
-  );
-  const ratedTaxes = taxRowPrices.flatMap(({ row, value }) => {
-    const percentage = /(\d\d?(?:[.,]\d+)?) ?%/.exec(row.text)?.[1];
-    return percentage ? [{ value, rate: Number(percentage.replace(',', '.')) }] : [];
-  });
-  return grossValue =>
-    grossValues.has(grossValue) ||
-    ratedTaxes.some(({ value, rate }) => Math.abs((grossValue * rate) / (100 + rate) - value) < 1);
 }

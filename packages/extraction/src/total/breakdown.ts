@@ -1,55 +1,57 @@
-import { LIMITS, type DraftField, type TransactionDraft } from '@homnay/contracts';
+import { LIMITS, type Candidate, type DraftField, type TransactionDraft } from '@homnay/contracts';
 
 import type { Item } from '../items';
-import { hasRole, toCandidate, type Price, type Role } from '../prices';
-import { buildField, rankCandidates, sumValues } from '../ranking';
+import { hasCertainRole, hasRole, toCandidate, type Price, type Role } from '../prices';
+import { buildField, sumValues } from '../ranking';
+import { listSummaryPrices } from './evidence';
 import type { TotalCandidate } from './rankTotals';
+import { findTaxLines } from './taxes';
 
 type Breakdown = Pick<TransactionDraft, 'subtotal' | 'discount' | 'tax' | 'tip'>;
 
-/** `provenPrices` take part in the sum that gives the total, so together they are the value. */
-function buildAmountField(
-  provenPrices: readonly Price[],
-  labelledPrices: readonly Price[]
-): DraftField<number | null> {
-  const proven = {
-    value: sumValues(provenPrices.map(({ value }) => value)),
-    boxes: provenPrices.flatMap(price => toCandidate(price).boxes),
+function addPrices(prices: readonly Price[]): Candidate<number> {
+  return {
+    value: sumValues(prices.map(({ value }) => value)),
+    boxes: prices.flatMap(price => toCandidate(price).boxes),
   };
-  const candidates = [proven, ...labelledPrices.map(toCandidate)]
-    .filter(({ value }) => value > 0 && value <= LIMITS.amountMinor)
-    .map(candidate => ({ ...candidate, score: 0 }));
-  return buildField(rankCandidates(candidates), provenPrices.length > 0, null);
 }
 
-/** Reads the amounts between the items and the total. */
+/** Each reading is a list of prices to add. `provenPrices` are terms of the sum for the total. */
+function buildAmountField(
+  provenPrices: readonly Price[],
+  otherReadings: readonly Price[][]
+): DraftField<number | null> {
+  const candidates = [provenPrices, ...otherReadings]
+    .map(addPrices)
+    .filter(({ value }) => value > 0 && value <= LIMITS.amountMinor)
+    .filter(({ value }, index, all) => all.findIndex(other => other.value === value) === index);
+  return buildField(candidates, provenPrices.length > 0, null);
+}
+
+/** Reads the amounts that lead from the items to the total. */
 export function extractBreakdown(
   prices: readonly Price[],
   items: readonly Item[],
   total: TotalCandidate | undefined
 ): Breakdown {
-  const lastItemRowIndex = items.at(-1)?.price.row.index ?? -1;
-  const summary = prices.filter(({ row }) => row.index > lastItemRowIndex);
-
-  function extractAdjustment(roles: readonly Role[], maxValue: number): DraftField<number | null> {
-    return buildAmountField(
-      total?.sum?.adjustments.filter(price => summary.includes(price) && hasRole(price, roles)) ??
-        [],
-      summary.filter(
-        price => price.isRoleCertain && hasRole(price, roles) && price.value < maxValue
-      )
-    );
-  }
-
+  const summary = listSummaryPrices(prices, items);
+  const findProven = (...roles: Role[]): Price[] =>
+    summary.filter(price => hasRole(price, roles) && total?.sum?.adjustments.includes(price));
+  const findLabelled = (role: Role, maxValue = Infinity): Price[][] =>
+    summary
+      .filter(price => hasCertainRole(price, [role]) && price.value < maxValue)
+      .map(price => [price]);
   // A larger amount in a tax row is the amount that was taxed.
   const maxSurcharge = (total?.value ?? Infinity) / 2;
+  const tableTaxes = findTaxLines(summary).map(({ tax }) => tax);
+
   return {
     subtotal: buildAmountField(
       summary.filter(({ value }) => value === total?.sum?.baseValue).slice(0, 1),
-      summary.filter(({ role }) => role === 'subtotal')
+      findLabelled('subtotal')
     ),
-    discount: extractAdjustment(['discount'], Infinity),
-    tax: extractAdjustment(['tax'], maxSurcharge),
-    tip: extractAdjustment(['tip', 'fee'], maxSurcharge),
+    discount: buildAmountField(findProven('discount'), findLabelled('discount')),
+    tax: buildAmountField(findProven('tax'), [tableTaxes, ...findLabelled('tax', maxSurcharge)]),
+    tip: buildAmountField(findProven('tip', 'fee'), findLabelled('tip', maxSurcharge)),
   };
 }

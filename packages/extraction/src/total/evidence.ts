@@ -5,7 +5,6 @@ import type { Document } from '../document';
 import type { Item } from '../items';
 import type { Price } from '../prices';
 import {
-  createTaxCheck,
   findAdjustedSums,
   findColumnSums,
   findSettlements,
@@ -13,6 +12,7 @@ import {
   type Settlement,
 } from './arithmetic';
 import { findSpelledNumbers } from './numberWords';
+import { createTaxCheck } from './taxes';
 
 export interface TotalInput {
   document: Document;
@@ -33,6 +33,12 @@ export interface Evidence extends TotalInput {
   isGrossValue: (value: number) => boolean;
 }
 
+/** Returns the prices below the last item. */
+export function listSummaryPrices(prices: readonly Price[], items: readonly Item[]): Price[] {
+  const lastItemRowIndex = items.at(-1)?.price.row.index ?? -1;
+  return prices.filter(({ row }) => row.index > lastItemRowIndex);
+}
+
 export function collectEvidence(input: TotalInput): Evidence {
   const { document, prices, items, currency } = input;
   const column = prices.filter(price => price.isLastInRow && price.role !== 'informational');
@@ -46,6 +52,6 @@ export function collectEvidence(input: TotalInput): Evidence {
     settlements,
     columnSums: findColumnSums(column),
     spelledValues: spelledNumbers.map(number => number * 10 ** getCurrencyExponent(currency)),
-    isGrossValue: createTaxCheck(prices),
+    isGrossValue: createTaxCheck(listSummaryPrices(prices, items)),
   };
 }

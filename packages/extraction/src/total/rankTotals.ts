@@ -45,7 +45,7 @@ const PRICE_WEIGHTS = {
   roleScore: 1,
   isLarge: 1,
   isScreenHeadline: 3,
-  isFirstOnScreen: 1,
+  isFirstOnScreen: 1.5,
   isOtherCurrency: -5,
   lacksDecimals: -1.5,
   ocrDoubt: -2,
@@ -140,6 +140,12 @@ function scoreValue(value: number, evidence: Evidence): TotalCandidate {
   );
   const cashSettlements = settlements.filter(({ changeValue }) => changeValue > 0);
 
+  const exceedsValue = (amount: number): boolean =>
+    amount > value &&
+    !cashSettlements.some(
+      ({ tenderedValue, changeValue }) => amount === tenderedValue || amount === changeValue
+    );
+
   const confirmations = {
     isTenderedMinusChange: settlements.some(settlement => settlement.value === value),
     isAdjustedSubtotal: sum !== undefined,
@@ -154,8 +160,8 @@ function scoreValue(value: number, evidence: Evidence): TotalCandidate {
     isAlsoPaid: repeats.some(price => hasRole(price, PAYMENT_ROLES)),
     isLargest:
       !isScreenshot &&
-      prices.every(price => price.value <= value || hasRole(price, NON_TOTAL_ROLES)),
-    isBelowAnItem: !isScreenshot && !sum && items.some(item => item.amountMinor > value),
+      prices.every(price => !exceedsValue(price.value) || hasRole(price, NON_TOTAL_ROLES)),
+    isBelowAnItem: !isScreenshot && !sum && items.some(item => exceedsValue(item.amountMinor)),
     isAdjustedFurther:
       cashSettlements.every(settlement => settlement.value !== value) &&
       sums.some(other => other.baseValue === value && isLabelledSum(other, evidence)),

@@ -1,5 +1,6 @@
 import type { Candidate, DraftField } from '@homnay/contracts';
 
+import { hasTag } from '../document';
 import { getConfidence, getRowSpan } from '../layout';
 import { hasRole, PAYMENT_ROLES, toCandidate, TOTAL_ROLES, type Role } from '../prices';
 import { buildField, isDecisive, listAlternatives } from '../ranking';
@@ -32,13 +33,15 @@ function detectCropping(
   best: TotalCandidate,
   { document, prices, items, isScreenshot }: TotalInput
 ): boolean {
-  const trailingRowCount = document.rows.length - 1 - (prices.at(-1)?.row.index ?? 0);
+  const trailingRows = document.rows.slice((prices.at(-1)?.row.index ?? 0) + 1);
+  const hasFooter =
+    trailingRows.length > MAX_CROPPED_TRAILING_ROW_COUNT ||
+    trailingRows.some(row => row.times.length > 0 || hasTag(row, ['greeting']));
   const isConfirmed = best.confirmationCount > 0;
   const hasClosingRow = prices.some(
     price => hasRole(price, CLOSING_ROLES) && (price.isRoleCertain || isConfirmed)
   );
-  if (isScreenshot || hasClosingRow || trailingRowCount > MAX_CROPPED_TRAILING_ROW_COUNT)
-    return false;
+  if (isScreenshot || hasClosingRow || hasFooter) return false;
 
   // A sum without a legible name can be the total of a receipt in another script.
   const isNamed = items.some(

@@ -2,3 +2,4 @@ export * from './languages';
 export * from './numberWords';
 export * from './regions';
 export type { Tag } from './types';
+export * from './units';

@@ -4,7 +4,8 @@ import type { PhraseList } from '@homnay/core';
 type AmountTag =
   | 'amountDue' // Names the final amount beyond doubt: `grand total`, `to pay`.
   | 'total'
-  | 'amount' // Names the final amount only where no total does: `amount`, `fare`.
+  | 'amount' // Names the final amount only where no total does.
+  | 'fare' // Like `amount`, and also names what was bought.
   | 'subtotal'
   | 'discount'
   | 'tax'
@@ -17,7 +18,8 @@ type AmountTag =
   | 'ewallet'
   | 'transfer'
   | 'change'
-  | 'balance'
+  | 'balance' // What is due, the change or what is left, depending on the document.
+  | 'accountBalance'
   | 'quantity'
   | 'unitPrice'
   | 'informational' // Points, limits, penalties and other amounts that were not paid.
@@ -33,6 +35,7 @@ type PartyTag =
   | 'buyer'
   | 'payee'
   | 'payer'
+  | 'name'
   | 'memo'
   | 'bank'
   | 'address'

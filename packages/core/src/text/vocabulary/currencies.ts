@@ -55,6 +55,7 @@ export const CURRENCY_SIGNS: Record<CurrencyCode, PhraseList> = {
   MNT: '₮',
   ILS: '₪, nis',
   AED: 'dhs',
+  KWD: 'kd',
   EGP: '£, e£',
   NGN: '₦',
   GHS: '₵, gh₵',

@@ -9,7 +9,7 @@ export const ENGLISH: CategoryKeywords = {
     sandwiches, salad, soup, sushi, ramen, noodle, pasta, taco, burrito, kebab, curry, steak, bbq,
     seafood, fries, fried rice, fried chicken, hotpot, dim sum, cake, donut, bagel, croissant,
     ice cream, gratuity, waiter, server, guests`,
-  groceries: `grocery, groceries, grocer, supermarket, hypermarket, market, minimart, mart,
+  groceries: `grocery, groceries, grocer, supermarket, hypermarket, market, minimart, mart, foods,
     convenience store, butcher, produce, vegetable, veggies, fruit, banana, apples, tomatoes,
     potatoes, onion, meat, egg, milk, bread, rice, flour, sugar, butter, yogurt, cereal,
     cooking oil, detergent, toilet paper, toothpaste, shampoo, soap, diaper`,

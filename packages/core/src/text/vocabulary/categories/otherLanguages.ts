@@ -3,7 +3,7 @@ import type { CategoryKeywords } from './types';
 export const OTHER_LANGUAGES: Record<string, CategoryKeywords> = {
   es: {
     food: `restaurante, comida, desayuno, almuerzo, cafetería, panadería, taquería, cervecería,
-      cerveza, tapas, bocadillo, camarero, mesero, mesa`,
+      cerveza, tapas, bocadillo, camarero, mesero`,
     groceries: 'supermercado, mercado, abarrotes, frutería, carnicería, leche, huevos',
     transport: 'gasolina, gasolinera, gasóleo, autobús, tren, vuelo, peaje, estacionamiento',
     shopping: 'ropa, zapatos, ferretería',
@@ -30,7 +30,7 @@ export const OTHER_LANGUAGES: Record<string, CategoryKeywords> = {
   },
   de: {
     food: `gaststätte, gasthaus, gasthof, brauhaus, imbiss, bäckerei, bäcker, konditorei, kaffee,
-      bier, schnitzel, pommes, döner, speisen, tisch, bewirtung`,
+      bier, schnitzel, pommes, döner, speisen, tisch, bewirtung, kaffeehaus`,
     groceries: 'supermarkt, markt, lebensmittel, metzgerei, drogerie, pfand, milch, obst, gemüse',
     transport: `tankstelle, benzin, säule, fahrkarte, fahrschein, fahrpreis, bahn, parkhaus,
       parkschein, flug`,
