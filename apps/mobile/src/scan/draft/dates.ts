@@ -2,7 +2,7 @@ import type { CalendarDate } from '@homnay/contracts';
 import { addCalendarDays, countDaysBetween } from '@homnay/core';
 
 import type { EventValues } from './eventValues';
-import type { Field } from './field';
+import { addSuggestions, type Field } from './field';
 import type { TransactionValues } from './transactionValues';
 
 const MAX_RECEIPT_AGE_DAYS = 30;
@@ -25,9 +25,7 @@ export function addDateSuggestions(
   values: EventValues | TransactionValues,
   today: CalendarDate
 ): Field<CalendarDate> {
-  const { date } = values;
-  const recentDays =
-    getDateNotice(values, today) === 'missing' ? [today, addCalendarDays(today, -1)] : [today];
-  const addedDays = values.kind === 'event' ? [] : recentDays;
-  return { ...date, suggestions: [...new Set([date.value, ...date.suggestions, ...addedDays])] };
+  if (values.kind === 'event') return values.date;
+  const isMissing = getDateNotice(values, today) === 'missing';
+  return addSuggestions(values.date, isMissing ? [today, addCalendarDays(today, -1)] : [today]);
 }

@@ -39,3 +39,12 @@ export function listFieldValues<Value>({
 }: Field<Value>): NonNullable<Value>[] {
   return [...new Set([...suggestions, ...candidates.map(({ value }) => value)])];
 }
+
+/** Appends `values` to the suggestions, and puts the field's own value first. */
+export function addSuggestions<Value>(
+  field: Field<Value>,
+  values: NonNullable<Value>[]
+): Field<Value> {
+  const suggestions = [field.value, ...field.suggestions, ...values].flatMap(value => value ?? []);
+  return { ...field, suggestions: [...new Set(suggestions)] };
+}

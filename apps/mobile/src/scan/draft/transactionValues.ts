@@ -10,7 +10,7 @@ import {
 
 import type { DraftItem, ScanEdits } from '../../database';
 import { resolveTotal } from './amounts';
-import { resolveField, type Field } from './field';
+import { addSuggestions, resolveField, type Field } from './field';
 import { calculateBreakdown, listAdjustments, resolveItems, type Breakdown } from './items';
 import { splitTotal, type SplitPart } from './split';
 import { listTitleCandidates } from './text';
@@ -86,19 +86,25 @@ export function resolveTransactionValues(
     ...item,
     categoryId: findUsableCategoryId(item.categoryId),
   }));
+  const breakdown = calculateBreakdown(
+    items,
+    listAdjustments(reading, currency.value),
+    total.value
+  );
+  const canSuggestSum = total.value === null && items.length > 0 && breakdown.sumMinor > 0;
 
   return {
     kind: 'transaction',
     reading,
     transactionType,
     currency,
-    total,
+    total: canSuggestSum ? addSuggestions(total, [breakdown.sumMinor]) : total,
     date: resolveField(reading.date, edits.date, reading.dates),
     merchant: resolveMerchant(reading, edits, preference),
     categoryId,
     note: edits.note ?? '',
     items,
-    breakdown: calculateBreakdown(items, listAdjustments(reading, currency.value), total.value),
+    breakdown,
     isSplit: items.some(item => item.isExcluded || (item.categoryId ?? categoryId) !== categoryId),
     parts: total.value === null ? [] : splitTotal(total.value, items, categoryId),
   };

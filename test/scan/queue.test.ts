@@ -1,0 +1,141 @@
+import {
+  ERROR_STATUSES,
+  type ChatRequest,
+  type ChatResponse,
+  type ErrorCode,
+} from '@homnay/contracts';
+import { expect, it, vi } from 'vitest';
+
+import { readAccount } from '../../apps/mobile/src/profile';
+import { processNextScan } from '../../apps/mobile/src/scan/queue';
+import { cancelScan, enqueueScans, retryScan } from '../../apps/mobile/src/scan/scans';
+import { buildTestReading } from '../support/scan';
+import { buildTestPhoto, createScanPhone, TEST_ACCOUNT } from './scanPhone';
+
+const DAY_MS = 86_400_000;
+
+function buildScanResponse(overrides: Partial<ChatResponse> = {}) {
+  return Response.json({
+    reply: { messageKey: 'imageScanned', parameters: {} },
+    actions: [],
+    query: null,
+    summary: null,
+    draftUpdate: null,
+    draft: buildTestReading(),
+    account: { ...TEST_ACCOUNT, credits: 8 },
+    ...overrides,
+  } satisfies ChatResponse);
+}
+
+function buildErrorResponse(code: ErrorCode) {
+  return Response.json({ error: { code, message: code } }, { status: ERROR_STATUSES[code] });
+}
+
+async function createQueue() {
+  const respond = vi.fn<(request: ChatRequest, signal: AbortSignal) => Promise<Response>>(
+    async () => buildScanResponse()
+  );
+  const phone = await createScanPhone({
+    fetch: (_url, init) =>
+      respond(
+        JSON.parse((init?.body as FormData).get('request') as string),
+        init?.signal as AbortSignal
+      ),
+  });
+  return { ...phone, respond, processScan: () => processNextScan(phone.session) };
+}
+
+it('sends nothing offline, without consent or below 2 credits, and keeps the photo queued', async () => {
+  const queue = await createQueue();
+  const scanId = await queue.enqueuePhoto();
+  queue.session.isOnline.setValue(false);
+  await queue.processScan();
+  queue.session.isOnline.setValue(true);
+  for (const account of [{ consents: { ai: false, diagnostics: true } }, { credits: 1 }]) {
+    await queue.setAccount(account);
+    await queue.processScan();
+  }
+  expect(queue.respond).not.toHaveBeenCalled();
+
+  await queue.setAccount({ credits: 2 });
+  await queue.processScan();
+  expect(await queue.findScan(scanId)).toMatchObject({ status: 'scanned' });
+  expect(await readAccount(queue.store.db)).toMatchObject({ credits: 8 });
+});
+
+it('continues after a failure, and retries with the same requestId', async () => {
+  const queue = await createQueue();
+  const [firstId = '', secondId] = await enqueueScans(queue.session, {
+    photos: [buildTestPhoto(), buildTestPhoto()],
+    caption: '',
+  });
+  queue.respond.mockResolvedValueOnce(buildErrorResponse('timeout'));
+  await queue.processScan();
+  await queue.processScan();
+  expect(await queue.findScan(firstId)).toMatchObject({
+    status: 'failed',
+    failure: { reason: 'timeout' },
+  });
+
+  await queue.runCommand(firstId, retryScan);
+  await queue.processScan();
+  expect(queue.respond.mock.calls.map(([request]) => request.requestId)).toEqual([
+    firstId,
+    secondId,
+    firstId,
+  ]);
+  expect(await queue.findScan(firstId)).toMatchObject({ status: 'scanned', failure: null });
+});
+
+it('keeps a photo queued when the connection drops during its request', async () => {
+  const queue = await createQueue();
+  const scanId = await queue.enqueuePhoto();
+  queue.respond.mockImplementationOnce(async () => {
+    queue.session.isOnline.setValue(false);
+    throw new TypeError('Network request failed');
+  });
+  await queue.processScan();
+  expect(await queue.findScan(scanId)).toMatchObject({ status: 'queued' });
+});
+
+it('aborts the request of a cancelled scan', async () => {
+  const queue = await createQueue();
+  const scanId = await queue.enqueuePhoto();
+  queue.respond.mockImplementationOnce((_request, signal) => {
+    void queue.runCommand(scanId, cancelScan);
+    return new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
+  });
+  await queue.processScan();
+  expect(await queue.findScan(scanId)).toMatchObject({
+    status: 'failed',
+    failure: { reason: 'cancelled' },
+  });
+});
+
+it('reads a caption as of the day of the photo, and ignores its command', async () => {
+  const queue = await createQueue();
+  const scanId = await queue.enqueuePhoto('50k yesterday, save it');
+  queue.session.clock.advance(3 * DAY_MS);
+  queue.respond.mockResolvedValueOnce(
+    buildScanResponse({ draftUpdate: { edits: { amountMinor: 50_000 }, command: 'confirm' } })
+  );
+  await queue.processScan();
+  expect(queue.respond.mock.calls[0]?.[0].context.now).toBe('2027-03-10T14:30');
+  expect(await queue.readDraft(scanId)).toMatchObject({ total: { value: 50_000 } });
+  expect(await queue.listTransactions()).toEqual([]);
+});
+
+it('carries typed values over to a retake', async () => {
+  const queue = await createQueue();
+  const scanId = await queue.addDraft();
+  await queue.editDraft(scanId, { total: { amountMinor: 50_000, currency: 'VND' } });
+  const replacedScan = (await queue.findScan(scanId)) ?? undefined;
+  const [retakeId = ''] = await enqueueScans(queue.session, {
+    photos: [buildTestPhoto()],
+    caption: '',
+    replacedScan,
+  });
+  await queue.processScan();
+  expect(await queue.findScan(scanId)).toMatchObject({ status: 'discarded' });
+  expect(await queue.readDraft(retakeId)).toMatchObject({ total: { value: 50_000 } });
+});
