@@ -1,4 +1,4 @@
-const process = require('node:process');
+import process from 'node:process';
 
 const DEVELOPMENT_API_URL = 'http://localhost:3000';
 
@@ -11,7 +11,7 @@ function getApiUrl(isRelease) {
   );
 }
 
-module.exports = api => {
+export default function createBabelConfig(api) {
   process.env.HOMNAY_API_URL = getApiUrl(api.env('production'));
   return {
     presets: ['module:@react-native/babel-preset'],
@@ -23,4 +23,4 @@ module.exports = api => {
       '@babel/plugin-transform-dynamic-import',
     ],
   };
-};
+}

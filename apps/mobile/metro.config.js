@@ -1,10 +1,10 @@
-const path = require('node:path');
-const process = require('node:process');
+import { resolve } from 'node:path';
+import process from 'node:process';
 
-const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+import { getDefaultConfig, mergeConfig } from '@react-native/metro-config';
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), {
-  watchFolders: [path.resolve(__dirname, '../..')],
+export default mergeConfig(getDefaultConfig(import.meta.dirname), {
+  watchFolders: [resolve(import.meta.dirname, '../..')],
   // Babel inlines the address, so a cached transform is valid for one address only.
   cacheVersion: process.env.HOMNAY_API_URL ?? 'development',
 });

@@ -65,4 +65,4 @@ async function writeIcons(): Promise<void> {
   }
 }
 
-void writeIcons();
+await writeIcons();

@@ -1,0 +1,43 @@
+import './panel.css';
+
+import { useState, type ReactElement } from 'react';
+
+import type { Device } from '../device';
+import { AccountCard } from './AccountCard';
+import { ClockCard } from './ClockCard';
+import { DeviceCard } from './DeviceCard';
+import { InboxCard } from './InboxCard';
+import { NotificationsCard } from './NotificationsCard';
+import { PhoneFrame } from './PhoneFrame';
+import { SamplesCard } from './SamplesCard';
+import { SpeechCard } from './SpeechCard';
+
+export function DevHost(): ReactElement {
+  const [device, setDevice] = useState<Device>();
+  return (
+    <div className="host">
+      <PhoneFrame device={device} onDeviceReady={setDevice} />
+      <main className="panel">
+        <header>
+          <h1>Homnay</h1>
+          <p>Development panel. Nothing outside the phone ships with the app.</p>
+        </header>
+        {device && (
+          <div className="columns">
+            <div>
+              <AccountCard device={device} />
+              <SamplesCard device={device} />
+              <InboxCard device={device} />
+            </div>
+            <div>
+              <DeviceCard device={device} />
+              <SpeechCard device={device} />
+              <ClockCard device={device} />
+              <NotificationsCard device={device} />
+            </div>
+          </div>
+        )}
+      </main>
+    </div>
+  );
+}

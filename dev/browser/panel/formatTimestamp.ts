@@ -1,0 +1,3 @@
+export function formatTimestamp(timestamp: Date | number): string {
+  return new Date(timestamp).toLocaleString('en-GB', { dateStyle: 'medium', timeStyle: 'short' });
+}
