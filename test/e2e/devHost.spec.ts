@@ -1,0 +1,147 @@
+import { createHash, randomUUID } from 'node:crypto';
+
+import type { FrameLocator, Page } from '@playwright/test';
+
+import { renderSample } from '../../dev/samples';
+import { expect, test } from './support';
+
+async function requestSignInLink(app: Page | FrameLocator, email: string) {
+  await app.getByRole('button', { name: 'Continue' }).click();
+  await app.getByRole('textbox', { name: 'E-mail' }).fill(email);
+  await app.getByRole('button', { name: 'Send link' }).click();
+  await expect(app.getByRole('heading', { name: 'Check your mail' })).toBeVisible();
+}
+
+function getServices(page: Page) {
+  return page.waitForFunction(() => (window.frames[0] ?? window).device?.services);
+}
+
+test.describe('dev panel', () => {
+  test.use({ viewport: { width: 1280, height: 900 } });
+  test.beforeEach(({ page }) => page.goto('/'));
+
+  test('signs in with the test login, and keeps the session and switches after a reload', async ({
+    page,
+  }) => {
+    const tabBar = page.frameLocator('iframe').getByRole('tablist');
+    await page.getByLabel('Test login address').fill(`${randomUUID()}@homnay.test`);
+    await page.getByRole('button', { name: 'Test login' }).click();
+    await expect(tabBar).toHaveCSS('width', '390px');
+    await page.getByRole('switch', { name: 'Offline' }).check();
+
+    await page.reload();
+
+    await expect(tabBar).toBeVisible();
+    await expect(page.getByRole('switch', { name: 'Offline' })).toBeChecked();
+    const services = await getServices(page);
+    await expect(services.evaluate(({ fetch }) => fetch('/', {}))).rejects.toThrow(
+      'Network request failed'
+    );
+  });
+
+  test('signs in the waiting app from the inbox', async ({ page }) => {
+    const app = page.frameLocator('iframe');
+    const email = `${randomUUID()}@homnay.test`;
+    await requestSignInLink(app, email);
+
+    await page.getByRole('listitem').filter({ hasText: email }).getByRole('button').click();
+
+    await expect(app.getByRole('heading', { name: 'About you' })).toBeVisible();
+  });
+
+  test('returns the selected sample from the camera once', async ({ page }) => {
+    const sampleButton = page.getByRole('button', { name: 'Diner' });
+    await sampleButton.click();
+
+    const services = await getServices(page);
+    const { sha256 } = await services.evaluate(async ({ imagePicker, openPhotoStore }) => {
+      const [photo] = await imagePicker.capturePhoto();
+      return openPhotoStore('user').importPhoto('media', photo);
+    });
+
+    expect(sha256).toBe(
+      createHash('sha256')
+        .update(await renderSample('dinerEn'))
+        .digest('hex')
+    );
+    await expect(sampleButton).toHaveAttribute('aria-pressed', 'false');
+  });
+});
+
+test.describe('dev host in a narrow window', () => {
+  test('passes a mailed link from another tab to the waiting app', async ({
+    launchApp,
+    backend,
+    context,
+  }) => {
+    const { page, email } = await launchApp();
+    await requestSignInLink(page, email);
+    const [mail] = await backend.listMails(email);
+
+    await (await context.newPage()).goto(mail.link);
+
+    await expect(page.getByRole('heading', { name: 'About you' })).toBeVisible();
+  });
+
+  test('launches the app from a mailed link', async ({ launchApp, backend }) => {
+    const { page, email } = await launchApp();
+    await requestSignInLink(page, email);
+    const [mail] = await backend.listMails(email);
+
+    await page.goto(mail.link);
+
+    await expect(page.getByRole('heading', { name: 'About you' })).toBeVisible();
+  });
+
+  test('runs the app in one tab at a time', async ({ signIn, context }) => {
+    const { page } = await signIn();
+    const secondTab = await context.newPage();
+    await secondTab.goto('/');
+    await expect(secondTab.getByText('Homnay is open in another tab')).toBeVisible();
+
+    await page.close();
+
+    await expect(secondTab.getByRole('tablist')).toBeVisible();
+  });
+
+  test('keeps committed rows, and only those, across an immediate reload', async ({
+    launchApp,
+  }) => {
+    const { page } = await launchApp();
+    await (
+      await getServices(page)
+    ).evaluate(async ({ sqlite }) => {
+      const { execute } = await sqlite.openDatabase('test');
+      const script = `create table item (id); begin; insert into item values (1); commit;
+        insert into item values (2); begin; insert into item values (3)`;
+      for (const sql of script.split(';')) await execute(sql, []);
+    });
+
+    await page.reload();
+
+    const rows = await (
+      await getServices(page)
+    ).evaluate(async ({ sqlite }) => {
+      const { execute } = await sqlite.openDatabase('test');
+      return execute('select id from item', []);
+    });
+    expect(rows).toEqual([{ id: 1 }, { id: 2 }]);
+  });
+
+  test('delivers a notification when the clock passes its time', async ({ launchApp }) => {
+    const phone = await launchApp({ now: '2030-05-01T08:00' });
+    await (
+      await getServices(phone.page)
+    ).evaluate(async ({ notifier }) => {
+      await notifier.schedule('second', new Date('2030-05-01T10:00'), 'Title', 'Body');
+      await notifier.schedule('first', new Date('2030-05-01T09:00'), 'Title', 'Body');
+    });
+
+    await phone.advanceClock(3_600_000);
+
+    expect(await phone.listNotifications()).toMatchObject({
+      pending: [{ id: 'second' }],
+      delivered: [{ id: 'first' }],
+    });
+  });
+});
