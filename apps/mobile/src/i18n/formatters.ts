@@ -2,6 +2,8 @@ import type { CalendarDate, CurrencyCode, Language, TimeOfDay, YearMonth } from 
 import { getCurrencyExponent } from '@homnay/core';
 
 const DATE_STYLES = {
+  /** 9/3 */
+  numeric: { day: 'numeric', month: 'numeric' },
   /** 9 Mar */
   short: { day: 'numeric', month: 'short' },
   /** 9 Mar 2027 */

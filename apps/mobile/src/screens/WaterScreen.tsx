@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '../components';
 import {
+  CaffeineNotice,
   DrinkGrid,
   DrinkList,
   useWaterProgress,
@@ -33,6 +34,8 @@ export function WaterScreen({ navigation }: TabScreenProps<'Water'>): ReactEleme
           <>
             <WaterSummary progress={progress} />
             <DrinkGrid />
+            {/* Below the grid, so that its appearance does not move the buttons between two taps. */}
+            <CaffeineNotice caffeineMg={progress.caffeineMg} />
             <DrinkList />
             <WaterHistory goalMl={progress.goalMl} />
           </>

@@ -49,7 +49,7 @@ function IntakeChart({ days, goalMl }: IntakeChartProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const bars = days.map(({ date, hydrationMl }) => ({
-    label: formatDate(date, days.length === WEEK_DAY_COUNT ? 'weekday' : 'short'),
+    label: formatDate(date, days.length === WEEK_DAY_COUNT ? 'weekday' : 'numeric'),
     value: hydrationMl,
   }));
   const totalMl = bars.reduce((sum, bar) => sum + bar.value, 0);

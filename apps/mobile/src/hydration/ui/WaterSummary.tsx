@@ -1,5 +1,5 @@
 import { CAFFEINE_LIMIT_MG } from '@homnay/core';
-import { Banner, Card, Column, Row, StatusLine, Text, type Tone } from '@homnay/design';
+import { Card, Column, Row, StatusLine, Text, type Tone } from '@homnay/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -18,9 +18,8 @@ interface StatisticProps {
 export function WaterSummary({ progress }: { progress: WaterProgress }): ReactElement {
   const { t } = useTranslation();
   const { goalMl, hydrationMl, caffeineMg, alcoholUnits } = progress;
-  const exceedsCaffeineLimit = caffeineMg > CAFFEINE_LIMIT_MG;
   return (
-    <Card gap="md">
+    <Card>
       <Row gap="xl" justify="center" wrap>
         <WaterRing progress={progress} size={RING_SIZE} />
         <Column gap="sm" aria-live="polite" style={styles.statistics}>
@@ -35,7 +34,7 @@ export function WaterSummary({ progress }: { progress: WaterProgress }): ReactEl
           <Statistic
             label={t('hydration.caffeine')}
             value={t('hydration.caffeineAmount', { caffeineMg })}
-            tone={exceedsCaffeineLimit ? 'warning' : 'text'}
+            tone={caffeineMg > CAFFEINE_LIMIT_MG ? 'warning' : 'text'}
           />
           <Statistic
             label={t('hydration.alcohol')}
@@ -43,12 +42,6 @@ export function WaterSummary({ progress }: { progress: WaterProgress }): ReactEl
           />
         </Column>
       </Row>
-      {exceedsCaffeineLimit && (
-        <Banner
-          tone="warning"
-          message={t('hydration.caffeineNotice', { limitMg: CAFFEINE_LIMIT_MG })}
-        />
-      )}
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+export { CaffeineNotice } from './CaffeineNotice';
 export { DrinkGrid } from './DrinkGrid';
 export { DRINK_ICONS } from './drinkIcons';
 export { DrinkList } from './DrinkList';
