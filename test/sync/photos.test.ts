@@ -13,7 +13,12 @@ import { renderReceipt } from '../../dev/samples';
 import { createTestSession } from '../support/phone';
 import { buildTestTransaction } from '../support/records';
 import { generateEmail, startTestServer, type TestServer } from '../support/server';
-import { connectPhone, dropRequest, type ConnectedPhone, type Interceptor } from './connectPhone';
+import {
+  connectPhone,
+  dropRequest,
+  type ConnectedPhone,
+  type Interceptor,
+} from '../support/connectPhone';
 
 let server: TestServer;
 let image: Buffer;

@@ -6,7 +6,12 @@ import { readAccount, setConsent } from '../../apps/mobile/src/profile';
 import { readSyncBacklog, synchronizeRecords } from '../../apps/mobile/src/sync';
 import { buildTestTransaction } from '../support/records';
 import { generateEmail, startTestServer, type TestServer } from '../support/server';
-import { connectPhone, dropRequest, dropResponse, type ConnectedPhone } from './connectPhone';
+import {
+  connectPhone,
+  dropRequest,
+  dropResponse,
+  type ConnectedPhone,
+} from '../support/connectPhone';
 
 const transaction = buildTestTransaction();
 

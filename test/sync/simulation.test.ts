@@ -14,7 +14,7 @@ import {
   dropResponse,
   type ConnectedPhone,
   type Interceptor,
-} from './connectPhone';
+} from '../support/connectPhone';
 
 const SEED_COUNT = Number(process.env.SIMULATION_SEED_COUNT ?? 10);
 const YEAR_MS = 365 * 24 * 60 * 60_000;
