@@ -33,11 +33,6 @@ export interface Conversion {
 
 type RateResult = ParseResult<ExchangeRate, string>;
 
-/** A fourth decimal keeps a rate such as `1.085` from being read as a grouped number. */
-export function formatRateInput(rate: ExchangeRate): string {
-  return /\.\d{3}$/.test(rate) ? `${rate}0` : rate;
-}
-
 function parseRate(t: TFunction, text: string, { quote }: Conversion): RateResult {
   const currentRate = Number(quote?.rateToBase);
   const range = {

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryScreen } from '../components';
-import { findRecord } from '../database';
+import { QueryScreen, RecordScreen } from '../components';
 import { suggestWallet } from '../finance';
 import { TransactionEditor } from '../finance/ui';
 import type { RootScreenProps } from '../routes';
@@ -14,13 +13,14 @@ export function TransactionEditorScreen({
   const { t } = useTranslation();
   const { transactionId, walletId } = route.params ?? {};
   const title = t(`finance.transactions.${transactionId ? 'editTitle' : 'newTitle'}`);
-  const query = useStoreQuery(['transactionEditor', transactionId, walletId], async db => ({
-    transaction: transactionId ? await findRecord(db, 'transaction', transactionId) : null,
-    defaultWallet: await suggestWallet(db, { walletId }),
-  }));
+  const query = useStoreQuery(['defaultWallet', walletId], db => suggestWallet(db, { walletId }));
   return (
     <QueryScreen title={title} query={query}>
-      {records => <TransactionEditor {...records} title={title} isNew={!transactionId} />}
+      {defaultWallet => (
+        <RecordScreen title={title} entity="transaction" id={transactionId}>
+          {stored => <TransactionEditor {...{ title, stored, defaultWallet }} />}
+        </RecordScreen>
+      )}
     </QueryScreen>
   );
 }

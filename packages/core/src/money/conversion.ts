@@ -1,5 +1,6 @@
 import type { CurrencyCode, ExchangeRate } from '@homnay/contracts';
 
+import { isWholeUnitCurrency } from '../text/amounts';
 import { getCurrencyExponent } from './currencies';
 import {
   divideFractions,
@@ -44,5 +45,8 @@ export function deriveRate(source: Money, target: Money): ExchangeRate {
 
 /** Returns the text for an amount field, which `parseAmountInput` reads back unchanged. */
 export function formatAmountInput(money: Money): string {
-  return formatFixed(toMajorUnits(money), getCurrencyExponent(money.currency));
+  const { currency } = money;
+  const text = formatFixed(toMajorUnits(money), getCurrencyExponent(currency)).replace(/\.0+$/, '');
+  // Where prices are whole, three decimals would be read as a group of thousands.
+  return isWholeUnitCurrency(currency) && /\.\d{3}$/.test(text) ? `${text}0` : text;
 }

@@ -31,7 +31,7 @@ export function SummaryCard({ summary }: SummaryCardProps): ReactElement {
     valueLabel: (percent === 0 ? '<' : '') + formatters.formatPercent(Math.max(percent, 1) / 100),
   }));
   return (
-    <Card gap="md">
+    <Card gap="md" aria-label={t('finance.dashboard.summary')}>
       <Row gap="sm" justify="space-between" wrap>
         {FIGURES.map(({ key, tone }) => (
           <Column key={key} accessible>

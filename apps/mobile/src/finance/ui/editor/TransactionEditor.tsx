@@ -1,10 +1,7 @@
 import type { Transaction, Wallet } from '@homnay/contracts';
-import { EmptyState } from '@homnay/design';
-import { ReceiptText } from 'lucide-react-native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StackScreen } from '../../../components';
 import { buildDelete } from '../../../database';
 import { DeleteButton, EditorScreen, useValidatedForm } from '../../../forms';
 import { useProfile } from '../../../profile';
@@ -22,37 +19,26 @@ import { TransactionFields } from './TransactionFields';
 
 interface TransactionEditorProps {
   title: string;
-  isNew: boolean;
-  /** Null for a new or a deleted transaction. */
-  transaction: Transaction | null;
+  /** Null for a new transaction. */
+  stored: Transaction | null;
   defaultWallet: Wallet | null;
 }
 
 export function TransactionEditor({
   title,
-  isNew,
-  transaction,
+  stored,
   defaultWallet,
 }: TransactionEditorProps): ReactElement {
   const { t } = useTranslation();
   const session = useSession();
   const { baseCurrency } = useProfile();
   const today = useToday();
-  // Deleting makes `transaction` null while the screen is still closing.
-  const [stored] = useState(transaction);
   const form = useValidatedForm(
     createTransactionFormSchema(t, useQuoteRate()),
     stored ? buildStoredValues(stored) : buildEmptyValues(today, baseCurrency, defaultWallet)
   );
   const { mutate, status } = useWriteMutation();
 
-  if (!isNew && !stored) {
-    return (
-      <StackScreen title={title}>
-        <EmptyState icon={ReceiptText} title={t('finance.transactions.deleted')} />
-      </StackScreen>
-    );
-  }
   return (
     <EditorScreen
       {...{ title, form, status }}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormTextField, useField, useValidatedForm } from '../../../forms';
 import type { OverlayProps } from '../overlayProps';
-import { createRateSchema, formatRateInput, RATE_MODES, type Conversion } from '../../rateForm';
+import { createRateSchema, RATE_MODES, type Conversion } from '../../rateForm';
 import { FormAmountField } from './AmountField';
 
 interface RateFormProps {
@@ -45,7 +45,7 @@ function RateForm({ conversion, onSubmit }: RateFormProps): ReactElement {
   const { currency, baseCurrency, quote } = conversion;
   const { control, handleSubmit } = useValidatedForm(createRateSchema(t, conversion), {
     mode: 'rate',
-    rate: quote ? formatRateInput(quote.rateToBase) : '',
+    rate: quote?.rateToBase ?? '',
     charged: formatCharge(conversion),
   });
   const mode = useField(control, 'mode');
