@@ -1,5 +1,6 @@
 import { createServer } from 'vite';
 
+import { INBOX_PATH, TEST_LOGIN_PATH } from './browser/paths';
 import { LOOPBACK_HOST, probePort } from './ports';
 import { startDevServer, StartupError } from './server';
 import { createViteConfig } from './viteConfig';
@@ -27,8 +28,10 @@ async function startDevHost(): Promise<void> {
   console.log(`
   Homnay is running.
 
-  App, test login and inbox  ${appUrl}
-  API                        ${api.url}
+  App and dev panel     ${appUrl}
+  App alone, signed in  ${appUrl}${TEST_LOGIN_PATH}
+  Mail inbox            ${appUrl}${INBOX_PATH}
+  API                   ${api.url}
 `);
 }
 

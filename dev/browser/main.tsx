@@ -2,7 +2,8 @@ import './base.css';
 
 import { createRoot } from 'react-dom/client';
 
-import { API_PATH } from './paths';
+import type { Device } from './device';
+import { API_PATH, INBOX_PATH, TEST_LOGIN_PATH } from './paths';
 import { acquireDeviceLock, forwardSignInToken, isDeviceLocked, receiveSignInTokens } from './tabs';
 
 /** A narrower window, such as the phone frame, shows only the app. panel.css has the same width. */
@@ -27,7 +28,12 @@ async function mountPanel(): Promise<void> {
   root.render(<DevHost />);
 }
 
-async function mountApp(): Promise<void> {
+async function mountInbox(): Promise<void> {
+  const { InboxPage } = await import('./panel');
+  root.render(<InboxPage />);
+}
+
+async function mountApp(): Promise<Device> {
   const [{ App }, { createDevice }] = await Promise.all([
     import('../../apps/mobile/src/App'),
     import('./device'),
@@ -42,7 +48,21 @@ async function mountApp(): Promise<void> {
   window.device = device;
   window.frameElement?.dispatchEvent(new Event('deviceready'));
   root.render(<App services={device.services} />);
+  return device;
 }
 
-if (location.pathname === '/auth/open') void openMailedLink();
-else void (window.innerWidth < PANEL_MIN_WIDTH || window.frameElement ? mountApp() : mountPanel());
+async function mountSignedInApp(): Promise<void> {
+  const [{ signInTestUser }, device] = await Promise.all([import('./panel'), mountApp()]);
+  history.replaceState(null, '', '/');
+  await signInTestUser(device);
+}
+
+const PAGES: Partial<Record<string, () => Promise<void>>> = {
+  '/auth/open': openMailedLink,
+  [INBOX_PATH]: mountInbox,
+  [TEST_LOGIN_PATH]: mountSignedInApp,
+};
+
+const hasPanel = window.innerWidth >= PANEL_MIN_WIDTH && !window.frameElement;
+const mountPage = PAGES[location.pathname] ?? (hasPanel ? mountPanel : mountApp);
+void mountPage();

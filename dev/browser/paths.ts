@@ -3,3 +3,8 @@ export const API_PATH = '/api';
 
 /** `GET /samples/<id>?date=YYYY-MM-DD` renders a sample image. */
 export const SAMPLES_PATH = '/samples';
+
+export const INBOX_PATH = '/inbox';
+
+/** Opens the app alone, signed in as the test user. */
+export const TEST_LOGIN_PATH = '/test-login';

@@ -6,11 +6,9 @@ import { useObservable } from '../../../apps/mobile/src/state';
 import type { AssistantMode } from '../../server/client';
 import type { Device } from '../device';
 import { createPersistentState } from '../device/storage';
-import { devClient, isSignedIn, updateSignedInUser } from './backend';
+import { devClient, signInTestUser, TEST_LOGIN_EMAIL, updateSignedInUser } from './backend';
 import { Card, InputForm, SelectRow, type DeviceProps } from './controls';
 import { useTaskStatus } from './hooks';
-
-const TEST_LOGIN_CREDITS = 1000;
 
 const ASSISTANT_MODE_LABELS: Record<AssistantMode, string> = {
   off: 'Real',
@@ -26,15 +24,9 @@ const assistantState = createPersistentState<{ mode: AssistantMode }>('panel:ass
 });
 
 async function signIn(device: Device, email: string): Promise<string> {
-  if (await isSignedIn(device)) return 'Already signed in. Sign out or erase the phone first.';
-  const { token } = await devClient.createTestLogin({
-    email,
-    profile: {},
-    consents: { ai: true, diagnostics: false },
-    credits: TEST_LOGIN_CREDITS,
-  });
+  if (!(await signInTestUser(device, email)))
+    return 'Already signed in. Sign out or erase the phone first.';
   await devClient.setAssistantMode({ email, ...assistantState.getValue() });
-  await device.signIn(email, token);
   return `Signed in as ${email}.`;
 }
 
@@ -66,11 +58,11 @@ export function AccountCard({ device }: DeviceProps): ReactElement {
   const [status, runTask] = useTaskStatus();
   const { mode } = useObservable(assistantState);
   return (
-    <Card title="Account" hint="The test login skips onboarding and comes with 1,000 credits.">
+    <Card title="Account" hint="The test login skips onboarding and has 1,000 credits.">
       <InputForm
         label="Test login address"
         type="email"
-        defaultValue="demo@homnay.test"
+        defaultValue={TEST_LOGIN_EMAIL}
         submitLabel="Test login"
         isPrimary
         onSubmit={email => runTask(() => signIn(device, email))}

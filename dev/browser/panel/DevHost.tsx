@@ -26,8 +26,8 @@ export function DevHost(): ReactElement {
           <div className="columns">
             <div>
               <AccountCard device={device} />
+              <InboxCard />
               <SamplesCard device={device} />
-              <InboxCard device={device} />
             </div>
             <div>
               <DeviceCard device={device} />
@@ -39,5 +39,14 @@ export function DevHost(): ReactElement {
         )}
       </main>
     </div>
+  );
+}
+
+/** The inbox alone, for when the app runs in a narrow window with no panel. */
+export function InboxPage(): ReactElement {
+  return (
+    <main className="panel inbox-page">
+      <InboxCard />
+    </main>
   );
 }

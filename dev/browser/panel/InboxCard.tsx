@@ -1,8 +1,9 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
 import type { InboxMail } from '../../server/client';
+import { forwardSignInToken } from '../tabs';
 import { devClient } from './backend';
-import { Card, type DeviceProps } from './controls';
+import { Card } from './controls';
 import { formatTimestamp } from './formatTimestamp';
 
 const POLL_INTERVAL_MS = 1000;
@@ -20,7 +21,7 @@ function useMails(): InboxMail[] | null {
   return mails;
 }
 
-export function InboxCard({ device }: DeviceProps): ReactElement {
+export function InboxCard(): ReactElement {
   const mails = useMails();
   return (
     <Card
@@ -38,7 +39,7 @@ export function InboxCard({ device }: DeviceProps): ReactElement {
                 {to} · {formatTimestamp(receivedAt)}
               </p>
             </div>
-            <button onClick={() => device.openSignInLink(token)}>Open link</button>
+            <button onClick={() => void forwardSignInToken(token)}>Open link</button>
           </li>
         ))}
       </ul>

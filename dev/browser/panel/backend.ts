@@ -4,12 +4,24 @@ import { createDevClient } from '../../server/client';
 import type { Device } from '../device';
 import { API_PATH } from '../paths';
 
+export const TEST_LOGIN_EMAIL = 'demo@homnay.test';
+const TEST_LOGIN_CREDITS = 1000;
+
 const apiBaseUrl = location.origin + API_PATH;
 
 export const devClient = createDevClient(apiBaseUrl);
 
-export async function isSignedIn({ services }: Device): Promise<boolean> {
-  return (await loadCredentials(services.keychain)) !== null;
+/** Resolves with false, and changes nothing, if a user is already signed in. */
+export async function signInTestUser(device: Device, email = TEST_LOGIN_EMAIL): Promise<boolean> {
+  if (await loadCredentials(device.services.keychain)) return false;
+  const { token } = await devClient.createTestLogin({
+    email,
+    profile: {},
+    consents: { ai: true },
+    credits: TEST_LOGIN_CREDITS,
+  });
+  await device.signIn(email, token);
+  return true;
 }
 
 async function fetchSignedInEmail({ services }: Device): Promise<string> {

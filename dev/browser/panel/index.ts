@@ -1,1 +1,2 @@
-export { DevHost } from './DevHost';
+export { signInTestUser } from './backend';
+export { DevHost, InboxPage } from './DevHost';

@@ -86,7 +86,7 @@
   ul {
     display: grid;
     gap: 10px;
-    max-height: 240px;
+    max-height: 160px;
     margin: 0;
     padding: 0;
     overflow-y: auto;
@@ -150,6 +150,14 @@
   [role='switch']:checked {
     background: radial-gradient(circle, var(--on-accent) 8px, transparent 9px) right / 22px
       no-repeat var(--accent);
+  }
+}
+
+.inbox-page {
+  max-width: 520px;
+  padding: 16px;
+  ul {
+    max-height: none;
   }
 }
 
@@ -218,7 +226,7 @@
     border: 0;
     border-radius: 0;
   }
-  .panel {
+  .host .panel {
     display: none;
   }
 }
