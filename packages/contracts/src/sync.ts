@@ -18,7 +18,8 @@ export const changeSchema = z
     if (change.deletedAt !== null) return { ...change, payload: null };
     const result = PAYLOAD_SCHEMAS[change.entity].safeParse(change.payload);
     if (result.success) return { ...change, payload: result.data };
-    for (const { message, path } of result.error.issues) {
+    // One issue explains the rejection, and a payload can have thousands.
+    for (const { message, path } of result.error.issues.slice(0, 1)) {
       context.addIssue({ code: 'custom', message, path: ['payload', ...path] });
     }
     return z.NEVER;
