@@ -1,3 +1,4 @@
+import Voice from '@react-native-voice/voice';
 import { Platform } from 'react-native';
 import { v4 as generateUuid } from 'uuid';
 
@@ -42,7 +43,7 @@ export function createNativeServices({ apiBaseUrl, version }: BuildSettings): Se
     permissions,
     notifier: createNotifier(),
     biometrics,
-    speech: createSpeechRecognizer(),
+    speech: createSpeechRecognizer(Voice, Platform.OS),
     billing,
     shareFile,
     DateTimePicker,

@@ -31,18 +31,21 @@ export function observeLifecycle(): Observable<LifecycleState> {
 
 export function observeDeepLinks(): EventSource<string> {
   const deepLinks = createBufferedEmitter<string>();
-  let deliveredLaunchUrl: string | undefined;
-  Linking.addEventListener('url', ({ url }) => deepLinks.emit(url));
+  let latestUrl: string | undefined;
+
+  function emitUrl(url: string): void {
+    latestUrl = url;
+    deepLinks.emit(url);
+  }
 
   // Android can start an activity in a process that is already running, for example after a
   // notification was delivered, so the launch URL is read for each subscriber and not at startup.
   async function emitLaunchUrl(): Promise<void> {
     const url = await Linking.getInitialURL();
-    if (!url || url === deliveredLaunchUrl) return;
-    deliveredLaunchUrl = url;
-    deepLinks.emit(url);
+    if (url && url !== latestUrl) emitUrl(url);
   }
 
+  Linking.addEventListener('url', ({ url }) => emitUrl(url));
   return {
     subscribe: listener => {
       void emitLaunchUrl();
