@@ -7,11 +7,17 @@ function createUrlSchema(protocol: RegExp, example: string): z.ZodURL {
   return z.url({ protocol, error: `must be a URL such as ${example}` });
 }
 
+function isDatabaseUrl(url: unknown): boolean {
+  // Unlike `URL`, PostgreSQL accepts a user without a host: postgresql://user@/homnay?host=/tmp.
+  return (
+    typeof url === 'string' &&
+    /^postgres(ql)?:/.test(url) &&
+    URL.canParse(url.replace('@/', '@host/'))
+  );
+}
+
 export const databaseConfigSchema = z.object({
-  // Not z.url(): a socket address such as postgresql://user@/homnay?host=/tmp has no host.
-  DATABASE_URL: z
-    .string(`must be a URL such as ${EXAMPLE_DATABASE_URL}`)
-    .regex(/^postgres(ql)?:\/\//),
+  DATABASE_URL: z.custom<string>(isDatabaseUrl, `must be a URL such as ${EXAMPLE_DATABASE_URL}`),
 });
 
 export const serverConfigSchema = databaseConfigSchema

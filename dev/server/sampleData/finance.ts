@@ -6,7 +6,7 @@ import {
   type Transaction,
   type Wallet,
 } from '@homnay/contracts';
-import { getYearMonth, shiftYearMonth, toInstant } from '@homnay/core';
+import { getBudgetId, getYearMonth, shiftYearMonth, toInstant } from '@homnay/core';
 
 import { listRecentDates, selectText, type SampleContext, type SampleText } from './context';
 
@@ -121,6 +121,6 @@ export function buildBudgets(context: SampleContext): Budget[] {
   return BUDGETS_DONG.map(([categoryKey, limitDong]) => {
     const categoryId = getDefaultCategoryId('expense', categoryKey);
     const { amountMinor: limitMinor, currency } = getSampleMoney(context, limitDong);
-    return { id: `${categoryId}:${month}`, categoryId, month, limitMinor, currency };
+    return { id: getBudgetId(categoryId, month), categoryId, month, limitMinor, currency };
   });
 }

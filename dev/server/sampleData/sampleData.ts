@@ -8,7 +8,12 @@ import {
   type RepeatRule,
   type TimeOfDay,
 } from '@homnay/contracts';
-import { addCalendarDays, addLocalMinutes, joinDateTime } from '@homnay/core';
+import {
+  addCalendarDays,
+  addLocalMinutes,
+  calculateDrinkContent,
+  joinDateTime,
+} from '@homnay/core';
 
 import type { RecordSet } from '../contracts';
 import { listRecentDates, selectText, type SampleContext, type SampleText } from './context';
@@ -50,9 +55,7 @@ function buildDrinkLogs(context: SampleContext): DrinkLog[] {
         drinkType,
         volumeMl,
         loggedAt: joinDateTime(date, time),
-        hydrationFactor: 1,
-        caffeineMg: 0,
-        alcoholUnits: 0,
+        ...calculateDrinkContent(drinkType, volumeMl),
         id: `sample-${date}-${index}`,
       })
     )

@@ -8,11 +8,9 @@ import {
   decodeInput,
   isMultipart,
   limitUploads,
-  MAX_FIELD_BYTES,
-  parseFormBody,
+  parseImageForm,
   parseInput,
   parseJsonBody,
-  readImage,
 } from '../http';
 import type { Services } from '../services';
 import type { ChatTurn } from './answers';
@@ -23,18 +21,15 @@ const textRequestSchema = chatRequestSchema.refine(({ text }) => text !== '', {
   path: ['text'],
   error: 'text must not be empty without an image',
 });
-const imageFormSchema = z.object({
-  request: z.string().max(MAX_FIELD_BYTES),
-  image: z.instanceof(File),
-});
+const imageFormSchema = z.object({ request: z.string(), image: z.instanceof(Uint8Array) });
 
 async function parseChatBody(context: Context): Promise<Pick<ChatTurn, 'request' | 'image'>> {
   if (!isMultipart(context)) {
     return { request: await parseJsonBody(context, textRequestSchema), image: null };
   }
-  const form = await parseFormBody(context, imageFormSchema);
-  const request = await decodeInput('JSON', () => JSON.parse(form.request));
-  return { request: parseInput(chatRequestSchema, request), image: await readImage(form.image) };
+  const form = await parseImageForm(context, imageFormSchema);
+  const request = await decodeInput<unknown>('JSON', () => JSON.parse(form.request));
+  return { request: parseInput(chatRequestSchema, request), image: form.image };
 }
 
 export function createChatRoutes(services: Services): Hono {

@@ -13,7 +13,8 @@ function describeConnectionFix(client: pg.Client, errorCode: string | undefined)
     case '28000': // invalid_authorization_specification
       return `Create the role with "sudo -u postgres createuser --createdb ${client.user ?? ''}"`;
     case '28P01': // invalid_password
-      return 'Check the password';
+    case undefined: // A timeout, or a missing password.
+      return 'Check the address and the password';
     case '3D000': // invalid_catalog_name
       return `Create the database with "createdb ${client.database ?? ''}"`;
     default:
@@ -32,9 +33,12 @@ export async function withConnection<Result>(
   });
   try {
     await client.connect().catch((cause: unknown) => {
+      const errorCode = getErrorCode(cause);
+      // A host with several addresses fails with an AggregateError that has no message.
+      const reason = (cause as Error).message || errorCode;
       throw new StartupError(
-        `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${String(cause)}).\n` +
-          `${describeConnectionFix(client, getErrorCode(cause))}, or set DATABASE_URL, ` +
+        `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${String(reason)}).\n` +
+          `${describeConnectionFix(client, errorCode)}, or set DATABASE_URL, ` +
           `for example to ${EXAMPLE_DATABASE_URL}`,
         { cause }
       );

@@ -1,12 +1,6 @@
+export { limitBody, limitUploads } from './bodyLimits';
 export { createErrorHandler } from './errorHandler';
 export { bindHttpServer, drainHttpServer } from './httpServer';
+export { isMultipart, parseImageForm } from './multipart';
 export { logRequests } from './requestLog';
-export { isMultipart, limitUploads, MAX_FIELD_BYTES, readImage } from './uploads';
-export {
-  decodeInput,
-  describeIssues,
-  limitBody,
-  parseFormBody,
-  parseInput,
-  parseJsonBody,
-} from './validation';
+export { decodeInput, describeIssues, parseInput, parseJsonBody } from './validation';

@@ -1,25 +1,9 @@
-import type { Context, MiddlewareHandler } from 'hono';
-import { bodyLimit } from 'hono/body-limit';
+import type { Context } from 'hono';
 import { z } from 'zod';
-
-import type { ErrorCode } from '@homnay/contracts';
 
 import { ApiError } from '../errors';
 
-const DEFAULT_MAX_BODY_BYTES = 64 * 1024;
 const MAX_DESCRIBED_ISSUE_COUNT = 3;
-
-export function limitBody(
-  maxBytes = DEFAULT_MAX_BODY_BYTES,
-  errorCode: ErrorCode = 'payload_too_large'
-): MiddlewareHandler {
-  return bodyLimit({
-    maxSize: maxBytes,
-    onError() {
-      throw new ApiError(errorCode, `The body must be at most ${maxBytes} bytes`);
-    },
-  });
-}
 
 export function describeIssues(error: z.ZodError): string {
   return error.issues
@@ -35,7 +19,10 @@ export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): O
 }
 
 /** Reports any failure of `decode` as the client's error. */
-export async function decodeInput(format: string, decode: () => unknown): Promise<unknown> {
+export async function decodeInput<Output>(
+  format: string,
+  decode: () => Output | Promise<Output>
+): Promise<Output> {
   try {
     return await decode();
   } catch {
@@ -47,12 +34,5 @@ export async function parseJsonBody<Output>(
   context: Context,
   schema: z.ZodType<Output>
 ): Promise<Output> {
-  return parseInput(schema, await decodeInput('JSON', () => context.req.json()));
-}
-
-export async function parseFormBody<Output>(
-  context: Context,
-  schema: z.ZodType<Output>
-): Promise<Output> {
-  return parseInput(schema, await decodeInput('form data', () => context.req.parseBody()));
+  return parseInput(schema, await decodeInput('JSON', () => context.req.json<unknown>()));
 }

@@ -4,19 +4,19 @@ import { z } from 'zod';
 import { buildMediaUrl, mediaIdSchema } from '@homnay/contracts';
 
 import { requireSession } from '../auth';
-import { limitUploads, parseFormBody, parseInput, readImage } from '../http';
+import { limitUploads, parseImageForm, parseInput } from '../http';
 import type { Services } from '../services';
 import { readPhoto, storePhoto } from './photos';
 
 const parametersSchema = z.object({ id: mediaIdSchema.toLowerCase() });
-const uploadFormSchema = parametersSchema.extend({ file: z.instanceof(File) });
+const uploadFormSchema = parametersSchema.extend({ file: z.instanceof(Uint8Array) });
 
 export function createMediaRoutes(services: Services): Hono {
   const routes = new Hono();
 
   routes.post('/', requireSession(services), limitUploads(), async context => {
-    const { id, file } = await parseFormBody(context, uploadFormSchema);
-    await storePhoto(services, { userId: context.var.userId, id }, await readImage(file));
+    const { id, file } = await parseImageForm(context, uploadFormSchema);
+    await storePhoto(services, { userId: context.var.userId, id }, file);
     return context.json({ url: buildMediaUrl(id) });
   });
 

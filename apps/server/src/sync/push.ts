@@ -1,6 +1,8 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { changeSchema, getMediaId, type Change, type PushResponse } from '@homnay/contracts';
 
-import { withUserLock, type Database } from '../database';
+import { createAccountDeletedError, type Database } from '../database';
 import { describeIssues } from '../http';
 
 /** A payload references media through one field whose name ends in `Url`. */
@@ -11,8 +13,8 @@ function findMediaId({ payload }: Change): string | null {
 
 /**
  * Keeps the winning version of each record: a tombstone beats a live record, then the greater
- * `updatedAt` wins. Revisions are allocated under the user's lock, so they commit in ascending
- * order and a pull cursor skips none.
+ * `updatedAt` wins. Allocating revisions takes the user's row lock, so they commit in
+ * ascending order and a pull cursor skips none.
  */
 export async function storeChanges(
   database: Database,
@@ -20,14 +22,11 @@ export async function storeChanges(
   changes: Change[]
 ): Promise<void> {
   const rows = changes.map((change, index) => ({ ...change, index, mediaId: findMediaId(change) }));
-  await withUserLock(
-    database,
-    userId,
-    transaction => transaction.$executeRaw`
-      WITH allocation AS (
-        UPDATE users SET revision = revision + ${rows.length} WHERE id = ${userId}::uuid
-        RETURNING id AS user_id, revision - ${rows.length} + 1 AS first_revision
-      )
+  const userCount = await database.$executeRaw`
+    WITH allocation AS (
+      UPDATE users SET revision = revision + ${rows.length} WHERE id = ${userId}::uuid
+      RETURNING id AS user_id, revision - ${rows.length} + 1 AS first_revision
+    ), upsert AS (
       INSERT INTO records
         (user_id, entity, id, payload, payload_bytes, media_id, updated_at, deleted_at, revision)
       SELECT DISTINCT ON (entity, id)
@@ -46,8 +45,10 @@ export async function storeChanges(
         deleted_at = excluded.deleted_at,
         revision = excluded.revision
       WHERE (excluded.deleted_at IS NOT NULL, excluded.updated_at)
-        > (records.deleted_at IS NOT NULL, records.updated_at)`
-  );
+        > (records.deleted_at IS NOT NULL, records.updated_at)
+    )
+    SELECT FROM allocation`;
+  if (userCount === 0) throw createAccountDeletedError();
 }
 
 /** An invalid item is rejected on its own, so that it cannot block the phone's queue. */
@@ -60,8 +61,13 @@ export async function pushChanges(
   const rejected: PushResponse['rejected'] = [];
   for (const [index, item] of items.entries()) {
     const result = changeSchema.safeParse(item);
-    if (result.success) changes.push(result.data);
-    else rejected.push({ index, reason: describeIssues(result.error) });
+    if (result.success) {
+      changes.push(result.data);
+    } else {
+      rejected.push({ index, reason: describeIssues(result.error) });
+      // Collecting the issues of a large item is slow, so other requests run in between.
+      await setImmediate();
+    }
   }
   await storeChanges(database, userId, changes);
   return { rejected };

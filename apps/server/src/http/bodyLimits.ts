@@ -1,17 +1,25 @@
-import type { Context, MiddlewareHandler } from 'hono';
+import type { MiddlewareHandler } from 'hono';
+import { bodyLimit } from 'hono/body-limit';
 
-import { LIMITS } from '@homnay/contracts';
+import { LIMITS, type ErrorCode } from '@homnay/contracts';
 
 import { ApiError, createOverloadError } from '../errors';
-import { limitBody } from './validation';
+import { isMultipart, MAX_FIELD_BYTES } from './multipart';
 
-/** The allowance for a body without an image, and for the fields beside an image. */
-export const MAX_FIELD_BYTES = 1024 * 1024;
+const DEFAULT_MAX_BODY_BYTES = 64 * 1024;
 const MAX_UPLOAD_BYTES = LIMITS.imageBytes + MAX_FIELD_BYTES;
 const MAX_BUFFERED_BYTES = 6 * MAX_UPLOAD_BYTES;
 
-export function isMultipart(context: Context): boolean {
-  return /^multipart\/form-data\b/i.test(context.req.header('content-type') ?? '');
+export function limitBody(
+  maxBytes = DEFAULT_MAX_BODY_BYTES,
+  errorCode: ErrorCode = 'payload_too_large'
+): MiddlewareHandler {
+  return bodyLimit({
+    maxSize: maxBytes,
+    onError() {
+      throw new ApiError(errorCode, `The body must be at most ${maxBytes} bytes`);
+    },
+  });
 }
 
 /** Limits the size of each body on a route, and the total size of the uploads that it buffers. */
@@ -35,12 +43,4 @@ export function limitUploads(): MiddlewareHandler {
       bufferedBytes -= reservedBytes;
     }
   };
-}
-
-export async function readImage(file: File): Promise<Uint8Array> {
-  if (file.size > LIMITS.imageBytes) {
-    const message = `The image must be at most ${LIMITS.imageBytes} bytes, received ${file.size}`;
-    throw new ApiError('image_too_large', message);
-  }
-  return new Uint8Array(await file.arrayBuffer());
 }
