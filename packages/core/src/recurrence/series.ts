@@ -1,6 +1,6 @@
 import type { CalendarDate, CalendarEvent } from '@homnay/contracts';
 
-import { fromEpochDay, toEpochDay, type EpochDay } from '../time';
+import { fromEpochDay, getDatePart, toEpochDay, type EpochDay } from '../time';
 import { listStartDays, moveEvent, type Occurrence } from './occurrences';
 import { addPeriods, findOccurrenceIndex, type Frequency } from './periods';
 
@@ -42,6 +42,10 @@ export function editSeries(
 ): CalendarEvent {
   const { repeat } = edit;
   if (repeat === 'none') return { ...edit, id: event.id, exceptions: [] };
+  // The first date is kept, since `date` may be a clamped one such as 28 February for the 31st.
+  if (repeat === event.repeat && getDatePart(edit.start) === date) {
+    return { ...event, ...moveEvent(edit, toEpochDay(event.start)) };
+  }
 
   const getIndex = (occurrenceDate: CalendarDate): number =>
     findOccurrenceIndex(repeat, toEpochDay(event.start), toEpochDay(occurrenceDate) + 1) - 1;

@@ -49,7 +49,7 @@ export function TimeFields({ control }: FieldsProps): ReactElement {
   function changeStart(value: LocalDateTime): void {
     const durationMin = countMinutesBetween(start.value, end.value);
     start.onChange(value);
-    end.onChange(durationMin < 0 ? end.value : addLocalMinutes(value, durationMin));
+    if (durationMin >= 0) end.onChange(addLocalMinutes(value, durationMin));
   }
 
   return (
@@ -145,6 +145,6 @@ export function ReminderField({ control, permissionNotice }: ReminderFieldProps)
 
 const styles = StyleSheet.create({
   // On a narrow screen the time wraps below the date.
-  date: { flexBasis: 190, flexGrow: 1 },
-  time: { flexBasis: 152, flexGrow: 1 },
+  date: { flexBasis: 184, flexGrow: 1 },
+  time: { flexBasis: 150, flexGrow: 1 },
 });

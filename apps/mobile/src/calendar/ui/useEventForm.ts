@@ -1,6 +1,7 @@
 import { eventSchema } from '@homnay/contracts';
 import { getDatePart, joinDateTime, type EventEdit } from '@homnay/core';
-import type { UseFormReturn } from 'react-hook-form';
+import { useEffect } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -33,5 +34,14 @@ export function useEventForm(defaultValues: EventEdit): EventForm {
       path: ['repeatUntil'],
       error,
     });
-  return useValidatedForm(schema, defaultValues);
+  const form = useValidatedForm(schema, defaultValues);
+
+  // The form revalidates only the changed field, and both errors depend on these fields too.
+  const [start, allDay] = useWatch({ control: form.control, name: ['start', 'allDay'] });
+  const { trigger } = form;
+  const { isSubmitted } = form.formState;
+  useEffect(() => {
+    if (isSubmitted) void trigger();
+  }, [start, allDay, isSubmitted, trigger]);
+  return form;
 }

@@ -68,8 +68,8 @@ function MemoryItem({ memory }: { memory: Memory }): ReactElement {
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
-  axis: { marginBottom: -spacing.xl, paddingTop: spacing.lg + spacing.xs },
+  content: { gap: spacing.md, paddingBottom: spacing.md, paddingHorizontal: spacing.lg },
+  axis: { marginBottom: -spacing.md, paddingTop: spacing.lg + spacing.xs },
   line: { flex: 1, width: 2 },
   dateRow: { minHeight: spacing.xl },
   photo: { aspectRatio: 3 / 2, borderRadius: radii.control, marginTop: spacing.sm, width: '100%' },
