@@ -1,5 +1,6 @@
 import { getMatchSpan, type TextSpan } from '@homnay/core';
 
+import { MAX_ACTION_COUNT } from '../output';
 import { hasDrinkingVerb, outlinePurchase, type Purchase } from './intents';
 import type { ParserContext } from './interpretation';
 import {
@@ -41,6 +42,9 @@ interface Outline extends Purchase {
   hasDayOrTime: boolean;
 }
 
+const MAX_PART_COUNT = 2 * MAX_ACTION_COUNT;
+
+const NUMBER = pattern`\d\w*(?:[.,]\d+){0,3}`;
 const REQUEST = pattern`${REMINDER_REQUEST}|${EVENT_REQUEST}|${MEMORY_REQUEST}`;
 const SERVING = pattern`(?:an?|\d|${CONTAINER}) (?:\w+ ){0,2}${DRINK}`;
 
@@ -153,6 +157,13 @@ function splitPriceList(clause: Phrase, context: ParserContext): Phrase[] {
     )
   );
   return splits.find(items => items.every(isItem)) ?? [clause];
+}
+
+/** True for a message with more parts than the most actions of one reply could need. */
+export function isTooComplex(message: Phrase): boolean {
+  return [CLAUSE_SEPARATOR, NUMBER].some(
+    part => findMatches(message, part).length > MAX_PART_COUNT
+  );
 }
 
 export function splitClauses(message: Phrase, context: ParserContext): Phrase[] {

@@ -1,11 +1,19 @@
-import type { Action, ChatRequest } from '@homnay/contracts';
+import { QUESTION_KEYS, type Action, type ChatRequest } from '@homnay/contracts';
 
 import { splitClauses } from './clauses';
 import { consistsOf, interpretSmallTalk } from './intents';
-import type { Interpretation, ParserContext, Question } from './interpretation';
+import {
+  listActions,
+  listQuestions,
+  selectReply,
+  type ClauseContext,
+  type Interpretation,
+  type ParserContext,
+  type Turn,
+} from './interpretation';
 import { NOTHING_LOGGED, interpretClause, isQuestion } from './interpretClause';
 import { normalizeMessage } from './normalization';
-import { hasMatch, pattern, type Phrase } from './text';
+import { hasMatch, pattern, removeMatches, type Phrase } from './text';
 import {
   AFFIRMATION,
   CONTRAST,
@@ -16,8 +24,13 @@ import {
   REPORT_START,
 } from './vocabulary';
 
-/** What one message of the user means. */
-export type Turn = readonly Interpretation[];
+export interface Conversation {
+  /** Returns null when `message` does not answer a pending question of the parser. */
+  interpretAnswer(message: Phrase): Turn | null;
+  interpretMessage(message: Phrase): Turn;
+}
+
+type History = ChatRequest['history'];
 
 /** Bounds the cost of a request, whose history may hold 20 messages of full length. */
 const MAX_REPLAYED_LENGTH = 1000;
@@ -25,17 +38,9 @@ const MAX_REPLAYED_LENGTH = 1000;
 const UNREAL_SCOPE = pattern`${HYPOTHESIS}|${INTENTION}|${NEGATION}`;
 /** Ends the reach of a negation or a plan in an earlier clause. */
 const FACT = pattern`${CONTRAST}|${PAST_EVENT}`;
+/** Makes an answer look like a question, as in `how about 9am?`. */
+const SUGGESTION = pattern`^(?:how|what) about|(?<=^(?:how|what) about .{1,80})\?`;
 const OWN_VERB = pattern`${REPORT_START}(?:ăn|uống|mua|đi)`;
-
-export function listActions(turn: Turn): Action[] {
-  return turn.flatMap(interpretation =>
-    interpretation.kind === 'actions' ? interpretation.actions : []
-  );
-}
-
-export function listQuestions(turn: Turn): Question[] {
-  return turn.filter(interpretation => interpretation.kind === 'question');
-}
 
 function isLogEntry({ type }: Action): boolean {
   return type === 'add_transaction' || type === 'add_drink';
@@ -47,15 +52,13 @@ function isInScope(clause: Phrase, unrealClause: Phrase): boolean {
   return !endsNegation && !hasMatch(clause, hasMatch(unrealClause, HYPOTHESIS) ? CONTRAST : FACT);
 }
 
-function interpretClauses(message: Phrase, previousTurn: Turn, context: ParserContext): Turn {
-  const previousActions = listActions(previousTurn);
+function interpretClauses(message: Phrase, context: Omit<ClauseContext, 'earlierActions'>): Turn {
   const turn: Interpretation[] = [];
   let unrealClause: Phrase | null = null;
 
   for (const clause of splitClauses(message, context)) {
     const interpretations = interpretClause(clause, {
       ...context,
-      previousActions,
       earlierActions: listActions(turn),
     });
     const actions = listActions(interpretations);
@@ -69,39 +72,48 @@ function interpretClauses(message: Phrase, previousTurn: Turn, context: ParserCo
   return turn;
 }
 
-export function interpretTurn(message: Phrase, previousTurn: Turn, context: ParserContext): Turn {
-  const smallTalk = interpretSmallTalk(message);
-  return smallTalk ? [smallTalk] : interpretClauses(message, previousTurn, context);
-}
-
-/** Returns null when `message` does not answer the question that `previousTurn` ended with. */
-export function interpretAnswer(message: Phrase, previousTurn: Turn): Turn | null {
+function continueTurn(message: Phrase, previousTurn: Turn): Turn | null {
   const [question, ...laterQuestions] = listQuestions(previousTurn);
   if (!question) return null;
   const isAffirmation = consistsOf(message, AFFIRMATION);
   const isConfirmation = isAffirmation && question.reply.messageKey === 'askAmountConfirmation';
-  const canAnswer = isConfirmation || !(isQuestion(message) || interpretSmallTalk(message));
+  const statement = removeMatches(message, SUGGESTION);
+  const canAnswer = isConfirmation || !(isQuestion(statement) || interpretSmallTalk(message));
+  // A yes to `How much?` gets the question again.
   const answer =
-    (canAnswer ? question.readAnswer(message) : null) ?? (isAffirmation ? question : null);
+    (canAnswer ? question.readAnswer(statement) : null) ?? (isAffirmation ? question : null);
   return answer && [answer, ...laterQuestions];
 }
 
 /**
- * The server keeps no conversation, so the pending question is rebuilt by reading `history` again.
- * A turn counts only if the recorded reply shows that the parser answered it in the same way.
+ * The server keeps no conversation, so the previous turn is rebuilt by parsing its message again.
+ * It counts only if the recorded reply shows that the parser, and not a model, answered that way.
  */
-export function replayHistory(history: ChatRequest['history'], context: ParserContext): Turn {
-  let turn: Turn = [];
-  for (const [index, { role, text }] of history.entries()) {
-    if (role !== 'user') continue;
-    const recordedKey = history[index + 1]?.template?.messageKey;
-    if (!recordedKey || text.length > MAX_REPLAYED_LENGTH) {
-      turn = [];
-      continue;
-    }
-    const message = normalizeMessage(text);
-    turn = interpretAnswer(message, turn) ?? interpretTurn(message, turn, context);
-    if ((listQuestions(turn)[0]?.reply.messageKey ?? 'actionsDone') !== recordedKey) turn = [];
-  }
-  return turn;
+function replayLastTurn(history: History, context: ParserContext): Turn {
+  const [request, reply] = history.slice(-2);
+  if (request?.role !== 'user' || !reply?.template || request.text.length > MAX_REPLAYED_LENGTH)
+    return [];
+
+  const conversation = createConversation(history.slice(0, -2), context);
+  const message = normalizeMessage(request.text);
+  const turn = conversation.interpretAnswer(message) ?? conversation.interpretMessage(message);
+  return selectReply(turn).messageKey === reply.template.messageKey ? turn : [];
+}
+
+export function createConversation(history: History, context: ParserContext): Conversation {
+  const lastKey = history.at(-1)?.template?.messageKey;
+  const hasPendingQuestion = QUESTION_KEYS.some(key => key === lastKey);
+  // Most messages stand alone, so the history is parsed only when one refers to it.
+  let previousTurn: Turn | undefined;
+  const getPreviousTurn = (): Turn => (previousTurn ??= replayLastTurn(history, context));
+
+  return {
+    interpretAnswer: message =>
+      hasPendingQuestion ? continueTurn(message, getPreviousTurn()) : null,
+    interpretMessage(message) {
+      const smallTalk = interpretSmallTalk(message);
+
+      return smallTalk ? [smallTalk] : interpretClauses(message, { ...context, getPreviousTurn });
+    },
+  };
 }

@@ -5,6 +5,7 @@ import {
   interpretImpliedEvent,
   interpretMemory,
   interpretQuery,
+  interpretQueryFollowUp,
   interpretReminder,
   interpretRepetition,
   interpretTransaction,
@@ -16,6 +17,7 @@ import { extractPrice, extractTiming, extractVolumeMl, hasMarkedPrice } from './
 import { findMatches, hasMatch, pattern, slicePhrase, type Pattern, type Phrase } from './text';
 import {
   BOOKING_REQUEST,
+  DRINK,
   DRINK_VERB,
   EDIT_REQUEST,
   EVENT_REQUEST,
@@ -45,6 +47,7 @@ const NOT_UNDERSTOOD: Interpretation = {
 
 const UNREAL = pattern`${NEGATION}|${HYPOTHESIS}|${THIRD_PARTY_ACTION}`;
 const DECLINED = pattern`(?:dont|do not|never|no need (?:to|for)|stop|đừng|không cần|khỏi|không phải) (?:\w+ ){0,3}$`;
+const DRINK_ENTRY = pattern`${DRINK_VERB}|${DRINK} \+`;
 const CALENDAR_MENTION = pattern`calendar|schedule|lịch|sự kiện`;
 
 export function isQuestion(clause: Phrase): boolean {
@@ -83,7 +86,7 @@ function interpretPricedReport(clause: Phrase, context: ClauseContext): (Interpr
   const hasVolume = extractVolumeMl(clause).value !== null;
   const isBareVolume =
     !hasVolume && /^\d{3,4}$/.test(price?.match.literal ?? '') && !hasMarkedPrice(clause);
-  if (isBareVolume && hasMatch(clause, DRINK_VERB)) return [interpretDrink(clause, context)];
+  if (isBareVolume && hasMatch(clause, DRINK_ENTRY)) return [interpretDrink(clause, context)];
 
   const drink = hasVolume && hasDrinkingVerb(clause) ? interpretDrink(rest, context) : null;
   const transaction = interpretTransaction(clause, context);
@@ -115,7 +118,7 @@ function interpretReport(clause: Phrase, context: ClauseContext): (Interpretatio
 }
 
 export function interpretClause(clause: Phrase, context: ClauseContext): Interpretation[] {
-  const request = interpretRequest(clause, context);
+  const request = interpretQueryFollowUp(clause, context) ?? interpretRequest(clause, context);
   return request
     ? [request]
     : interpretReport(clause, context).map(report => report ?? NOT_UNDERSTOOD);

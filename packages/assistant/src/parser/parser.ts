@@ -1,5 +1,4 @@
 import {
-  QUESTION_KEYS,
   actionSchema,
   type AssistantOutput,
   type ChatContext,
@@ -10,18 +9,18 @@ import {
 import { getDatePart } from '@homnay/core';
 
 import { MAX_ACTION_COUNT, createOutput } from '../output';
+import { isTooComplex } from './clauses';
+import { createConversation } from './conversation';
+import { consistsOf, interpretCaption, interpretCorrection } from './intents';
 import {
-  interpretAnswer,
-  interpretTurn,
   listActions,
   listQuestions,
-  replayHistory,
+  selectReply,
+  type ParserContext,
   type Turn,
-} from './conversation';
-import { consistsOf, interpretCaption, interpretCorrection } from './intents';
-import type { ParserContext } from './interpretation';
+} from './interpretation';
 import { normalizeMessage } from './normalization';
-import { pattern } from './text';
+import { pattern, type Phrase } from './text';
 import { AFFIRMATION, REFUSAL } from './vocabulary';
 
 export interface ParseResult {
@@ -39,55 +38,61 @@ function createParserContext(context: ChatContext): ParserContext {
   return { ...context, today: getDatePart(context.now) };
 }
 
-function endsWithQuestion(history: ChatRequest['history']): boolean {
-  const { role, text = '', template } = history.at(-1) ?? {};
-  if (role !== 'assistant' || template?.messageKey === 'askRephrase') return false;
-  return template ? QUESTION_KEYS.some(key => key === template.messageKey) : text.includes('?');
-}
-
 function buildResult(turn: Turn): ParseResult {
-  const { data: actions } = actionsSchema.safeParse(listActions(turn));
-  const [question] = listQuestions(turn);
-  const queries = turn.filter(interpretation => interpretation.kind === 'query');
   const replies = turn.filter(interpretation => interpretation.kind === 'reply');
   const [reply] = replies;
-  if (!actions) return REPHRASE;
   if (reply && replies.length === turn.length) {
     return {
       output: createOutput(reply.messageKey),
-      isUnderstood: replies.every(each => each.isCertain),
+      isUnderstood: replies.every(({ isCertain }) => isCertain),
     };
   }
-  // A negated clause beside others is understood. Any other leftover stops the whole message.
-  if (replies.some(({ messageKey }) => messageKey !== 'nothingLogged')) return REPHRASE;
 
-  const isUnderstood =
-    queries.length < 2 && [...listQuestions(turn), ...queries].every(each => each.isCertain);
-  const query = queries[0]?.query ?? null;
-  const output = createOutput(actions.length > 0 ? 'actionsDone' : 'queryAnswered', {
-    actions,
-    query,
-  });
-  return { output: question ? { ...output, reply: question.reply } : output, isUnderstood };
+  const { data: actions } = actionsSchema.safeParse(listActions(turn));
+  // A negated clause beside others is understood. Any other leftover stops the whole message.
+  if (!actions || replies.some(({ messageKey }) => messageKey !== 'nothingLogged')) return REPHRASE;
+
+  const queries = turn.filter(interpretation => interpretation.kind === 'query');
+  return {
+    output: {
+      reply: selectReply(turn),
+      actions,
+      query: queries[0]?.query ?? null,
+      draftUpdate: null,
+      summary: null,
+    },
+    isUnderstood:
+      queries.length < 2 &&
+      [...listQuestions(turn), ...queries].every(({ isCertain }) => isCertain),
+  };
+}
+
+/** A bare yes or no answers the last reply, which may have been about something else. */
+function canReferToDraft(message: Phrase, history: ChatRequest['history']): boolean {
+  const lastReply = history.findLast(({ role }) => role === 'assistant');
+  const lastKey = lastReply?.template?.messageKey;
+  const isDraftLast = !lastReply || lastKey === 'imageScanned' || lastKey === 'draftUpdated';
+  return isDraftLast || !consistsOf(message, YES_OR_NO);
 }
 
 export function parseMessage(request: ChatRequest): ParseResult {
   const context = createParserContext(request.context);
   const message = normalizeMessage(request.text);
-  const previousTurn = replayHistory(request.history, context);
+  if (isTooComplex(message)) return REPHRASE;
 
-  const answer = interpretAnswer(message, previousTurn);
+  const conversation = createConversation(request.history, context);
+
+  const answer = conversation.interpretAnswer(message);
   if (answer) return buildResult(answer);
 
-  const answersQuestion = endsWithQuestion(request.history) && consistsOf(message, YES_OR_NO);
   const draftUpdate =
-    context.openDraft && !answersQuestion
+    context.openDraft && canReferToDraft(message, request.history)
       ? interpretCorrection(message, context.openDraft, context)
       : null;
   if (draftUpdate)
     return { output: createOutput('draftUpdated', { draftUpdate }), isUnderstood: true };
 
-  return buildResult(interpretTurn(message, previousTurn, context));
+  return buildResult(conversation.interpretMessage(message));
 }
 
 function toOpenDraft(draft: Exclude<ScanDraft, { kind: 'text' }>): OpenDraft {

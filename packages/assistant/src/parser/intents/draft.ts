@@ -20,8 +20,8 @@ import { consistsOf } from './smallTalk';
 /** The length of a category keyword or a shop's name. */
 const MAX_LEFTOVER_WORD_COUNT = 3;
 
-const OTHER_REQUEST = pattern`^(?!(?:can|could|would|will) you |do (?:it|not))${QUESTION}|(?!^)${QUESTION}
-  |${REMINDER_REQUEST}|${DRINK_VERB}(?!$)|another|also|bought|spent`;
+const OPEN_QUESTION = pattern`(?!^(?:(?:can|could|would|will) you |do (?:it|not)))${QUESTION}`;
+const OTHER_REQUEST = pattern`${OPEN_QUESTION}|${REMINDER_REQUEST}|${DRINK_VERB}(?!$)|another|also|bought|spent`;
 const LEADING_REFERENCE = pattern`^(?:\S+ ){0,2}${DRAFT_REFERENCE}(?= .*\w)`;
 const CAPTION_FILLER = pattern`this|paid|(?:scan|log|add|save|receipt|quét|lưu|ghi)(?: this)?|${LEADING_FILLER}`;
 
@@ -58,7 +58,8 @@ export function interpretCorrection(
   draft: OpenDraft,
   context: ParserContext
 ): DraftUpdate | null {
-  if (consistsOf(message, AFFIRMATION)) return { edits: {}, command: 'confirm' };
+  if (consistsOf(message, AFFIRMATION) && !message.text.includes('?'))
+    return { edits: {}, command: 'confirm' };
   if (hasMatch(message, OTHER_REQUEST)) return null;
 
   const { edits: statedEdits, rest } = readDraftEdits(
@@ -86,6 +87,7 @@ export function interpretCaption(
   draft: OpenDraft,
   context: ParserContext
 ): DraftEdits {
+  if (hasMatch(caption, OPEN_QUESTION)) return {};
   const { edits, rest } = readDraftEdits(caption, draft, context);
   if (draft.kind === 'event' || describeLeftover(rest) === '') return edits;
   return {

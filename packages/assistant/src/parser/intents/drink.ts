@@ -1,7 +1,12 @@
 import { RANGES, type ActionOf, type DrinkType, type LocalDateTime } from '@homnay/contracts';
 import { addLocalMinutes, getDefaultVolumeMl, getTimePart, joinDateTime } from '@homnay/core';
 
-import { createQuestion, type ClauseContext, type Interpretation } from '../interpretation';
+import {
+  createQuestion,
+  listActions,
+  type ClauseContext,
+  type Interpretation,
+} from '../interpretation';
 import { extractTiming, extractVolumeMl, hasContent, resolvePastDate, type Timing } from '../slots';
 import {
   extractValue,
@@ -72,11 +77,12 @@ function findLoggedAt(
 }
 
 function findPreviousType({
-  previousActions,
+  getPreviousTurn,
   earlierActions,
 }: ClauseContext): DrinkType | undefined {
-  return [...previousActions, ...earlierActions].findLast(action => action.type === 'add_drink')
-    ?.drinkType;
+  return [...listActions(getPreviousTurn()), ...earlierActions].findLast(
+    action => action.type === 'add_drink'
+  )?.drinkType;
 }
 
 function extractVolumeOrNumber(phrase: Phrase, bareNumber = BARE_VOLUME): Extraction<number> {

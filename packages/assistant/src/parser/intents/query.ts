@@ -1,7 +1,7 @@
 import type { DataQuery } from '@homnay/contracts';
 import { addCalendarDays, getMonthRange, getYearMonth, type DateRange } from '@homnay/core';
 
-import type { Interpretation, ParserContext } from '../interpretation';
+import type { ClauseContext, Interpretation, ParserContext } from '../interpretation';
 import {
   extractCategoryName,
   extractPayment,
@@ -12,12 +12,14 @@ import {
 } from '../slots';
 import { findValue, hasMatch, mergeLexicon, pattern, removeMatches, type Phrase } from '../text';
 import {
+  FOLLOW_UP,
   GENERAL_QUESTION,
   QUERY_FILLER,
   QUERY_TOPICS,
   SPEAKER,
   type QueryTopic,
 } from '../vocabulary';
+import { consistsOf } from './smallTalk';
 
 /** How far a question about the schedule looks when it names no day. */
 const UPCOMING_DAY_COUNT = 30;
@@ -25,7 +27,7 @@ const UPCOMING_DAY_COUNT = 30;
 const QUERY_WORD = pattern`${mergeLexicon(QUERY_TOPICS)}|${QUERY_FILLER}`;
 const OWN_RECORDS = pattern`${SPEAKER}|my|our|me|§`;
 /** `meeting tomorrow` states an event, while `meetings tomorrow` asks for them. */
-const SINGLE_RECORD = pattern`meeting|appointment|event|remind|reminder|alarm|(?<!total )(?:spent|earned)|drank|họp|hẹn|uống`;
+const SINGLE_RECORD = pattern`(?<!next )(?:meeting|appointment|event)|remind|reminder|alarm|(?<!total )(?:spent|earned)|drank|họp|hẹn|uống`;
 /** Asks for something that a total does not give, or about an item that has no category. */
 const DETAIL_WORD = pattern`last|latest|biggest|largest|most|average|compare|than|nhất|so với|trung bình|(?:on|at|cho) \w+`;
 
@@ -92,4 +94,24 @@ export function isTerseQuery(clause: Phrase, context: ParserContext): boolean {
     context.categories
   ).rest;
   return !hasContent(removeMatches(withoutNames, QUERY_WORD));
+}
+
+export function interpretQueryFollowUp(
+  clause: Phrase,
+  context: ClauseContext
+): Interpretation | null {
+  if (
+    !hasMatch(clause, FOLLOW_UP) ||
+    !consistsOf(extractPeriod(clause, context, -1).rest, FOLLOW_UP)
+  )
+    return null;
+  const previous = context
+    .getPreviousTurn()
+    .find(interpretation => interpretation.kind === 'query');
+  if (!previous) return null;
+
+  const { query } = previous;
+  const period = extractPeriod(clause, context, query.type === 'schedule' ? 1 : -1).value;
+  if (period && 'from' in query) return { ...previous, query: { ...query, ...period } };
+  return period && 'date' in query ? { ...previous, query: { ...query, date: period.to } } : null;
 }

@@ -1,4 +1,4 @@
-import type { ClauseContext, Interpretation } from '../interpretation';
+import { listActions, type ClauseContext, type Interpretation } from '../interpretation';
 import { hasContent } from '../slots';
 import { hasMatch, pattern, removeMatches, type Pattern, type Phrase } from '../text';
 import { AFFIRMATION, CONTAINER, REPETITION, SMALL_TALK } from '../vocabulary';
@@ -20,11 +20,11 @@ export function interpretSmallTalk(message: Phrase): Interpretation | null {
 
 export function interpretRepetition(
   clause: Phrase,
-  { previousActions, today }: ClauseContext
+  { getPreviousTurn, today }: ClauseContext
 ): Interpretation | null {
-  const [action, otherAction] = previousActions;
-  if (!action || otherAction) return null;
   if (!hasMatch(clause, REPETITION) || !consistsOf(clause, REPEATED_SERVING)) return null;
+  const [action, otherAction] = listActions(getPreviousTurn());
+  if (!action || otherAction) return null;
   if (action.type === 'add_drink')
     return { kind: 'actions', actions: [{ ...action, loggedAt: null }] };
   return action.type === 'add_transaction'

@@ -221,7 +221,7 @@ function assessIntent(
   }
   const isMoney = price.match.evidence >= PRICE_EVIDENCE.format;
   const signCount = [hasCategory, isLabel, isMoney].filter(Boolean).length;
-  if (signCount >= 2 && isPlain && wordCount > 0) return 'certain';
+  if (signCount >= 2 && isPlain && (wordCount > 0 || hasCategory)) return 'certain';
   return isMoney || wordCount <= 2 ? 'possible' : null;
 }
 

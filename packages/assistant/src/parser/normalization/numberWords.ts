@@ -51,6 +51,10 @@ const ENGLISH_RULES: readonly Rule<string>[] = [
     BELOW_HUNDRED,
     (_, words) => `${sumEnglishWords(words)}${/(?:st|nd|rd|th)$/.exec(words)?.[0] ?? ''}`,
   ],
+  [
+    pattern`(?<=\d) (?:point|phẩy) \d(?: \d(?! ?\d))?\d?`,
+    (_, words) => `.${words.replace(/\D/g, '')}`,
+  ],
   [pattern`(?:an? )?couple(?: of)?(?= ${MEASURE})`, () => '2'],
   [
     pattern`(?<!and )(?:an? )?(?<!and a )half(?: of)?(?: an?)?(?=[ -](?:${MEASURE}|${CONTAINER})(?!\w))`,
@@ -99,7 +103,7 @@ const VIETNAMESE_RULES: readonly Rule<string>[] = [
     () => 'day after tomorrow',
   ],
   [
-    pattern`(?<=thứ )(?:${DIGIT}|tư)(?! trăm| triệu)|(?<=tháng )tư`,
+    pattern`(?<=thứ )(?:${DIGIT}|tư)(?! trăm| triệu)|(?<=tháng )tư|(?<=(?:triệu|củ|tỷ) )${FINAL_DIGIT}(?! (?:vấn|ví|bank))`,
     (_, word) => String(readDigit(word)),
   ],
   [pattern`(?<=tháng )giêng`, () => '1'],

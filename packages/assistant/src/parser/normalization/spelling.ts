@@ -78,6 +78,10 @@ export const SPELLING_RULES: readonly Rule<string>[] = [
     (_, word) => moveToneMark(word),
   ],
   [pattern`\w+(?![$&])`, (_, word) => CORRECTIONS.get(word) ?? null],
+  [
+    pattern`^(?:[\u2600-\u27bf]|[\ud83c-\ud83e].)(?= )`,
+    (_, emoji) => CORRECTIONS.get(emoji) ?? null,
+  ],
   [pattern`w/(?= )`, () => 'with'],
   // Elsewhere, `toi` can also be `tối` (evening).
   [pattern`(?<=(?:nhắc|nhở|giúp|cho|của|gọi|thức|chúng|với) )toi`, () => 'tôi'],

@@ -34,6 +34,7 @@ export const SPOKEN_TIME_RULES: readonly Rule<string>[] = [
     groups => formatTimePast(groups) + (groups.period ?? ''),
   ],
   [pattern`${HOUR} ?(?:giờ|h|g)? kém (?<minute>[12]?\d)(?: ?(?:phút|p))?`, formatTimeBefore],
+  [pattern`${HOUR} ?(?:giờ |h)(?<minute>\d)(?= ${VIETNAMESE_DAY_PERIOD})`, formatTimePast],
   [pattern`(?<!thứ )${HOUR} rưỡi`, ({ hour = '' }) => `${hour}:30`],
   [
     pattern`(?<=lúc )\d\d?g|\d\d?g(?= ${VIETNAMESE_DAY_PERIOD})`,

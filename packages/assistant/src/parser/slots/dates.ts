@@ -126,7 +126,7 @@ const SHIFTED_UNIT = createShiftedPattern(CALENDAR_UNIT);
 const SHIFTED_WEEKDAY = createShiftedPattern(pattern`${WEEKDAY}${NO_UNIT_FOLLOWS}|${WEEKEND}`);
 const WEEKDAY_BESIDE_DATE = pattern`${WEEKDAY}(?=,? (?:the )?§)`;
 const DAY_OF_MONTH = pattern`(?<=on (?:the )?)\d\d?(?:st|nd|rd|th)(?! floor| ave| street| date)(?: day)?(?: of the month)?
-  |(?<=the |§ )\d\d?(?:st|nd|rd|th)(?: day)?(?: of the month)?(?! (?!(?:at|of|in|to|from|for|about|i|we)(?!\w))\w)
+  |(?<=the |§ )\d\d?(?:st|nd|rd|th)(?: day)?(?: of the month)?(?! (?!(?:at|as|is|of|in|to|from|for|about|i|we)(?!\w))\w)
   |(?:ngày|mùng|mồng|ngày mùng|hôm) \d\d?${NO_UNIT_FOLLOWS}`;
 const END_OF_MONTH = pattern`(?:end|last day) of (?:the |this )?month|cuối tháng(?: này)?(?! sau| trước)`;
 const VAGUE_DATE = pattern`(?:last|next) (?:week|month|year)|tuần (?:trước|rồi|sau|tới)|^tháng (?:trước|sau)|năm ngoái`;
@@ -154,10 +154,9 @@ function extractShift(phrase: Phrase, unit: CalendarUnit): Extraction<number> {
 
 function findAbsoluteDate(text: string, today: CalendarDate): DateMatch | undefined {
   // `may 20 nghin` is the end of `xe máy` and a price.
-  const match = findDates(text, today).find(
-    date =>
-      !findAmounts(text).some(amount => amount.hasMultiplier && areSpansOverlapping(amount, date))
-  );
+  const dates = findDates(text, today);
+  const prices = dates.length > 0 ? findAmounts(text).filter(amount => amount.hasMultiplier) : [];
+  const match = dates.find(date => !prices.some(price => areSpansOverlapping(price, date)));
   // In a message, the two digits after `3 March` are a price or an hour, and not a year.
   const hasShortYear = match?.hasYear && /[a-z].* \d\d$/.test(text.slice(match.start, match.end));
   return hasShortYear ? findDates(text.slice(0, match.end - 2), today)[0] : match;

@@ -14,7 +14,7 @@ export const FOR_ME = anyOf`for (?:me|us), (?:giúp|giùm|dùm|hộ) ${VIETNAMES
 /** Words that introduce a request. */
 export const COURTESY = anyOf`please, kindly, hey, hi, hello, ok, okay, oh, um, uh, so, well, also,
   and, then, now, btw, homnay, assistant, alexa, olly, siri, (?:can|could|would|will) you,
-  (?:i want|i need|i would like|id like) you to, (?:can|could|may) i (?:get|have),
+  (?:i want|i need|i would like|id like) you to, (?:can|could|may) i (?:get|have), is it possible to,
   (?:i )?(?:want|need|would like) to, id like to, i wanna, help me, go ahead and, lets, be sure to,
   make sure (?:to|you), remember to, xin, vui lòng, làm ơn, hãy, nhờ bạn, bạn (?:ơi|hãy|có thể),
   có thể, ê, à, này, nhớ, giúp ${SPEAKER}, ${SPEAKER} (?:muốn|cần)(?: bạn| được)?, và, rồi`;
@@ -33,10 +33,10 @@ export const LOG_VERB = anyOf`log, add, record, track, save, note(?: down)?, ent
 export const TRAILING_REQUEST = pattern`, (?:please )?${LOG_VERB}(?: (?:it|that|this|chi tiêu|${FOR_ME}|nhé|nha|đi|please))*\W*$`;
 
 const PARTICLE = anyOf`please, thanks, thank you, lol, haha, ${FOR_ME}, nhé, nhá, nha, nhen, nghen,
-  nè, ạ, á, giúp, giùm, dùm, với, rồi, xong, nữa, luôn, thôi, đó, đấy, lận, (?:được )?không(?=\W*$), cảm ơn`;
+  nè, ạ, á, giúp, giùm, dùm, với, rồi, xong, nữa, luôn, thôi, đó, đấy, lận, được không, cảm ơn`;
 
 const APPROXIMATION = anyOf`about, around, roughly, approximately, approx, exactly, only, just, (?<=^|was |spent |paid )like,
-  (?:in )?total(?: of)?, altogether, khoảng, tầm, cỡ, chừng, gần, tổng(?: cộng)?, tất cả, chỉ`;
+  (?:in )?total(?: of)?, altogether, or so, maybe, gì đó, khoảng, tầm, cỡ, chừng, gần, tổng(?: cộng)?, tất cả, chỉ`;
 
 const PREPOSITION = anyOf`on, for, at, in, of, to, into, from, by, as, vào, lúc, (?<!^(?:mẹ|bố|má|3|ông|bà) )cho(?! \w+ (?:mượn|vay)), từ, về, của,
   là, trong, hồi`;

@@ -9,7 +9,7 @@ import { LOG_VERB, REPORT_START, SPEAKER, VIETNAMESE_OBJECT } from './fillers';
 export const IMPLIED_THOUSANDS_CURRENCIES = new Set(['VND', 'IDR']);
 
 export const EXPENSE_WORD = anyOf`spent(?! (?:\S+ )?(?:${CLOCK_UNIT}|${CALENDAR_UNIT}|time|night|weekend)(?!\w)), paid, bought, purchased?, ordered, dropped, blew, splurged,
-  shelled out, forked (?:out|over), charged, cost (?:me|us), set me back, came to, tipped, donated,
+  shelled out, forked (?:out|over), charged, cost (?:me|us), it cost, set me back, came to, tipped, donated,
   lent, loaned, gave, sent, transferred, rented, renewed, booked, subscribed, topped up, filled up,
   refueled, picked up, grabbed, treated, withdrew, repaid, fined, expenses?, spending, payment,
   transaction, ${REPORT_START}(?:spend|pay|buy)(?=.*§), mua, chi tiêu, khoản chi, chi phí, giao dịch,
@@ -28,8 +28,8 @@ export const INCOME_WORD = anyOf`received?, earned, earnings, income, salary, wa
   (?:gave|sent|paid|transferred|wired|venmoed|tipped|gifted|lent|repaid) (?:me|us), borrowed,
   (?:client|boss|company|customer|employer|tenant) (?:just )?(?:paid|sent|payment), payment (?:from|received),
   (?:made|found|collected|got(?! \w+ed ))(?= (?:\w+ )?§)(?! \w+ §$| (?:an?|the) §(?! (?:tip|gift from))), in tips,
-  (?:bank|savings) interest, interest (?:from|earned), gift(?: §)? from, money back, returned,
-  lương(?! thực), thưởng(?! thức), thu nhập, khoản thu, doanh thu, hoàn (?:tiền|lại|thuế), trợ cấp,
+  (?:^|bank |savings )interest, ^tips, money from, interest (?:from|earned), gift(?: §)? from, money back, returned,
+  lương(?! thực), thưởng(?! thức), thu nhập, khoản thu, doanh thu, hoàn (?:tiền|lại|thuế|§), trợ cấp,
   phụ cấp, hoa hồng(?= (?:bán|tháng|môi giới)), tiền hoa hồng, học bổng, cổ tức, tiền (?:lãi|lời|về(?! quê| xe| máy)),
   lãi (?:ngân hàng|tiết kiệm), kiếm được, nhặt được, trúng (?:số|thưởng|xổ số|vé số), được(?= §),
   được (?:\w+ )?(?:\w+ )?(?:cho|tặng|lì xì|mừng tuổi|trả|hoàn|biếu|bo|tip|chia),

@@ -6,15 +6,15 @@ const ENGLISH_QUESTION = pattern`${REQUEST_START}${anyOf`what, whats, when, when
   (?:am|was|were|do|did|have|has|will|would|should|shall|can|could) (?:i|we|you|it|there|they),
   (?:was|has|will|would|should|can) (?:my|the|that|this), tell me, show, list, check(?! ?-?(?:up|in)),
   give me, read, display, view, see (?:my|if|what), look up, pull up, let me (?:know|see), summari[sz]e,
-  i wonder, know, find out, remind me (?:what|when|where|how|who|which|if)`}`;
+  i wonder, know, hear, confirm, details, (?:find|open|get) my (?:\w+ )?(?:calendar|schedule|appointments?|meetings?|reminders?|balance), find out, remind me (?:what|when|where|how|who|which|if)`}`;
 
 const VIETNAMESE_QUESTION = anyOf`bao nhiêu, nhiêu, bao lâu, bao giờ, khi nào, lúc nào, ở đâu,
   thế nào, ra sao, sao rồi, tại sao, vì sao, làm sao, mấy (?:giờ|ngày|tiền|ly|cốc|lít|tháng|năm),
-  (?:thứ|ngày) mấy, (?<!(?:không|chưa|chẳng) (?:\w+ )?(?:\w+ )?(?:\w+ )?)(?:gì|nào)(?! cũng),
+  (?:thứ|ngày) mấy, (?<!(?:không|chưa|chẳng) (?:\w+ )?(?:\w+ )?(?:\w+ )?)(?:gì|nào)(?! cũng| đó),
   cho ${SPEAKER} (?:biết|xem|hỏi), muốn (?:biết|xem (?:lịch|số dư|chi|các)), nói (?:cho|với) ${SPEAKER},
  (?:thông tin|chi tiết) (?:về|của), có phải, có nên,
   (?<!được |hàng |sữa |canh |cà |nem )(?:không|chưa|hả|nhỉ)(?: vậy| ạ| nhỉ| ta| bạn)?\W*$,
-  ${REQUEST_START}(?:liệt kê|hiển thị|(?:đọc|mở|tìm|những|các|danh sách) (?:lịch|lời nhắc|nhắc nhở|báo thức|sự kiện|cuộc)|thống kê|báo cáo(?! .*\d(?:h| giờ))|tổng kết|kiểm tra (?:lịch|số dư|ví|chi|ngân sách|các|lời|xem)|xem (?:lại|lịch|số dư|ví|chi|thu|ngân sách|báo cáo|các|tổng))`;
+  ${REQUEST_START}(?:liệt kê|hiển thị|xác nhận|(?:đọc|mở|tìm|những|các|danh sách) (?:lịch|lời nhắc|nhắc nhở|báo thức|sự kiện|cuộc)|thống kê|báo cáo(?! .*\d(?:h| giờ))|tổng kết|kiểm tra (?:lịch|số dư|ví|chi|ngân sách|các|lời|xem)|xem (?:lại|lịch|số dư|ví|chi|thu|ngân sách|báo cáo|các|tổng))`;
 
 export const QUESTION = anyOf`${ENGLISH_QUESTION}, ${VIETNAMESE_QUESTION}, how (?:much|many)`;
 
@@ -23,7 +23,8 @@ export const POLITE_REQUEST = pattern`${REQUEST_START}${anyOf`log, add, record, 
   set, create, make, schedule, book, mark, wake, (?:give me )?(?:an? )?(?:reminder|alarm|wake[ -]up), tell me to,
  let me know (?:at|to|in), notify, alert,
   remind(?! me (?:what|when|where|how|who|which|if)), ghi, lưu, thêm, đặt, tạo, lên lịch, đánh thức,
-  nhắc(?! nhở (?:nào|của|gì))`}`;
+  nhắc(?! nhở (?:nào|của|gì))`}
+  |(?<!(?:đã|bảo|có) (?:bạn )?)nhắc ${SPEAKER} (?!gì|những|điều|việc gì)`;
 
 const NEGATED_VERB = anyOf`buy, buying, bought, pay, paying, paid, spend, spent, get, got, gotten,
   have, had, drink, drank, drunk, drinking, eat, ate, order(?:ed)?, received?, go, going, take, sell,

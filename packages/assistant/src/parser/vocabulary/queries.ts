@@ -24,7 +24,7 @@ export const QUERY_TOPICS: Lexicon<QueryTopic> = [
   [
     'expense',
     anyOf`spend, spent, spending, expenses?, expenditures?, transactions?, purchases, cost (?:me|us),
-      (?:did|have) (?:i|we) (?:pay|paid|buy|bought), my money go, chi tiêu, chi phí, khoản chi, tổng chi(?: tiêu| phí)?,
+      (?:did|have) (?:i|we) (?:pay|paid|buy|bought), my money go, how much (?:on|for) .*§, chi tiêu, chi phí, khoản chi, tổng chi(?: tiêu| phí)?,
       thu chi, giao dịch, (?<!mục )tiêu, xài, chi(?! tiết), đã (?:mua|trả|tốn), báo cáo, thống kê, tổng kết,
       (?<=§.*)(?:hết|tốn|mất) (?:bao )?nhiêu, (?:hết|tốn) bao nhiêu(?=.*§), tiền .*§.* bao nhiêu`,
   ],
@@ -63,6 +63,9 @@ export const GENERAL_QUESTION = anyOf`should, recommend(?:ed)?, how (?:do|can|to
 
 /** Words that a query without a question word may have beside its topic and period. */
 export const QUERY_FILLER = anyOf`total, all, current, remaining, left, status, summary, report,
-  overview, upcoming, wallet, account, so far, tổng, còn lại, hiện tại, sắp tới, các, ví, tình hình, trình`;
+  overview, upcoming, next, wallet, account, so far, tổng, còn lại, hiện tại, sắp tới, các, ví, tình hình, trình`;
+
+/** Asks the previous question about another period, as in `and yesterday?`. */
+export const FOLLOW_UP = anyOf`and, (?:what|how) about, (?:thế |vậy )?còn, thì sao`;
 
 export const ALL_TIME = anyOf`all[ -]time, ever, từ trước (?:đến|tới) (?:giờ|nay)`;

@@ -19,7 +19,7 @@ export const DEFAULT_TITLES = {
 
 const SCHEDULING_VERB = anyOf`add, set(?: up)?, setup, create, make(?: sure)?, put(?: in| down)?, schedule, book,
   plan, arrange, organi[sz]e, enter, insert, save, mark(?: down)?, note(?: down)?, pencil in, place, include,
-  block(?: off| out)?, update, new, give me, send me, (?:i )?(?:need|want|would like), id like, thêm,
+  block(?: off| out)?, update, new, (?:turn on|start|ring|sound|activate|bật|cho ${SPEAKER})(?= (?:an? |my |1 )?(?:new )?(?:alarm|báo thức|lời nhắc)), give me, send me, (?:(?:i )?(?:need|want|would like)|id like)(?! to), thêm,
   đặt, tạo, lên, lập, thiết lập, cài(?: đặt)?, xếp, sắp xếp, ghi(?: chú| lại)?, lưu, đánh dấu, cập nhật,
   bổ sung, đưa, gửi(?= cho ${SPEAKER} ), hẹn(?= 1| lịch| giờ), ${SPEAKER} (?:cần|muốn)`;
 
@@ -28,12 +28,12 @@ export const SCHEDULING_PREFIX = pattern`(?<=^(?:(?:on|at|§|please)[ ,]{1,2}){1
  |${REQUEST_START}(?:${SCHEDULING_VERB}(?: ${FOR_ME})?
   )?(?: ?1(?= (?!giờ|tiếng|tháng|[ap]m)))?`;
 
-export const ALARM = anyOf`alarms?(?: clock)?(?: set)?, wake[ -]up call, wake (?:me|us)(?: up)?, get me up, (?:wake|get) up, (?:im|i am) (?:up|awake), thức dậy,
- (?:đồng hồ |chuông )?báo thức, chuông(?: báo)?(?! cửa| báo thức), đánh thức(?: ${VIETNAMESE_OBJECT})?(?: dậy)?,
+export const ALARM = anyOf`alarms?(?: clock)?(?: set)?, wake[ -]up call, wake (?:me|us)(?: up)?, get me up, (?:wake|get) up, (?:im|i am) (?:up|awake), be woken, thức dậy,
+  (?:đồng hồ |chuông )?báo thức, chuông(?: báo)?(?! cửa| báo thức), đánh thức(?: ${VIETNAMESE_OBJECT})?(?: dậy)?,
   (?:gọi|kêu) ${VIETNAMESE_OBJECT} (?:thức )?dậy`;
 
 /** Asks for a reminder wherever it stands. */
-const REMINDER_VERB = anyOf`remind(?: me| us)?, be (?:reminded|notified|alerted), (?:notify|alert|ping|nudge|warn|buzz) me,
+const REMINDER_VERB = anyOf`remind(?: me| us)?, be (?:reminded|notified|alerted|woken(?: up)?), (?:help me|dont want to) (?:remember|forget)(?= to), (?:notify|alert|ping|nudge|warn|buzz) me,
   (?:dont|do not) (?:let me )?forget, ^remember to, i (?:need|have) to remember, wake (?:me|us)(?: up)?,
   get me up, (?<=i (?:want|need|have) to )(?:wake|get) up, (?<=make )sure (?:im|i am) (?:up|awake), tell me(?= to),
  let me know(?= at| to| in), (?<=(?:cần|muốn|phải) )(?:thức )?dậy, nhắc(?: nhở| lại)?(?: cho| giúp| giùm)? ${VIETNAMESE_OBJECT}, ${REQUEST_START}nhắc(?: nhở)?,
@@ -54,7 +54,7 @@ const CALENDAR = anyOf`calendar, schedule, agenda, diary, planner,
 
 /** Words that name the calendar or an entry of it, which a title leaves out. */
 export const CALENDAR_WORD = anyOf`(?:(?:add|put) (?:it|this|that) (?:to|on|in) )?(?:my |the |our )?${CALENDAR}(?: entry| event| item| của ${SPEAKER})?,
-  (?<=(?:^|§ |an? |this ))(?:new |recurring |repeating )?event, sự kiện(?: mới| này)?, thêm(?= vào lịch)`;
+  (?<=(?:^|§ |an? |this ))(?:new |recurring |repeating )?event, sự kiện(?: mới| này)?, thêm(?= vào lịch), (?<=§ )không\W*$`;
 
 /** Occasions that belong in a calendar. */
 const OCCASION = anyOf`meetings?, appointments?, events?, interview, conference, party, birthday,

@@ -35,7 +35,7 @@ export const CONVERSATIONAL: CategoryKeywords = {
   housing: `new house, down payment, hoa, lease, handyman, cleaner, maid, gardener, locksmith, renovation,
     plumbing, roof, sofa, couch, mattress,
     trọ, thuê phòng, cọc nhà, cọc phòng, chung cư, dọn nhà, sơn nhà, sửa ống nước, sửa điều hòa`,
-  health: `cough, cough syrup, painkiller, aspirin, advil, tylenol, antibiotic, allergy, inhaler,
+  health: `healthcare, cough, cough syrup, painkiller, aspirin, advil, tylenol, antibiotic, allergy, inhaler,
     supplement, bandage, vaccine, flu shot, blood test, x-ray, copay, surgery, urgent care, therapist,
     physio, chiropractor, dermatologist, eye exam, eye drops, contact lenses, braces, pilates,
     yoga class, gym subscription, vet,
