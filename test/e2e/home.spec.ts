@@ -1,0 +1,67 @@
+import { buildTestEvent, buildTestRelationship } from '../support/dailyLife';
+import { expect, test } from './support';
+
+test('shows the empty states, and each card opens its screen', async ({ signIn }) => {
+  const { page } = await signIn();
+  for (const [card, tab] of [
+    ['No events today', 'Calendar'],
+    [/^Water/, 'Water'],
+    ['Chat', 'Chat'],
+  ] as const) {
+    await page.getByRole('button', { name: card }).click();
+    await expect(page.getByRole('tab', { name: tab, selected: true })).toBeVisible();
+    await page.getByRole('tab', { name: 'Home' }).click();
+  }
+
+  await page.getByRole('button', { name: 'Add your first wallet' }).click();
+  await expect(page.getByRole('heading', { name: 'Wallets' })).toBeVisible();
+});
+
+test('the schedule card returns the calendar to today', async ({ signIn }) => {
+  const { page } = await signIn({ now: '2027-03-10T10:00' });
+  const schedule = page.getByRole('button', { name: 'No events today' });
+  await schedule.click();
+  await page.getByRole('button', { name: 'Next month' }).click();
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await schedule.click();
+
+  await expect(page.getByRole('heading', { name: 'Wednesday, March 10' })).toBeVisible();
+});
+
+test('compares the month’s income with its expenses', async ({ signIn }) => {
+  const { page } = await signIn({ now: '2027-03-20T10:00', hasSampleData: true });
+  await page
+    .getByRole('button', { name: /^March Income [1-9][\d,]+\s₫.*Expenses .*[1-9][\d,]+\s₫/ })
+    .click();
+
+  await expect(page.getByRole('tab', { name: 'Money', selected: true })).toBeVisible();
+});
+
+test('lists today’s events by start time and rolls over at midnight', async ({ signIn, page }) => {
+  await page.clock.install();
+  await signIn({
+    now: '2027-03-10T23:50',
+    records: {
+      relationship: [buildTestRelationship('2025-11-14')],
+      event: [
+        buildTestEvent({ id: 'a', title: 'Dentist', start: '2027-03-10T15:30' }),
+        buildTestEvent({ id: 'b', title: 'Planning', start: '2027-03-03T10:00', repeat: 'weekly' }),
+        buildTestEvent({ id: 'c', title: 'Birthday', start: '2027-03-11T00:00', allDay: true }),
+      ],
+    },
+  });
+  const schedule = page.getByRole('button', { name: /^Today/ });
+  await expect(page.getByRole('heading', { name: 'Good evening' })).toBeVisible();
+  await expect(schedule).toHaveText(/10:00\sAMPlanning3:30\sPMDentist$/);
+  await expect(
+    page.getByRole('button', { name: '482 days Anniversary in 249 days' })
+  ).toBeVisible();
+
+  await page.clock.fastForward('10:00');
+
+  await expect(page.getByText('Thursday, March 11')).toBeVisible();
+  await expect(schedule).toHaveText('TodayAll dayBirthday');
+  await expect(
+    page.getByRole('button', { name: '483 days Anniversary in 248 days' })
+  ).toBeVisible();
+});

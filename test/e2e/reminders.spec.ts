@@ -1,0 +1,55 @@
+import { buildTestEvent, buildTestRelationship } from '../support/dailyLife';
+import { expect, test, type Phone } from './support';
+
+async function findPendingId(phone: Phone, title: string) {
+  const { pending } = await phone.listNotifications();
+  return pending.find(notification => notification.title === title)?.id ?? '';
+}
+
+async function pressReminder(phone: Phone, title: string) {
+  await expect.poll(() => findPendingId(phone, title)).not.toBe('');
+  await phone.pressNotification(await findPendingId(phone, title));
+}
+
+async function openWaterSettings({ page }: Phone) {
+  await page.getByRole('tab', { name: 'Water' }).click();
+  await page.getByRole('button', { name: 'Goal and reminders' }).click();
+}
+
+test('a pressed notification opens its screen', async ({ signIn }) => {
+  const phone = await signIn({
+    now: '2027-03-10T08:00',
+    records: {
+      event: [buildTestEvent({ title: 'Dentist', start: '2027-04-01T15:30', reminderMin: 1440 })],
+      relationship: [buildTestRelationship('2025-11-14')],
+    },
+  });
+  const { page } = phone;
+
+  await pressReminder(phone, 'Happy anniversary');
+  await expect(page.getByText('Day 482')).toBeVisible();
+
+  await pressReminder(phone, 'Dentist');
+  await expect(page.getByRole('heading', { name: 'Thursday, April 1' })).toBeVisible();
+
+  await pressReminder(phone, 'Time for some water');
+  await expect(page.getByRole('tab', { name: 'Water', selected: true })).toBeVisible();
+
+  await phone.pressNotification('budget:food');
+  await expect(page.getByRole('tab', { name: 'Money', selected: true })).toBeVisible();
+});
+
+test('explains a denied permission, and schedules once it is granted', async ({ signIn }) => {
+  const phone = await signIn({ settings: { notifications: 'denied' } });
+  const settingsLink = phone.page.getByRole('button', { name: 'Open Settings' });
+  await openWaterSettings(phone);
+  await expect(settingsLink).toBeVisible();
+  expect((await phone.listNotifications()).pending).toEqual([]);
+
+  await phone.setLifecycle('background');
+  await phone.updateSettings({ notifications: 'granted' });
+  await phone.setLifecycle('active');
+
+  await expect(settingsLink).toBeHidden();
+  await expect.poll(() => findPendingId(phone, 'Time for some water')).not.toBe('');
+});
