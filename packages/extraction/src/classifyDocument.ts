@@ -58,6 +58,14 @@ function countColumnPrices(prices: readonly Price[]): number {
   ).length;
 }
 
+/** A till adds quantities or tax classes to its rows, and a menu does not. */
+function isPlainList(prices: readonly Price[]): boolean {
+  const tillRowCount = prices.filter(({ row }) =>
+    /^1 ?x? ?\p{L}|\d[ *]?[A-JL-Z]$/u.test(row.text)
+  ).length;
+  return prices.length >= MIN_LIST_LENGTH && tillRowCount < 2;
+}
+
 export function classifyDocument(analysis: Analysis): ScanDraft['kind'] {
   const {
     document: { rows },
@@ -86,8 +94,7 @@ export function classifyDocument(analysis: Analysis): ScanDraft['kind'] {
     tillRoleCount,
     receiptWordCount: prices.length > 0 || countWords('receiptTitle') > 0 ? receiptWordCount : 0,
     menuWordCount: isSettled ? 0 : countWords('menu'),
-    isBareList:
-      !isSettled && prices.length >= MIN_LIST_LENGTH && dates.length + receiptWordCount === 0,
+    isBareList: !isSettled && dates.length + receiptWordCount === 0 && isPlainList(prices),
   });
   const paymentScore = scoreFeatures(PAYMENT_WEIGHTS, {
     hasMoney,

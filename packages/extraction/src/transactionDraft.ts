@@ -11,7 +11,7 @@ import {
 } from './fields';
 import { extractLineItems, reconcileItems } from './items';
 import { hasRole, toCandidate, TOTAL_ROLES } from './prices';
-import { extractBreakdown, selectTotal } from './total';
+import { extractBreakdown, listItemSums, selectTotal } from './total';
 
 export function buildTransactionDraft(
   kind: TransactionDraft['kind'],
@@ -33,7 +33,9 @@ export function buildTransactionDraft(
   });
   const totalPrice = total.candidate?.price;
   const items =
-    totalPrice && hasItems ? reconcileItems(rows, listedItems, totalPrice) : listedItems;
+    totalPrice && hasItems
+      ? reconcileItems(rows, listedItems, totalPrice, listItemSums(prices, total.candidate))
+      : listedItems;
   const transactionType = extractTransactionType(rows, totalPrice, isScreenshot);
   const merchant = isScreenshot
     ? extractCounterparty(document, transactionType.value, totalPrice?.row)

@@ -48,7 +48,7 @@ const DATE_REPAIRS: readonly Repair[] = [
 const AMOUNT_REPAIRS: readonly Repair[] = [
   // `1O.5O`, `45.OOO`
   [
-    /(?<!\d)(?:\d[\dOoIlSB]*|(?<![A-Za-z]{3})[Oo]\d*)(?:[.,][\dOoQIlSB]{2}[\dOo]?)+(?![A-Za-ce-z\d])/g,
+    /(?<!\d)(?:\d[\dOoIlSB]*|(?<![A-Za-z]{3}|\bN)[Oo]\d*)(?:[.,][\dOoQIlSB]{2}[\dOo]?)+(?![A-Za-ce-z\d])/g,
     replaceLookalikes,
   ],
   // `12. 50`, `12 ,50`

@@ -1,4 +1,4 @@
-import type { DraftField } from '@homnay/contracts';
+import { LIMITS, type Candidate, type DraftField } from '@homnay/contracts';
 
 import {
   countLetters,
@@ -11,103 +11,151 @@ import {
   toNameCandidate,
   type Document,
   type Name,
+  type Row,
 } from '../document';
 import { getConfidence, getTextHeight } from '../layout';
 import type { Price } from '../prices';
 import { buildField, isDecisive, rankCandidates, scoreFeatures } from '../ranking';
 
-const WEIGHTS = {
-  isLabelled: 4,
+/** A logo is often illegible, while the name also follows `Welcome to` or `www.`. */
+const SOURCE_SCORES = { label: 4, domain: 2, cell: 0 };
+type Source = keyof typeof SOURCE_SCORES;
+
+const POSITION_WEIGHTS = {
   topness: 3,
   relativeHeight: 1.5,
+  isAboveAddress: 1.5,
+  isBeforeRegistrationNumber: 1.5,
+  hasValue: -4,
+  isBelowHeader: -3,
+};
+const WORDING_WEIGHTS = {
   hasLegalForm: 3,
   hasBusinessType: 1.5,
-  isAboveAddress: 1.5,
-  isRepeated: 1.5,
-  matchesDomain: 2,
   isAddress: -4,
   isBoilerplate: -4,
-  isOnlyVocabulary: -3,
+  isOnlyVocabulary: -4,
   isBuyer: -6,
-  hasValue: -4,
-  isAmongItems: -3,
   isFragment: -2,
-  isSentence: -1.5,
+  isSentence: -2,
+  isBracketed: -1.5,
   digitShare: -5,
   ocrDoubt: -5,
 };
+const REPETITION_WEIGHTS = { isRepeated: 1.5, matchesDomain: 2 };
 
 const TOPNESS_DECAY = 0.75;
 const MAX_RELATIVE_HEIGHT = 2;
-const MIN_REPEATED_LENGTH = 4;
+const MIN_WORD_LENGTH = 4;
 const MAX_NAME_WORD_COUNT = 7;
-const MAX_CANDIDATE_ROW_COUNT = 150;
+const FULL_COVERAGE = 0.9;
+const MAX_ROW_COUNT = 150;
 const MIN_SCORE = 1.5;
-const CONFIDENCE = { minScore: 5, minMargin: 1 };
+const CONFIDENCE = { minScore: 5.5, minMargin: 1.5 };
 
-const DOMAIN_PATTERN = /(?:www\.|@)([a-z\d-]{2,40})\.|([a-z\d-]{3,40})\.com?\b/g;
+const DOMAIN_PATTERN = /(?<=www\.)[a-z\d-]{3,40}(?=\.)|(?<![\w@-])[a-z\d-]{3,40}(?=\.com?\b)/gi;
 const STREET_NUMBER_OR_POSTAL_CODE =
   /^\W*(?:no\W*)?\d+[a-z]?[,/]|(?<![\d(#-])\d{4,5}(?![\d)-])|,.*,/i;
+const REGISTRATION_NUMBER = /^\W*[A-Z]{0,3}\d{5,12}(?: ?- ?[A-Z]|\))/;
 
 function isAddress({ row, span, text }: Name): boolean {
   if (hasTag(row, ['legalForm'], span)) return false;
+  if (hasTag(row, ['address'], span) && /[\d,:]/.test(row.text)) return true;
+  return STREET_NUMBER_OR_POSTAL_CODE.test(hasTag(row, ['businessType']) ? text : row.text);
+}
+
+function isBoilerplate({ row, span, text }: Name): boolean {
+  if (hasTag(row, ['contact', 'seller'], span) || /@\w|\.com\b/i.test(text)) return true;
+  const isBusiness = hasTag(row, ['legalForm', 'businessType'], span);
   return (
-    (hasTag(row, ['address'], span) && /[\d,:]/.test(row.text)) ||
-    STREET_NUMBER_OR_POSTAL_CODE.test(hasTag(row, ['businessType']) ? text : row.text)
+    !isBusiness &&
+    hasTag(row, ['greeting', 'receiptTitle', 'reference', 'itemHeading', 'date'], span)
   );
 }
 
-function createNameScorer(
-  document: Document,
-  prices: readonly Price[]
-): (name: Name, isLabelled: boolean) => number {
-  const { rows, textHeight } = document;
-  const skeletons = rows.map(row => getSkeleton(row.text));
-  const fullText = rows.map(row => row.text.toLowerCase()).join('\n');
-  const domains = Array.from(fullText.matchAll(DOMAIN_PATTERN), match =>
-    getSkeleton(match[1] ?? match[2] ?? '')
-  );
-  const textRows = rows.filter(row => countLetters(row.text) >= MIN_REPEATED_LENGTH);
-  const firstPriceIndex = prices[0]?.row.index ?? Infinity;
+function findDomainNames(row: Row): Name[] {
+  return [...row.text.matchAll(DOMAIN_PATTERN)]
+    .flatMap(({ 0: text, index }) => readName(row, { start: index, end: index + text.length }))
+    .map(name => ({ ...name, text: name.text.replace(/^./, letter => letter.toUpperCase()) }));
+}
 
-  return (name, isLabelled) => {
-    const { row, span, text } = name;
+function scoreWording(name: Name): number {
+  const { row, span, text } = name;
+  return scoreFeatures(WORDING_WEIGHTS, {
+    hasLegalForm: hasTag(row, ['legalForm'], span) && !hasTag(row, ['reference', 'tax'], span),
+    hasBusinessType: hasTag(row, ['businessType'], span),
+    isAddress: isAddress(name),
+    isBoilerplate: isBoilerplate(name),
+    isOnlyVocabulary: measureTermCoverage(row, span) > FULL_COVERAGE,
+    isBuyer: hasTag(row, ['buyer']),
+    isFragment: countLetters(text) < MIN_WORD_LENGTH,
+    isSentence:
+      text.split(' ').length > MAX_NAME_WORD_COUNT ||
+      /:|[!?]$|,.*\p{L}{4}\.$/u.test(text) ||
+      row.text[span.end] === '?',
+    isBracketed: row.text[span.start - 1] === '(',
+    digitShare: (text.match(/\d/g)?.length ?? 0) / text.length,
+    ocrDoubt: 1 - getConfidence(row, span),
+  });
+}
+
+function scorePosition(
+  { row, span }: Name,
+  source: Source,
+  { rows, textHeight }: Document,
+  prices: readonly Price[]
+): number {
+  const textRowsAbove = rows
+    .slice(0, row.index)
+    .filter(({ text }) => countLetters(text) >= MIN_WORD_LENGTH);
+  const rowsBelow = rows.slice(row.index + 1, row.index + 3);
+  const hasValue =
+    row.dates.length > 0 || row.times.length > 0 || prices.some(price => price.row === row);
+  return scoreFeatures(POSITION_WEIGHTS, {
+    topness: TOPNESS_DECAY ** textRowsAbove.length,
+    relativeHeight: Math.min(MAX_RELATIVE_HEIGHT, getTextHeight(row, span) / textHeight),
+    isAboveAddress: rowsBelow.flatMap(below => readName(below)).some(isAddress),
+    isBeforeRegistrationNumber: REGISTRATION_NUMBER.test(
+      row.text.slice(span.end) + (rowsBelow[0]?.text ?? '')
+    ),
+    hasValue: source === 'cell' && hasValue,
+    isBelowHeader:
+      source === 'cell' && row.index >= ((prices[1] ?? prices[0])?.row.index ?? Infinity),
+  });
+}
+
+function createRepetitionScorer(rows: readonly Row[]): (name: Name) => number {
+  const skeletons = rows.map(row => getSkeleton(row.text));
+  const domains = rows
+    .flatMap(findDomainNames)
+    .map(({ row, text }) => ({ row, skeleton: getSkeleton(text) }));
+  return ({ row, text }) => {
     const skeleton = getSkeleton(text);
-    const rowsBelow = rows.slice(row.index + 1, row.index + 3);
-    const isBusiness = hasTag(row, ['legalForm', 'businessType'], span);
-    return scoreFeatures(WEIGHTS, {
-      isLabelled,
-      topness: TOPNESS_DECAY ** textRows.filter(({ index }) => index < row.index).length,
-      relativeHeight: Math.min(MAX_RELATIVE_HEIGHT, getTextHeight(row, span) / textHeight),
-      hasLegalForm: hasTag(row, ['legalForm'], span) && !hasTag(row, ['reference', 'tax'], span),
-      hasBusinessType: hasTag(row, ['businessType'], span),
-      isAboveAddress: rowsBelow.flatMap(below => readName(below)).some(isAddress),
-      isRepeated:
-        skeleton.length >= MIN_REPEATED_LENGTH &&
-        skeletons.some((other, index) => index !== row.index && other.includes(skeleton)),
+    const isPartOf = (other: string): boolean =>
+      skeleton.length >= MIN_WORD_LENGTH && other.includes(skeleton);
+    return scoreFeatures(REPETITION_WEIGHTS, {
+      isRepeated: skeletons.some((other, index) => index !== row.index && isPartOf(other)),
       matchesDomain: domains.some(
         domain =>
-          skeleton.startsWith(domain) ||
-          (skeleton.length >= MIN_REPEATED_LENGTH && domain.includes(skeleton))
+          domain.row !== row && (skeleton.startsWith(domain.skeleton) || isPartOf(domain.skeleton))
       ),
-      isAddress: isAddress(name),
-      isBoilerplate:
-        hasTag(row, ['contact', 'seller'], span) ||
-        /@\w|\.com\b/i.test(text) ||
-        (!isBusiness &&
-          hasTag(row, ['greeting', 'receiptTitle', 'reference', 'itemHeading', 'date'], span)),
-      isOnlyVocabulary: measureTermCoverage(row, span) > 0.9,
-      isBuyer: hasTag(row, ['buyer']),
-      hasValue:
-        !isLabelled &&
-        (row.dates.length > 0 || row.times.length > 0 || prices.some(price => price.row === row)),
-      isAmongItems: !isLabelled && row.index >= firstPriceIndex,
-      isFragment: countLetters(text) < MIN_REPEATED_LENGTH,
-      isSentence: text.split(' ').length > MAX_NAME_WORD_COUNT || text.includes(':'),
-      digitShare: (text.match(/\d/g)?.length ?? 0) / text.length,
-      ocrDoubt: 1 - getConfidence(row, span),
     });
   };
+}
+
+/** Appends the next row where the name wraps: after `&`, or before a lone `Ltd` or `Cafe`. */
+function completeName(name: Name, rows: readonly Row[]): Candidate<string> {
+  const candidate = toNameCandidate(name);
+  const [next] = rows.slice(name.row.index + 1, name.row.index + 2).flatMap(row => readName(row));
+  if (!next) return candidate;
+  const isEnding =
+    measureTermCoverage(next.row, next.span) > FULL_COVERAGE &&
+    next.row.terms.every(term => hasTag(next.row, ['legalForm', 'businessType'], term));
+  const hasAmpersand = name.row.text.endsWith('&') || next.row.text.startsWith('&');
+  const value = [name.text, next.text].join(hasAmpersand ? ' & ' : ' ');
+  return (isEnding || hasAmpersand) && value.length <= LIMITS.titleLength
+    ? { value, boxes: [...candidate.boxes, ...toNameCandidate(next).boxes] }
+    : candidate;
 }
 
 /** Finds the name of the business that issued a receipt. */
@@ -115,13 +163,23 @@ export function extractMerchant(
   document: Document,
   prices: readonly Price[]
 ): DraftField<string | null> {
-  const scoreName = createNameScorer(document, prices);
-  const rows = document.rows.slice(0, MAX_CANDIDATE_ROW_COUNT);
-  const labelledNames = findLabelledNames(rows, ['seller']);
-  const candidates = [...labelledNames, ...rows.flatMap(readCellNames)].map(name => ({
-    ...toNameCandidate(name),
-    score: scoreName(name, labelledNames.includes(name)),
-  }));
+  const rows = document.rows.slice(0, MAX_ROW_COUNT);
+  const scoreRepetition = createRepetitionScorer(rows);
+  const sources: [Source, Name[]][] = [
+    ['label', findLabelledNames(rows, ['seller'])],
+    ['cell', rows.flatMap(readCellNames)],
+    ['domain', rows.flatMap(findDomainNames)],
+  ];
+  const candidates = sources.flatMap(([source, names]) =>
+    names.map(name => ({
+      ...completeName(name, rows),
+      score:
+        SOURCE_SCORES[source] +
+        scorePosition(name, source, document, prices) +
+        scoreWording(name) +
+        (source === 'domain' ? 0 : scoreRepetition(name)),
+    }))
+  );
   const ranked = rankCandidates(candidates).filter(({ score }) => score >= MIN_SCORE);
   return buildField(ranked, isDecisive(ranked, CONFIDENCE), null);
 }

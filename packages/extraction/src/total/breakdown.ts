@@ -1,7 +1,14 @@
 import { LIMITS, type Candidate, type DraftField, type TransactionDraft } from '@homnay/contracts';
 
 import type { Item } from '../items';
-import { hasCertainRole, hasRole, toCandidate, type Price, type Role } from '../prices';
+import {
+  hasCertainRole,
+  hasRole,
+  toCandidate,
+  TOTAL_ROLES,
+  type Price,
+  type Role,
+} from '../prices';
 import { buildField, sumValues } from '../ranking';
 import { listSummaryPrices } from './evidence';
 import type { TotalCandidate } from './rankTotals';
@@ -26,6 +33,19 @@ function buildAmountField(
     .filter(({ value }) => value > 0 && value <= LIMITS.amountMinor)
     .filter(({ value }, index, all) => all.findIndex(other => other.value === value) === index);
   return buildField(candidates, provenPrices.length > 0, null);
+}
+
+/** Returns the values to which the items can add up. */
+export function listItemSums(
+  prices: readonly Price[],
+  total: TotalCandidate | undefined
+): number[] {
+  const printedSums = prices.filter(
+    price => price.isLastInRow && hasRole(price, ['subtotal', ...TOTAL_ROLES])
+  );
+  return [printedSums[0]?.value, total?.value, total?.sum?.baseValue].filter(
+    value => value !== undefined
+  );
 }
 
 /** Reads the amounts that lead from the items to the total. */

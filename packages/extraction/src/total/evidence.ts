@@ -3,7 +3,8 @@ import { getCurrencyExponent } from '@homnay/core';
 
 import type { Document } from '../document';
 import type { Item } from '../items';
-import type { Price } from '../prices';
+import { hasRole, TOTAL_ROLES, type Price } from '../prices';
+import { sumValues } from '../ranking';
 import {
   findAdjustedSums,
   findColumnSums,
@@ -12,7 +13,7 @@ import {
   type Settlement,
 } from './arithmetic';
 import { findSpelledNumbers } from './numberWords';
-import { createTaxCheck } from './taxes';
+import { findTaxLines } from './taxes';
 
 export interface TotalInput {
   document: Document;
@@ -30,8 +31,15 @@ export interface Evidence extends TotalInput {
   settlements: Settlement[];
   columnSums: Price[];
   spelledValues: number[];
-  isGrossValue: (value: number) => boolean;
+  itemSum: number;
+  /** The sum of the tax table. */
+  grossValue: number;
+  ratedTaxes: Price[];
+  printedTotals: Price[];
 }
+
+/** Bounds the running time. */
+const MAX_SUMMARY_ROW_COUNT = 20;
 
 /** Returns the prices below the last item. */
 export function listSummaryPrices(prices: readonly Price[], items: readonly Item[]): Price[] {
@@ -39,19 +47,44 @@ export function listSummaryPrices(prices: readonly Price[], items: readonly Item
   return prices.filter(({ row }) => row.index > lastItemRowIndex);
 }
 
+/** True if one misread digit would turn `value` into one of `printedTotals`. */
+export function resemblesTotal(value: number, printedTotals: readonly Price[]): boolean {
+  const digits = Array.from(String(value));
+  return printedTotals
+    .map(total => String(total.value))
+    .some(
+      total =>
+        total.length === digits.length &&
+        digits.filter((digit, index) => digit !== total[index]).length === 1
+    );
+}
+
 export function collectEvidence(input: TotalInput): Evidence {
   const { document, prices, items, currency } = input;
   const column = prices.filter(price => price.isLastInRow && price.role !== 'informational');
+  const printedTotals = column
+    .filter(price => hasRole(price, TOTAL_ROLES))
+    .slice(0, MAX_SUMMARY_ROW_COUNT);
   const settlements = findSettlements(column);
   const knownValues = new Set([...prices, ...settlements].map(({ value }) => value));
+  const isRelevant = ({ value, adjustments }: AdjustedSum): boolean =>
+    knownValues.has(value) ||
+    (adjustments.every(({ role }) => role !== null) && resemblesTotal(value, printedTotals));
   const spelledNumbers = findSpelledNumbers(document.rows.map(row => row.text).join(' '));
   return {
     ...input,
     column,
-    sums: findAdjustedSums(column, items).filter(({ value }) => knownValues.has(value)),
+    sums: findAdjustedSums(column, items).filter(isRelevant),
     settlements,
     columnSums: findColumnSums(column),
     spelledValues: spelledNumbers.map(number => number * 10 ** getCurrencyExponent(currency)),
-    isGrossValue: createTaxCheck(listSummaryPrices(prices, items)),
+    itemSum: sumValues(items.map(item => item.amountMinor)),
+    grossValue: sumValues(
+      findTaxLines(listSummaryPrices(prices, items)).map(line => line.grossValue)
+    ),
+    ratedTaxes: column
+      .filter(({ role, row }) => role === 'tax' && row.text.includes('%'))
+      .slice(0, MAX_SUMMARY_ROW_COUNT),
+    printedTotals,
   };
 }

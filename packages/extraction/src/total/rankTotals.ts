@@ -1,3 +1,5 @@
+import { LIMITS } from '@homnay/contracts';
+
 import { getConfidence, getTextHeight } from '../layout';
 import {
   ADJUSTMENT_ROLES,
@@ -8,9 +10,10 @@ import {
   type Price,
   type Role,
 } from '../prices';
-import { scoreFeatures, sortByScore, sumValues, type Scored } from '../ranking';
+import { scoreFeatures, sortByScore, type Scored } from '../ranking';
 import type { AdjustedSum } from './arithmetic';
-import { collectEvidence, type Evidence, type TotalInput } from './evidence';
+import { collectEvidence, resemblesTotal, type Evidence, type TotalInput } from './evidence';
+import { isIncludedTax } from './taxes';
 
 export interface TotalCandidate extends Scored {
   value: number;
@@ -47,6 +50,7 @@ const PRICE_WEIGHTS = {
   isScreenHeadline: 3,
   isFirstOnScreen: 1.5,
   isOtherCurrency: -5,
+  isInnerColumn: -2,
   lacksDecimals: -1.5,
   ocrDoubt: -2,
 };
@@ -55,11 +59,12 @@ const CONFIRMATION_WEIGHTS = {
   isAdjustedSubtotal: 2.5,
   isItemSum: 2,
   isSpelledOut: 3,
-  isGrossOfTax: 1,
+  isTaxTableSum: 1.5,
   isRepeated: 1,
 };
-const VALUE_WEIGHTS = {
+const CONTEXT_WEIGHTS = {
   isAlsoPaid: 1,
+  fitsIncludedTax: 0.5,
   isLargest: 1,
   isBelowAnItem: -1.5,
   isAdjustedFurther: -6,
@@ -67,6 +72,9 @@ const VALUE_WEIGHTS = {
   isOverpayment: -4,
   isUnprinted: -1,
 };
+
+/** For a value that passes a check, where the printed total fails all by one digit. */
+const MISREAD_TOTAL_SCORE = 3.5;
 
 const LARGE_TEXT_RATIO = 1.3;
 const NON_TOTAL_ROLES: readonly Role[] = [...ADJUSTMENT_ROLES, 'cash', 'change', 'informational'];
@@ -87,6 +95,9 @@ function scorePrice(
     isScreenHeadline: canBeHeadline && (isLarge || number.sign !== null),
     isFirstOnScreen: canBeHeadline && price === prices[0],
     isOtherCurrency: number.currencies.length > 0 && !number.currencies.includes(currency),
+    isInnerColumn: prices.some(
+      other => other.row === row && other.number.start > number.start && other.role === null
+    ),
     lacksDecimals: price.lacksDecimals,
     ocrDoubt: 1 - getConfidence(row, number),
   });
@@ -127,62 +138,109 @@ function isAboveFinalTotal(price: Price, { column }: Evidence): boolean {
   );
 }
 
-function scoreValue(value: number, evidence: Evidence): TotalCandidate {
-  const { prices, items, sums, settlements, isScreenshot } = evidence;
-  const ownPrices = prices.filter(price => price.value === value);
-  const [best] = sortByScore(
-    ownPrices.map(price => ({ price, score: scorePrice(price, evidence) }))
-  );
-  const repeats = ownPrices.filter(({ row }) => row !== best?.price.row);
-  const otherItems = items.filter(({ price }) => price.row !== best?.price.row);
-  const sum = sums.find(
-    other => other.value === value && (!best || findResults(other, evidence).length > 0)
-  );
-  const cashSettlements = settlements.filter(({ changeValue }) => changeValue > 0);
-
-  const exceedsValue = (amount: number): boolean =>
-    amount > value &&
-    !cashSettlements.some(
-      ({ tenderedValue, changeValue }) => amount === tenderedValue || amount === changeValue
-    );
-
-  const confirmations = {
-    isTenderedMinusChange: settlements.some(settlement => settlement.value === value),
+/** `ownPrices` print `value`, the best first. */
+function runChecks(
+  value: number,
+  ownPrices: readonly Price[],
+  sum: AdjustedSum | undefined,
+  evidence: Evidence
+): Record<keyof typeof CONFIRMATION_WEIGHTS, boolean> {
+  const ownRow = ownPrices[0]?.row;
+  const ownItem = evidence.items.find(({ price }) => price.row === ownRow);
+  return {
+    isTenderedMinusChange: evidence.settlements.some(settlement => settlement.value === value),
     isAdjustedSubtotal: sum !== undefined,
     isItemSum:
-      Math.abs(sumValues(otherItems.map(item => item.amountMinor))) === value ||
+      Math.abs(evidence.itemSum - (ownItem?.amountMinor ?? 0)) === value ||
       (!sum && evidence.columnSums.some(price => price.value === value)),
     isSpelledOut: evidence.spelledValues.includes(value),
-    isGrossOfTax: evidence.isGrossValue(value),
-    isRepeated: repeats.length > 0 && ownPrices.some(({ role }) => role !== null),
-  };
-  const valueScore = scoreFeatures(VALUE_WEIGHTS, {
-    isAlsoPaid: repeats.some(price => hasRole(price, PAYMENT_ROLES)),
-    isLargest:
-      !isScreenshot &&
-      prices.every(price => !exceedsValue(price.value) || hasRole(price, NON_TOTAL_ROLES)),
-    isBelowAnItem: !isScreenshot && !sum && items.some(item => exceedsValue(item.amountMinor)),
-    isAdjustedFurther:
-      cashSettlements.every(settlement => settlement.value !== value) &&
-      sums.some(other => other.baseValue === value && isLabelledSum(other, evidence)),
-    isAboveFinalTotal: ownPrices.slice(-1).some(price => isAboveFinalTotal(price, evidence)),
-    isOverpayment: cashSettlements.some(({ tenderedValue }) => tenderedValue === value),
-    isUnprinted: !best,
-  });
-  return {
-    value,
-    price: best?.price,
-    sum,
-    confirmationCount: Object.values(confirmations).filter(Boolean).length,
-    score: (best?.score ?? 0) + scoreFeatures(CONFIRMATION_WEIGHTS, confirmations) + valueScore,
+    isTaxTableSum: evidence.grossValue === value,
+    isRepeated:
+      ownPrices.some(({ row }) => row !== ownRow) && ownPrices.some(({ role }) => role !== null),
   };
 }
 
-/** Scores every printed value, and what the change implies, as the total. Best first. */
+/** Scores how `value` relates to the other amounts. */
+function scoreContext(
+  value: number,
+  ownPrices: readonly Price[],
+  sum: AdjustedSum | undefined,
+  evidence: Evidence
+): number {
+  const { prices, items, sums, isScreenshot } = evidence;
+  const cashSettlements = evidence.settlements.filter(({ changeValue }) => changeValue > 0);
+  const cashValues = new Set(
+    cashSettlements.flatMap(({ tenderedValue, changeValue }) => [tenderedValue, changeValue])
+  );
+  const labelledPrices = ownPrices.filter(({ role, isLastInRow }) => role !== null && isLastInRow);
+  const isGreater = (amount: number): boolean => amount > value && !cashValues.has(amount);
+  return scoreFeatures(CONTEXT_WEIGHTS, {
+    isAlsoPaid: ownPrices.slice(1).some(price => hasRole(price, PAYMENT_ROLES)),
+    fitsIncludedTax: evidence.ratedTaxes.some(tax => isIncludedTax(tax, value)),
+    isLargest:
+      !isScreenshot &&
+      prices.every(price => !isGreater(price.value) || hasRole(price, NON_TOTAL_ROLES)),
+    isBelowAnItem: !isScreenshot && !sum && items.some(item => isGreater(item.amountMinor)),
+    isAdjustedFurther:
+      cashSettlements.every(settlement => settlement.value !== value) &&
+      sums.some(other => other.baseValue === value && isLabelledSum(other, evidence)),
+    isAboveFinalTotal:
+      labelledPrices.length > 0 &&
+      labelledPrices.every(price => isAboveFinalTotal(price, evidence)),
+    isOverpayment: cashSettlements.some(({ tenderedValue }) => tenderedValue === value),
+    isUnprinted: ownPrices.length === 0,
+  });
+}
+
+function scoreValue(value: number, evidence: Evidence): TotalCandidate {
+  const scoredPrices = sortByScore(
+    evidence.prices
+      .filter(price => price.value === value)
+      .map(price => ({ price, score: scorePrice(price, evidence) }))
+  );
+  const ownPrices = scoredPrices.map(({ price }) => price);
+  const sum = evidence.sums.find(
+    other =>
+      other.value === value && (ownPrices.length === 0 || findResults(other, evidence).length > 0)
+  );
+  const checks = runChecks(value, ownPrices, sum, evidence);
+  return {
+    value,
+    price: ownPrices[0],
+    sum,
+    confirmationCount: Object.values(checks).filter(Boolean).length,
+    score:
+      (scoredPrices[0]?.score ?? 0) +
+      scoreFeatures(CONFIRMATION_WEIGHTS, checks) +
+      scoreContext(value, ownPrices, sum, evidence),
+  };
+}
+
+/** Scores every printed value, and those that arithmetic implies, as the total. Best first. */
 export function rankTotals(input: TotalInput): TotalCandidate[] {
   const evidence = collectEvidence(input);
-  const values = new Set([...input.prices, ...evidence.settlements].map(({ value }) => value));
+  const { prices, settlements, sums, itemSum, grossValue, spelledValues } = evidence;
+  const scoreValues = (values: readonly number[]): TotalCandidate[] =>
+    [...new Set(values)]
+      .filter(value => value > 0 && value <= LIMITS.amountMinor)
+      .map(value => scoreValue(value, evidence));
+
+  const isTotalInDoubt = scoreValues(evidence.printedTotals.map(({ value }) => value)).every(
+    total => total.confirmationCount === 0
+  );
+  const isCorrection = (value: number): boolean =>
+    isTotalInDoubt && resemblesTotal(value, evidence.printedTotals);
+  const candidates = scoreValues([
+    ...[...prices, ...settlements].map(({ value }) => value),
+    ...[itemSum, grossValue, ...spelledValues, ...sums.map(({ value }) => value)].filter(
+      isCorrection
+    ),
+  ]);
   return sortByScore(
-    [...values].filter(value => value > 0).map(value => scoreValue(value, evidence))
+    candidates.map(candidate =>
+      candidate.confirmationCount > 0 && isCorrection(candidate.value)
+        ? { ...candidate, score: candidate.score + MISREAD_TOTAL_SCORE }
+        : candidate
+    )
   );
 }

@@ -21,54 +21,66 @@ const CLOSING_ROLES: readonly Role[] = [
   'balance',
   'change',
 ];
+const CHECKING_ROLES: readonly Role[] = [...PAYMENT_ROLES, 'subtotal', 'change'];
 /** Rows below the last price that can still belong to a cut-off item. */
 const MAX_CROPPED_TRAILING_ROW_COUNT = 2;
-const MIN_SCORE = 2;
+const MIN_SCORE = 2.2;
 const MIN_ALTERNATIVE_SCORE = -2;
 const CONFIRMED_CONFIDENCE = { minScore: 5, minMargin: 2.5 };
 const UNCONFIRMED_CONFIDENCE = { minScore: 3.2, minMargin: 3 };
 const MIN_LEGIBLE_OCR_CONFIDENCE = 0.85;
 
-function detectCropping(
-  best: TotalCandidate,
-  { document, prices, items, isScreenshot }: TotalInput
-): boolean {
+/** OCR returns nothing or noise for a label in a script that it cannot read. */
+function hasIllegibleLabel({ price }: TotalCandidate, { items }: TotalInput): boolean {
+  if (price?.role !== null) return false;
+  const label = items.find(item => item.price.row === price.row)?.name ?? price.row.text;
+  return (
+    !/\p{Script=Latin}{2}/u.test(label) ||
+    getConfidence(price.row, getRowSpan(price.row)) < MIN_LEGIBLE_OCR_CONFIDENCE
+  );
+}
+
+function detectCropping(best: TotalCandidate, input: TotalInput): boolean {
+  const { document, prices, items, isScreenshot } = input;
   const trailingRows = document.rows.slice((prices.at(-1)?.row.index ?? 0) + 1);
   const hasFooter =
     trailingRows.length > MAX_CROPPED_TRAILING_ROW_COUNT ||
     trailingRows.some(row => row.times.length > 0 || hasTag(row, ['greeting']));
   const isConfirmed = best.confirmationCount > 0;
-  const hasClosingRow = prices.some(
-    price => hasRole(price, CLOSING_ROLES) && (price.isRoleCertain || isConfirmed)
+  const innerItemPrices = new Set(
+    items
+      .slice(0, -1)
+      .map(({ price }) => price)
+      .filter(({ isRoleCertain }) => isRoleCertain)
   );
-  if (isScreenshot || hasClosingRow || hasFooter) return false;
-
-  // A sum without a legible name can be the total of a receipt in another script.
-  const isNamed = items.some(
-    ({ price, name }) =>
-      price.row === best.price?.row &&
-      /\p{Script=Latin}{2}/u.test(name) &&
-      getConfidence(price.row, getRowSpan(price.row)) >= MIN_LEGIBLE_OCR_CONFIDENCE
-  );
-  const isSelfEvident = best.price?.role === null && (prices.length === 1 || isConfirmed);
-  return !isSelfEvident || (isNamed && best.confirmationCount < 2);
+  const hasClosingRow = prices
+    .filter(price => !innerItemPrices.has(price))
+    .some(price => hasRole(price, CLOSING_ROLES) && (price.isRoleCertain || isConfirmed));
+  const isSelfEvident = hasIllegibleLabel(best, input)
+    ? best.score >= MIN_SCORE || prices.length === 1
+    : best.price?.role === null && best.confirmationCount > 1;
+  return !(isScreenshot || hasFooter || hasClosingRow || isSelfEvident);
 }
 
 /** A total with nothing to check it against has to be clearly legible. */
-function isConfident(ranked: readonly TotalCandidate[], { prices }: TotalInput): boolean {
+function isConfident(ranked: readonly TotalCandidate[], { prices, items }: TotalInput): boolean {
   const [best] = ranked;
   if (!best?.price) return false;
   if (best.confirmationCount > 0) return isDecisive(ranked, CONFIRMED_CONFIDENCE);
-  const hasFailedCheck = prices.some(price => hasRole(price, ['subtotal', 'change']));
+  const hasFailedCheck =
+    items.length > 1 ||
+    prices.some(price => price !== best.price && hasRole(price, CHECKING_ROLES));
   const isLegible = getConfidence(best.price.row, best.price.number) >= MIN_LEGIBLE_OCR_CONFIDENCE;
   return !hasFailedCheck && isLegible && isDecisive(ranked, UNCONFIRMED_CONFIDENCE);
 }
 
-function isSupported(best: TotalCandidate, { prices, isScreenshot }: TotalInput): boolean {
-  const isOnlyValue = prices.every(
+function isSupported(best: TotalCandidate, input: TotalInput): boolean {
+  const isOnlyValue = input.prices.every(
     ({ value, role }) => [0, best.value].includes(value) || role === 'informational'
   );
-  return best.score >= MIN_SCORE || isOnlyValue || isScreenshot;
+  return (
+    best.score >= MIN_SCORE || isOnlyValue || input.isScreenshot || hasIllegibleLabel(best, input)
+  );
 }
 
 function locateTotal({ price, value }: TotalCandidate): Candidate<number> {

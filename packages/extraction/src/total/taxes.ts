@@ -1,6 +1,5 @@
 import { hasTag, type Row } from '../document';
 import type { Price } from '../prices';
-import { sumValues } from '../ranking';
 
 /** A row of a tax table whose rate, base and tax agree. */
 export interface TaxLine {
@@ -53,13 +52,7 @@ export function findTaxLines(prices: readonly Price[]): TaxLine[] {
   );
 }
 
-/** Returns a test for whether the tax table, or a single included tax, implies a gross value. */
-export function createTaxCheck(prices: readonly Price[]): (grossValue: number) => boolean {
-  const tableGrossValue = sumValues(findTaxLines(prices).map(line => line.grossValue));
-  const taxes = prices
-    .filter(({ role, row }) => role === 'tax' && row.text.includes('%'))
-    .flatMap(({ value, row }) => listRates(row).map(rate => ({ value, rate })));
-  return grossValue =>
-    grossValue === tableGrossValue ||
-    taxes.some(({ value, rate }) => isTaxOf(value, grossValue - value, rate));
+/** True if the tax in `tax`, at the rate in its row, is what `grossValue` would include. */
+export function isIncludedTax(tax: Price, grossValue: number): boolean {
+  return listRates(tax.row).some(rate => isTaxOf(tax.value, grossValue - tax.value, rate));
 }
