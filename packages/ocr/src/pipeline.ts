@@ -1,13 +1,11 @@
 import type { OcrResult } from '@homnay/contracts';
 
+import { findDefects } from './defects';
 import { createTextDetector } from './detection';
-import { flipRegion } from './geometry';
 import { createImageSampler, decodeGrayscale } from './image';
 import type { CancellationCheck } from './pool';
-import { createLineRecognizer } from './recognition';
+import { createLineRecognizer, recognizePage } from './recognition';
 import { createUprightFrame, toOcrLine } from './result';
-
-const MIN_LINE_CONFIDENCE = 0.5;
 
 export interface Pipeline {
   recognizeText: (bytes: Uint8Array, throwIfCancelled: CancellationCheck) => Promise<OcrResult>;
@@ -19,24 +17,18 @@ export async function createPipeline(threadCount: number): Promise<Pipeline> {
 
   return {
     async recognizeText(bytes, throwIfCancelled) {
-      const decoded = await decodeGrayscale(bytes);
-      const image = createImageSampler(decoded.image);
-      let { regions, angle } = await detector.detectText(image);
-      if (await recognizer.isUpsideDown(image, regions)) {
-        regions = regions.map(flipRegion).reverse();
-        angle += Math.PI;
-      }
-      const frame = createUprightFrame(image.bounds, decoded.originalSize, angle);
-      const lines = [];
-      for (const region of regions) {
+      const { pixels, originalSize } = await decodeGrayscale(bytes);
+      const image = createImageSampler(pixels);
+      throwIfCancelled();
+      const layout = await detector.detectText(image);
+      const page = await recognizePage(layout, region => {
         throwIfCancelled();
-        lines.push(toOcrLine(await recognizer.recognizeLine(image, region), frame));
-      }
-      return {
-        image: frame.image,
-        lines: lines.filter(line => line.confidence >= MIN_LINE_CONFIDENCE),
-        defects: [],
-      };
+        return recognizer.recognizeLine(image, region);
+      });
+
+      const frame = createUprightFrame(image.bounds, originalSize, page.angle);
+      const text = { image: frame.image, lines: page.lines.map(line => toOcrLine(line, frame)) };
+      return { ...text, defects: findDefects(image, layout.regions, text) };
     },
   };
 }

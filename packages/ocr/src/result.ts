@@ -1,8 +1,8 @@
 import type { Box, OcrLine, OcrWord, UprightImage } from '@homnay/contracts';
 
 import { getCorners, sliceRegion, toRegionOffset, type Region, type Size } from './geometry';
-import type { Glyph, RecognizedLine } from './recognition';
-import { clamp, computeMean } from './statistics';
+import { getLineConfidence, type Glyph, type RecognizedLine } from './recognition';
+import { clamp } from './statistics';
 
 const QUARTER_TURN = Math.PI / 2;
 const ROTATIONS = [0, 90, 180, 270] as const;
@@ -40,7 +40,8 @@ export function createUprightFrame(
   };
 }
 
-export function toOcrLine({ region, glyphs }: RecognizedLine, frame: UprightFrame): OcrLine {
+export function toOcrLine(line: RecognizedLine, frame: UprightFrame): OcrLine {
+  const { region, glyphs } = line;
   const halfPitch = 0.5 / glyphs.length;
   const words = splitWords(glyphs).map((word, index, { length }): OcrWord => {
     const positions = word.map(glyph => glyph.position);
@@ -56,7 +57,7 @@ export function toOcrLine({ region, glyphs }: RecognizedLine, frame: UprightFram
   return {
     text: words.map(word => word.text).join(' '),
     box: frame.toBox(region),
-    confidence: computeMean(glyphs.filter(g => g.character !== ' ').map(glyph => glyph.confidence)),
+    confidence: getLineConfidence(line),
     words,
   };
 }

@@ -20,6 +20,8 @@ export interface TextRecognizerOptions {
   threadCount?: number;
   /** Waiting tasks beyond this number fail with `queue_full`. */
   maxQueueSize?: number;
+  /** On Linux, lets the process's other threads run before the workers. Defaults to false. */
+  hasLowPriority?: boolean;
   /** Path or URL of `@homnay/ocr/worker`. In a bundle, defaults to `worker.js` beside it. */
   workerFile?: string | URL;
 }
@@ -40,6 +42,7 @@ export function createTextRecognizer(options: TextRecognizerOptions = {}): TextR
     threadCount = Math.min(DEFAULT_THREAD_COUNT, coreCount),
     workerCount = Math.min(Math.ceil(coreCount / threadCount), MAX_DEFAULT_WORKER_COUNT),
     maxQueueSize = workerCount * QUEUE_SIZE_PER_WORKER,
+    hasLowPriority = false,
     workerFile = DEFAULT_WORKER_FILE,
   } = options;
 
@@ -49,7 +52,7 @@ export function createTextRecognizer(options: TextRecognizerOptions = {}): TextR
     taskTimeoutMs: TASK_TIMEOUT_MS,
     cancellationTimeoutMs: CANCELLATION_TIMEOUT_MS,
     workerFile: String(workerFile),
-    workerData: { threadCount } satisfies WorkerSettings,
+    workerData: { threadCount, hasLowPriority } satisfies WorkerSettings,
   });
   // ONNX Runtime reads the process's environment, which only the main thread can change.
   process.env.ORT_DISABLE_TELEMETRY = '1';

@@ -1,3 +1,5 @@
+import { constants, setPriority } from 'node:os';
+
 import { Piscina } from 'piscina';
 
 import { encodeJpeg } from './image';
@@ -6,10 +8,14 @@ import { defineTask } from './pool';
 
 export interface WorkerSettings {
   threadCount: number;
+  hasLowPriority: boolean;
 }
 
-const { threadCount } = Piscina.workerData as WorkerSettings;
+const { threadCount, hasLowPriority } = Piscina.workerData as WorkerSettings;
 let pipeline: Pipeline | undefined;
+
+// Only Linux sets the priority per thread. The inference threads inherit it from this one.
+if (hasLowPriority && process.platform === 'linux') setPriority(constants.priority.PRIORITY_LOW);
 
 export const recognizeText = defineTask(async (image, throwIfCancelled) => {
   pipeline ??= await createPipeline(threadCount);

@@ -1,6 +1,6 @@
 import { enclosePoints, expandRegion, getCorners, toImagePoint, type Region } from '../geometry';
 import type { ImageSampler } from '../image';
-import { loadNetwork, readModelFile } from '../inference';
+import { loadNetwork, optimizeGraph, readModel } from '../inference';
 import { clamp, computeQuantile } from '../statistics';
 import { findComponents } from './components';
 import { fitRegions, type TextLayout } from './regions';
@@ -25,7 +25,8 @@ interface TextDetector {
 }
 
 export async function createTextDetector(threadCount: number): Promise<TextDetector> {
-  const model = await readModelFile('ch_PP-OCRv4_det_infer.onnx');
+  const model = await readModel('detector');
+  optimizeGraph(model.graph);
   const runNetwork = await loadNetwork(model, threadCount);
 
   async function detectInArea(

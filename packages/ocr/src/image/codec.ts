@@ -14,21 +14,21 @@ const JPEG_QUALITY = 85;
 sharp.cache(false);
 
 interface DecodedImage {
-  image: GrayscaleImage;
+  pixels: GrayscaleImage;
   /** The size after the EXIF orientation and before any downscaling. */
   originalSize: Size;
 }
 
 export function decodeGrayscale(bytes: Uint8Array): Promise<DecodedImage> {
-  return decodeImage(bytes, MAX_RECOGNIZED_PIXELS, async (pixels, originalSize) => {
-    const { data, info } = await pixels.grayscale().raw().toBuffer({ resolveWithObject: true });
-    return { image: { data, width: info.width, height: info.height }, originalSize };
+  return decodeImage(bytes, MAX_RECOGNIZED_PIXELS, async (image, originalSize) => {
+    const { data, info } = await image.grayscale().raw().toBuffer({ resolveWithObject: true });
+    return { pixels: { data, width: info.width, height: info.height }, originalSize };
   });
 }
 
 export function encodeJpeg(bytes: Uint8Array): Promise<Uint8Array> {
-  return decodeImage(bytes, MAX_STORED_PIXELS, pixels =>
-    pixels.jpeg({ quality: JPEG_QUALITY }).toBuffer()
+  return decodeImage(bytes, MAX_STORED_PIXELS, image =>
+    image.jpeg({ quality: JPEG_QUALITY }).toBuffer()
   );
 }
 
@@ -36,7 +36,7 @@ export function encodeJpeg(bytes: Uint8Array): Promise<Uint8Array> {
 async function decodeImage<Output>(
   bytes: Uint8Array,
   maxPixels: number,
-  render: (pixels: Sharp, originalSize: Size) => Promise<Output>
+  render: (image: Sharp, originalSize: Size) => Promise<Output>
 ): Promise<Output> {
   try {
     const metadata = await readMetadata(bytes);
@@ -46,8 +46,8 @@ async function decodeImage<Output>(
       metadata.compression === 'hevc'
         ? await decodeHeic(bytes)
         : sharp(bytes, { autoOrient: true, failOn: 'error' });
-    const pixels = source.flatten({ background: 'white' }).resize(Math.ceil(width * scale));
-    return await render(pixels, { width, height });
+    const image = source.flatten({ background: 'white' }).resize(Math.ceil(width * scale));
+    return await render(image, { width, height });
   } catch (error) {
     throw error instanceof OcrError ? error : toOcrError(error);
   }

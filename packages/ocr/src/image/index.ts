@@ -1,2 +1,3 @@
 export { decodeGrayscale, encodeJpeg } from './codec';
+export { getLuminanceRange, stretchContrast } from './contrast';
 export { createImageSampler, type GrayscaleImage, type ImageSampler } from './sampler';

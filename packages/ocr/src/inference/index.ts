@@ -1,1 +1,3 @@
-export { loadNetwork, readModelFile, type Matrix, type Network } from './network';
+export { optimizeGraph } from './graphOptimizer';
+export { appendModel, readModel, type Model } from './model';
+export { loadNetwork, type Matrix, type Network } from './network';

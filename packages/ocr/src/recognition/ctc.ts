@@ -9,27 +9,44 @@ export interface Glyph {
   confidence: number;
 }
 
+export interface Transcription {
+  glyphs: Glyph[];
+  stepCount: number;
+  /** The highest probability that a visible character was dropped at one time step. */
+  omissionProbability: number;
+}
+
 /** Greedy CTC decoding of one row of class probabilities per time step. */
-export function decodeGlyphs({ data, width, height }: Matrix, alphabet: string[]): Glyph[] {
+export function decodeCtc({ data, width, height }: Matrix, alphabet: string[]): Transcription {
+  const spaceClass = alphabet.indexOf(' ');
+  const steps = Array.from({ length: height }, (_, step) =>
+    data.subarray(step * width, (step + 1) * width)
+  );
+  const path = steps.map(findMaxIndex);
   const glyphs: Glyph[] = [];
-  let previousClass = BLANK_CLASS;
-  for (let step = 0; step < height; step++) {
-    const probabilities = data.subarray(step * width, (step + 1) * width);
-    const bestClass = findMaxIndex(probabilities);
+  let omissionProbability = 0;
+
+  steps.forEach((probabilities, step) => {
+    const bestClass = path[step] ?? BLANK_CLASS;
     const confidence = probabilities[bestClass] ?? 0;
     const lastGlyph = glyphs.at(-1);
-    if (bestClass !== BLANK_CLASS) {
-      if (lastGlyph && bestClass === previousClass) {
-        lastGlyph.confidence = Math.max(lastGlyph.confidence, confidence);
-        lastGlyph.position += 0.5 / height;
-      } else {
-        const character = alphabet[bestClass] ?? '';
-        glyphs.push({ character, position: (step + 0.5) / height, confidence });
-      }
+    if (bestClass === BLANK_CLASS || bestClass === spaceClass) {
+      // Repeating an adjacent class would only widen its glyph.
+      const neutralClasses = new Set([BLANK_CLASS, spaceClass, path[step - 1], path[step + 1]]);
+      let remainder = 1;
+      for (const index of neutralClasses) remainder -= probabilities[index ?? -1] ?? 0;
+      omissionProbability = Math.max(omissionProbability, remainder);
     }
-    previousClass = bestClass;
-  }
-  return glyphs;
+    if (bestClass === BLANK_CLASS) return;
+    if (lastGlyph && bestClass === path[step - 1]) {
+      lastGlyph.confidence = Math.max(lastGlyph.confidence, confidence);
+      lastGlyph.position += 0.5 / height;
+    } else {
+      const character = alphabet[bestClass] ?? '';
+      glyphs.push({ character, position: (step + 0.5) / height, confidence });
+    }
+  });
+  return { glyphs, stepCount: height, omissionProbability };
 }
 
 function findMaxIndex(values: Float32Array): number {

@@ -1,2 +1,3 @@
-export { createLineRecognizer, type RecognizedLine } from './lineRecognizer';
 export type { Glyph } from './ctc';
+export { createLineRecognizer, getLineConfidence, type RecognizedLine } from './lineRecognizer';
+export { recognizePage } from './pageRecognizer';

@@ -1,56 +1,86 @@
-import { flipRegion, sliceRegion, type Region } from '../geometry';
-import type { ImageSampler } from '../image';
-import { loadNetwork, readModelFile } from '../inference';
-import { clamp } from '../statistics';
-import { decodeGlyphs, type Glyph } from './ctc';
+import type { Region } from '../geometry';
+import { stretchContrast, type ImageSampler } from '../image';
+import { clamp, computeMean, computeSum } from '../statistics';
+import { decodeCtc, type Glyph, type Transcription } from './ctc';
+import { INPUT_HEIGHT, loadRecognitionNetwork, STEP_WIDTH } from './recognitionNetwork';
 
-const INPUT_HEIGHT = 48;
-const MAX_INPUT_WIDTH = 2400;
-const ORIENTATION_INPUT_SIZE = { width: 192, height: 48 };
-const ORIENTATION_SAMPLE_COUNT = 6;
+/** Added to the width of a line, in line heights, because detection clips its outer glyphs. */
+const HORIZONTAL_PADDING = 0.25;
+const MIN_STEP_COUNT = 4;
+const MAX_STEP_COUNT = 320;
+/** CTC needs a blank step between repeated characters, so denser text loses digits. */
+const MIN_STEPS_PER_GLYPH = 1.8;
+/** Sparser output means that the network skipped most of the line. */
+const MAX_STEPS_PER_GLYPH = 5;
+const MIN_NUMBER_CONFIDENCE = 0.85;
+/** A glyph above this confidence counts for its transcription, and one below it against. */
+const NEUTRAL_CONFIDENCE = 0.7;
 
-export interface RecognizedLine {
+interface CropStyle {
+  /** CTC time steps per line height, which sets the horizontal scale. */
+  stepDensity: number;
+  heightScale: number;
+}
+
+const DEFAULT_CROP: CropStyle = { stepDensity: 6, heightScale: 1 };
+const RETRY_CROP: CropStyle = { stepDensity: 8.5, heightScale: 1.15 };
+
+export interface RecognizedLine extends Transcription {
   region: Region;
-  glyphs: Glyph[];
 }
 
 interface LineRecognizer {
   recognizeLine: (image: ImageSampler, region: Region) => Promise<RecognizedLine>;
-  isUpsideDown: (image: ImageSampler, regions: Region[]) => Promise<boolean>;
 }
 
 export async function createLineRecognizer(threadCount: number): Promise<LineRecognizer> {
-  const dictionary = await readModelFile('ppocr_keys_v1.txt');
-  const alphabet = ['', ...dictionary.toString().split('\n'), ' '].map(c => c.normalize('NFKC'));
-  const runNetwork = await loadNetwork(
-    await readModelFile('ch_PP-OCRv4_rec_infer.onnx'),
-    threadCount
-  );
-  const runClassifier = await loadNetwork(
-    await readModelFile('ch_ppocr_mobile_v2.0_cls_infer.onnx'),
-    1
-  );
+  const { runNetwork, alphabet } = await loadRecognitionNetwork(threadCount);
+
+  async function transcribeRegion(
+    image: ImageSampler,
+    region: Region,
+    { stepDensity, heightScale }: CropStyle
+  ): Promise<Transcription> {
+    const stepCount = Math.round((stepDensity * region.width) / region.height);
+    const crop = image.sampleRegion(
+      { ...region, height: region.height * heightScale },
+      { width: clamp(stepCount, MIN_STEP_COUNT, MAX_STEP_COUNT) * STEP_WIDTH, height: INPUT_HEIGHT }
+    );
+    return decodeCtc(await runNetwork(stretchContrast(crop)), alphabet);
+  }
 
   return {
-    async recognizeLine(image, region) {
-      const scaledWidth = Math.ceil((INPUT_HEIGHT * region.width) / region.height / 8) * 8;
-      const width = clamp(scaledWidth, 16, MAX_INPUT_WIDTH);
-      const crop = image.sampleRegion(region, { width, height: INPUT_HEIGHT });
-      return { region, glyphs: decodeGlyphs(await runNetwork(crop), alphabet) };
-    },
-    async isUpsideDown(image, regions) {
-      let vote = 0;
-      for (const region of regions
-        .toSorted((a, b) => b.width - a.width)
-        .slice(0, ORIENTATION_SAMPLE_COUNT)) {
-        const sample = sliceRegion(region, 0, Math.min(1, (4 * region.height) / region.width));
-        const upright = await runClassifier(image.sampleRegion(sample, ORIENTATION_INPUT_SIZE));
-        const flipped = await runClassifier(
-          image.sampleRegion(flipRegion(sample), ORIENTATION_INPUT_SIZE)
-        );
-        vote += (flipped.data[0] ?? 0) - (upright.data[0] ?? 0);
-      }
-      return vote > 0;
+    async recognizeLine(image, detectedRegion) {
+      const { width, height } = detectedRegion;
+      const region = { ...detectedRegion, width: width + HORIZONTAL_PADDING * height };
+      const first = await transcribeRegion(image, region, DEFAULT_CROP);
+      if (isReliable(first)) return { ...first, region };
+      const second = await transcribeRegion(image, region, RETRY_CROP);
+      return {
+        ...(scoreTranscription(second) > scoreTranscription(first) ? second : first),
+        region,
+      };
     },
   };
+}
+
+export function getLineConfidence({ glyphs }: Transcription): number {
+  return computeMean(listConfidences(glyphs, /\S/));
+}
+
+function isReliable({ glyphs, stepCount, omissionProbability }: Transcription): boolean {
+  const stepsPerGlyph = stepCount / Math.max(glyphs.length, 1);
+  if (stepsPerGlyph < MIN_STEPS_PER_GLYPH || stepsPerGlyph > MAX_STEPS_PER_GLYPH) return false;
+  if (listConfidences(glyphs, /\d/).length < 2) return true;
+  const confidence = Math.min(1 - omissionProbability, ...listConfidences(glyphs, /[\d/]/));
+  return confidence >= MIN_NUMBER_CONFIDENCE;
+}
+
+function scoreTranscription({ glyphs, omissionProbability }: Transcription): number {
+  const scores = listConfidences(glyphs, /\S/).map(confidence => confidence - NEUTRAL_CONFIDENCE);
+  return computeSum(scores) - omissionProbability;
+}
+
+function listConfidences(glyphs: Glyph[], pattern: RegExp): number[] {
+  return glyphs.filter(glyph => pattern.test(glyph.character)).map(glyph => glyph.confidence);
 }

@@ -1,0 +1,63 @@
+import { imageDefectSchema, type ImageDefect, type OcrResult } from '@homnay/contracts';
+
+import type { Region } from './geometry';
+import { getLuminanceRange, type GrayscaleImage, type ImageSampler } from './image';
+import { computeMean, computeQuantile } from './statistics';
+
+const THUMBNAIL_SIZE = { width: 384, height: 384 };
+const LINE_SAMPLE_HEIGHT = 32;
+/** Text that reads this well needs no new photo, however dark or soft the pixels are. */
+const LEGIBLE_CONFIDENCE = 0.95;
+const MAX_DARK_LUMINANCE = 60;
+/** In pixels of a line sample or of the thumbnail. */
+const MAX_SHARP_EDGE_WIDTH = 4;
+/** In line heights. */
+const MIN_BOTTOM_MARGIN = 0.5;
+
+type RecognizedText = Omit<OcrResult, 'defects'>;
+
+export function findDefects(
+  image: ImageSampler,
+  textRegions: Region[],
+  text: RecognizedText
+): ImageDefect[] {
+  const isLegible = computeMean(text.lines.map(line => line.confidence)) >= LEGIBLE_CONFIDENCE;
+  const samples = isLegible ? [] : sampleContent(image, textRegions);
+  const computeMedian = (measure: (sample: GrayscaleImage) => number): number =>
+    computeQuantile(samples.map(measure), 0.5);
+  const hasDefect: Record<ImageDefect, boolean> = {
+    blurred: !isLegible && computeMedian(measureEdgeWidth) > MAX_SHARP_EDGE_WIDTH,
+    dark: !isLegible && computeMedian(sample => getLuminanceRange(sample).max) < MAX_DARK_LUMINANCE,
+    cropped: hasTextAtBottomEdge(text),
+  };
+  return imageDefectSchema.options.filter(defect => hasDefect[defect]);
+}
+
+/** Returns the detected lines, or a thumbnail if there is none. */
+function sampleContent(image: ImageSampler, textRegions: Region[]): GrayscaleImage[] {
+  if (textRegions.length === 0) return [image.sampleRegion(image.bounds, THUMBNAIL_SIZE)];
+  return textRegions.map(region => {
+    const width = Math.ceil((LINE_SAMPLE_HEIGHT * region.width) / region.height);
+    return image.sampleRegion(region, { width, height: LINE_SAMPLE_HEIGHT });
+  });
+}
+
+/** Returns the number of pixels that the steepest edge needs to cross the luminance range. */
+function measureEdgeWidth(sample: GrayscaleImage): number {
+  const { data, width } = sample;
+  let maxGradient = 1;
+  for (let index = 1; index < data.length; index++) {
+    if (index % width === 0) continue;
+    maxGradient = Math.max(maxGradient, Math.abs((data[index] ?? 0) - (data[index - 1] ?? 0)));
+  }
+  const { min, max } = getLuminanceRange(sample);
+  return (max - min) / maxGradient;
+}
+
+/** Scanners trim the side margins of whole receipts, so only the bottom edge is evidence. */
+function hasTextAtBottomEdge({ image, lines }: RecognizedText): boolean {
+  return lines.some(
+    ({ box: [[, top], , , [, bottom]] }) =>
+      image.height - bottom < MIN_BOTTOM_MARGIN * (bottom - top)
+  );
+}
