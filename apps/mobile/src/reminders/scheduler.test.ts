@@ -177,6 +177,18 @@ describe('createReminderScheduler', () => {
     }
   );
 
+  it('schedules nothing after it is stopped during a run', async () => {
+    const phone = await createPhone();
+    await phone.store.writeRecords([buildUpsert('event', DENTIST)]);
+    const scheduler = createReminderScheduler(phone, createLocalization);
+
+    const stopScheduler = scheduler.start();
+    stopScheduler();
+
+    await vi.waitUntil(() => scheduler.status.getValue() === 'idle');
+    expect(phone.listPending()).toEqual([]);
+  });
+
   it('watches every table that the plan reads', async () => {
     const { store } = await createPhone(buildUpsert('profile', TEST_PROFILE));
     const { tables } = await store.trackRead(db => readReminderPlan(db, '2027-03-10T08:00'));

@@ -20,7 +20,8 @@ type SchedulerSession = Pick<Session, 'clock' | 'notifier' | 'store'>;
 /** Cancels and schedules only the difference between the pending notifications and the plan. */
 export async function scheduleReminders(
   { clock, notifier, store }: SchedulerSession,
-  localization: Localization
+  localization: Localization,
+  signal?: AbortSignal
 ): Promise<void> {
   const isPermitted = (await notifier.permission()) === 'granted';
   // Listed before the clock is read, so that a reminder delivered in between is not sent again.
@@ -39,6 +40,8 @@ export async function scheduleReminders(
     if (key && key.dueAt > now.getTime() && !plannedIds.has(id)) await notifier.cancel(id);
   }
   for (const { id, at, title, body } of notifications) {
+    // Signing out cancels every notification, and none may be added after that.
+    if (signal?.aborted) return;
     if (!pendingIds.has(id)) await notifier.schedule(id, at, title, body);
   }
 }
@@ -63,7 +66,7 @@ export function createReminderScheduler(
   getLocalization: () => Localization
 ): BackgroundTask {
   return createBackgroundTask(
-    () => scheduleReminders(session, getLocalization()),
+    signal => scheduleReminders(session, getLocalization(), signal),
     [
       triggerOnEvent(session.store.commits, ({ tables }) =>
         PLAN_TABLES.some(table => tables.has(table))

@@ -22,12 +22,16 @@ export interface BackgroundTask {
   start: () => Unsubscribe;
 }
 
-/** Runs `run` one call at a time, and retries it with exponential backoff when it rejects. */
+/**
+ * Runs `run` one call at a time, and retries it with exponential backoff when it rejects. `signal`
+ * aborts when the task is stopped.
+ */
 export function createBackgroundTask(
-  run: () => Promise<void>,
+  run: (signal: AbortSignal) => Promise<void>,
   triggers: TaskTrigger[]
 ): BackgroundTask {
   const status = createObservable<TaskStatus>('idle');
+  let abortController = new AbortController();
   let isStarted = false;
   let isRunRequested = false;
   let failureCount = 0;
@@ -50,7 +54,7 @@ export function createBackgroundTask(
     if (isRunRequested) return;
     clearTimeout(retryTimer);
     status.setValue('running');
-    run().then(
+    run(abortController.signal).then(
       () => finishRun(false),
       () => finishRun(true)
     );
@@ -58,10 +62,12 @@ export function createBackgroundTask(
 
   function start(): Unsubscribe {
     isStarted = true;
+    abortController = new AbortController();
     const subscriptions = triggers.map(trigger => trigger(requestRun));
     requestRun();
     return () => {
       isStarted = false;
+      abortController.abort();
       clearTimeout(retryTimer);
       for (const unsubscribe of subscriptions) unsubscribe();
     };

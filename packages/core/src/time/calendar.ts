@@ -17,7 +17,7 @@ export interface DateRange {
 }
 
 /** Interprets a date or a wall-clock time in the device's time zone. */
-export function toInstant(value: CalendarDate | LocalDateTime): Date {
+export function toInstant(value: string): Date {
   return parseISO(value);
 }
 

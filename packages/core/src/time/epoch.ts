@@ -10,7 +10,8 @@ export const MINUTES_PER_DAY = 24 * 60;
 const MINUTE_MS = 60_000;
 const DAY_MS = MINUTES_PER_DAY * MINUTE_MS;
 
-export function toEpochDay(value: CalendarDate | LocalDateTime): EpochDay {
+/** `value` is a `CalendarDate` or a `LocalDateTime`. */
+export function toEpochDay(value: string): EpochDay {
   return Date.parse(value.slice(0, 10)) / DAY_MS;
 }
 
