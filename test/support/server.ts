@@ -8,6 +8,7 @@ import { createLogger } from '@homnay/server';
 
 import { startDevServer, type DevServerOptions } from '../../dev/server';
 import { createDevClient, type TestLoginRequest } from '../../dev/server/client';
+import { createFakeClock } from '../fakes/clock';
 import { createApiClient } from './serverClient';
 import { createTestDatabase } from './serverDatabase';
 
@@ -18,25 +19,11 @@ export function generateEmail() {
   return `${randomUUID()}@example.com`;
 }
 
-/** Starts at the real time, and moves only when a test moves it. */
-function createManualClock() {
-  let timeMs = Date.now();
-  return {
-    now: () => new Date(timeMs),
-    advance(durationMs: number) {
-      timeMs += durationMs;
-    },
-    set(time: string | number) {
-      timeMs = new Date(time).getTime();
-    },
-  };
-}
-
 /** Starts the development server on a database and a media directory of its own. */
 export async function startTestServer(options: DevServerOptions = {}) {
   const database = await createTestDatabase();
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'homnay-media-'));
-  const clock = createManualClock();
+  const clock = createFakeClock();
   const logLines: string[] = [];
   const logger = createLogger(options.logLevel ?? 'warn', { write: line => logLines.push(line) });
   const server = await startDevServer({

@@ -1,13 +1,15 @@
-import { spawn } from 'node:child_process';
+import { execSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { onTestFinished } from 'vitest';
-
 import type { TestServer } from './server';
 
 export const SERVER_DIRECTORY = path.resolve(import.meta.dirname, '../../apps/server');
+
+export function buildBundle() {
+  execSync('npm run build', { stdio: 'pipe' });
+}
 
 /** The settings of a production process that shares the database, inbox and media of `server`. */
 export function buildEnvironment(server: TestServer) {
@@ -31,15 +33,17 @@ export function spawnBundle(fileName: string, environment: NodeJS.ProcessEnv, ar
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', chunk => (output += chunk));
   const exit = once(child, 'close').then(([exitCode]) => ({ exitCode, output }));
-  onTestFinished(async () => {
-    child.kill('SIGKILL');
-    await exit;
-  });
-  return { child, exit };
+
+  function kill(signal: NodeJS.Signals = 'SIGKILL') {
+    child.kill(signal);
+    return exit;
+  }
+
+  return { child, exit, kill };
 }
 
 export async function startServerProcess(environment: NodeJS.ProcessEnv) {
-  const { child, exit } = spawnBundle('main.js', environment);
+  const { child, exit, kill } = spawnBundle('main.js', environment);
   const url = await new Promise<string>((resolve, reject) => {
     child.stdout.on('data', chunk => {
       const listeningUrl = /"url":"(.+?)"/.exec(chunk)?.[1];
@@ -47,5 +51,5 @@ export async function startServerProcess(environment: NodeJS.ProcessEnv) {
     });
     exit.then(({ output }) => reject(new Error(`The server exited: ${output}`)));
   });
-  return { child, exit, url };
+  return { url, pid: child.pid, exit, kill };
 }

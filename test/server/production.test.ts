@@ -1,0 +1,178 @@
+import { randomUUID } from 'node:crypto';
+import { readdir, readFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
+
+import { withUserLock } from '@homnay/server';
+
+import { renderReceipt } from '../../dev/samples';
+import { replaceDatabaseName } from '../../dev/server';
+import { createFakePurchase } from '../../dev/server/client';
+import { generateEmail, type TestUser } from '../support/server';
+import { createApiClient } from '../support/serverClient';
+import { buildList, buildTransactionChange } from '../support/serverFixtures';
+import { startServerForFile } from '../support/serverHooks';
+import {
+  buildBundle,
+  buildEnvironment,
+  SERVER_DIRECTORY,
+  spawnBundle,
+  startServerProcess,
+} from '../support/serverProcess';
+
+const server = await startServerForFile();
+const { database } = server.services;
+const environment = buildEnvironment(server);
+const image = await renderReceipt(['CORNER SHOP', ['Milk', '$12.50'], ['TOTAL', '$12.50']]);
+
+beforeAll(buildBundle);
+
+async function startProcessFor(user: TestUser) {
+  const serverProcess = await startServerProcess(environment);
+  onTestFinished(() => serverProcess.kill());
+  return { ...serverProcess, ...createApiClient(serverProcess.url, user.sessionToken) };
+}
+
+/** Calls `interrupt` when the request has computed its answer and waits to commit it. */
+async function interruptBeforeCommit<Result>(
+  user: TestUser,
+  sendRequest: () => Promise<Result>,
+  interrupt: () => Promise<unknown>
+) {
+  const { result } = await withUserLock(database, user.id, async () => {
+    const result = Promise.allSettled([sendRequest()]);
+    const countBlockedQueries = () => database.$executeRaw`
+      SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+    await vi.waitUntil(countBlockedQueries, 25_000);
+    await interrupt();
+    return { result };
+  });
+  return (await result)[0];
+}
+
+describe('the production bundle', () => {
+  it('holds only the source of apps/server and packages', async () => {
+    const directory = path.join(SERVER_DIRECTORY, 'dist');
+    const sources = [];
+    for (const fileName of (await readdir(directory)).filter(name => name.endsWith('.map'))) {
+      sources.push(...JSON.parse(await readFile(path.join(directory, fileName), 'utf8')).sources);
+    }
+    expect(sources).toContain('../src/main.ts');
+    expect(sources.filter(source => /\/(dev|test|evals|mobile)\/|\.test\./.test(source))).toEqual(
+      []
+    );
+  });
+
+  it('signs in by mail and serves a scan, with no test login and no fake purchase', async () => {
+    const { url, kill } = await startServerProcess({ ...environment, TZ: 'Asia/Ho_Chi_Minh' });
+    onTestFinished(() => kill());
+    const { send } = createApiClient(url);
+    const email = generateEmail();
+    await send('POST /auth/link', { email });
+    const [{ link, token }] = server.inbox.listMails(email);
+    const user = createApiClient(
+      url,
+      (await send('POST /auth/verify', { token })).body.sessionToken
+    );
+    await user.send('PUT /account/consents/ai', { isGranted: true });
+
+    expect(link).toBe(`https://homnay.test/auth/open?token=${token}`);
+    expect((await send('POST /dev/test-login', { email })).status).toBe(404);
+    expect(
+      (await user.send('POST /billing/verify', createFakePurchase('credits_100'))).status
+    ).toBe(422);
+    expect((await user.sendChat({ image })).body).toMatchObject({
+      draft: { total: { value: 1250 } },
+      account: { credits: 28 },
+    });
+  });
+
+  it.each([
+    [{ DATABASE_URL: '', SMTP_URL: 'mail' }, /DATABASE_URL: must be a URL.*\n.*SMTP_URL: must be/],
+    [{ LLM_MODEL: 'qwen' }, /together with LLM_BASE_URL/],
+    [
+      { DATABASE_URL: `postgresql://user@/homnay?host=${server.mediaDirectory}` },
+      /Start PostgreSQL/,
+    ],
+    [
+      { DATABASE_URL: replaceDatabaseName(server.databaseUrl, 'homnay_missing') },
+      /createdb homnay_missing/,
+    ],
+    [{ PORT: new URL(server.url).port }, /Port \d+ is in use.* set PORT/],
+    [{ MEDIA_DIRECTORY: import.meta.filename }, /MEDIA_DIRECTORY must be a writable directory/],
+  ])('exits with a short message that matches $1', async (overrides, expectedMessage) => {
+    const { exitCode, output } = await spawnBundle('main.js', { ...environment, ...overrides })
+      .exit;
+    expect(output).toMatch(expectedMessage);
+    expect(output.trim().split('\n').length).toBeLessThanOrEqual(3);
+    expect(exitCode).toBe(1);
+  });
+
+  it('lets the operator set a plan and add credits', async () => {
+    const user = await server.signIn();
+    const runGrant = (...args: string[]) =>
+      spawnBundle('grant.js', { DATABASE_URL: server.databaseUrl }, args).exit;
+
+    await runGrant(user.email, '--plan', 'pro', '--credits', '50');
+    expect(await user.getAccount()).toMatchObject({ plan: 'pro', credits: 550 });
+    expect((await runGrant(user.email, '--plan', 'free')).output).toContain(
+      'plan free, 80 credits'
+    );
+    expect((await runGrant(user.email, '--credits', '1.5')).output).toContain('Usage');
+    expect((await runGrant(generateEmail())).output).toContain('has no account');
+  });
+});
+
+describe('two processes', () => {
+  it('share records, media, credits, replies, sessions and rate limits', async () => {
+    const user = await server.signIn(undefined, { credits: 2 });
+    const replicas = await Promise.all([startProcessFor(user), startProcessFor(user)]);
+    const [first, second] = replicas;
+
+    const change = buildTransactionChange({
+      receiptUrl: (await first.uploadPhoto(image)).body.url,
+    });
+    await first.pushItems([change]);
+    expect(await second.pullChanges()).toEqual([change]);
+    expect((await second.send(`GET ${change.payload.receiptUrl}`)).status).toBe(200);
+
+    const requestId = randomUUID();
+    expect((await first.sendChat({ requestId })).body.account.credits).toBe(1);
+    expect((await second.sendChat({ requestId })).body.account.credits).toBe(1);
+    const replies = await Promise.all(buildList(20, index => replicas[index % 2].sendChat()));
+    expect(replies.filter(({ status }) => status === 200)).toHaveLength(1);
+
+    const { email } = user;
+    await Promise.all(
+      buildList(8, index => replicas[index % 2].send('POST /auth/link', { email }))
+    );
+    expect(server.inbox.listMails(email)).toHaveLength(5);
+
+    await first.send('POST /auth/sign-out');
+    expect((await second.send('GET /sync/pull')).status).toBe(401);
+  });
+
+  it('charge once for a scan that is retried after SIGKILL and finished during SIGTERM', async () => {
+    const user = await server.signIn();
+    const [first, second] = await Promise.all([startProcessFor(user), startProcessFor(user)]);
+    const request = { requestId: randomUUID(), image };
+
+    const killedScan = await interruptBeforeCommit(user, () => first.sendChat(request), first.kill);
+    expect(killedScan.status).toBe('rejected');
+    expect((await second.getAccount()).credits).toBe(30);
+
+    const drainedScan = await interruptBeforeCommit(
+      user,
+      () => second.sendChat(request),
+      () => {
+        second.kill('SIGTERM');
+        return vi.waitFor(() => expect(second.send('GET /health')).rejects.toThrow(), 10_000);
+      }
+    );
+    expect(drainedScan).toMatchObject({
+      value: { status: 200, body: { account: { credits: 28 } } },
+    });
+    expect((await second.exit).exitCode).toBe(0);
+  });
+});
