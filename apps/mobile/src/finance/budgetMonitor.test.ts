@@ -84,7 +84,7 @@ it('updates the threshold silently after a pull', async () => {
   expect(await saveExpenses({ amountMinor: 1000 })).toEqual([]);
 });
 
-it('alerts again in a later month after the limit is raised', async () => {
+it('resets the thresholds of later months when the limit is raised', async () => {
   const { store, saveExpenses, takeAlerts } = await startMonitor(150_000);
   await saveBudget(store, { ...FOOD_BUDGET, limitMinor: 200_000 });
   expect(await takeAlerts()).toEqual([]);

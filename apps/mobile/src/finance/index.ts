@@ -1,10 +1,10 @@
 export { parseAmountField, parseBalanceField } from './amountInput';
-export { listBudgetStatuses, type BudgetStatus } from './budgets';
-export { buildTransaction, ConversionError, type TransactionInput } from './buildTransaction';
-export { getCategoryName, listCategories, resolveCategoryId, useCategories } from './categories';
+export { listBudgetStatuses } from './budgets';
+export { buildTransaction, ConversionError } from './buildTransaction';
+export { getCategoryName, listCategories, useCategories } from './categories';
 export { formatTotal } from './formatTotal';
 export { readRateContext, saveRateTable } from './rateCache';
 export { useQuoteRate, useRateRefresh } from './rateHooks';
-export { resolveWallet, suggestWallet, type WalletHints } from './resolveWallet';
+export { resolveWallet, suggestWallet } from './resolveWallet';
 export { readSummary } from './totals';
-export { listWalletBalances, listWallets, useWallets, type WalletBalance } from './wallets';
+export { listWalletBalances, listWallets, useWallets } from './wallets';

@@ -4,7 +4,12 @@ import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kyse
 
 import type { DatabaseReader, Tables } from '../database';
 import { getCategoryName, listCategories } from './categories';
-import { convertListRows, selectListRows, type TransactionListItem } from './transactionList';
+import {
+  convertListRows,
+  NEWEST_FIRST,
+  selectListRows,
+  type TransactionListItem,
+} from './transactionList';
 
 /** Keeps a pasted page of text within SQLite's limit on the depth of an expression. */
 const MAX_TERM_COUNT = 32;
@@ -63,10 +68,16 @@ export async function searchTransactions(
   const terms = await parseTerms(db, t, text);
   if (terms.length === 0) return [];
 
+  // The subquery scans the search index alone, so only the matching rows are read.
+  const matches = db
+    .selectFrom('transaction')
+    .select(sql`rowid`.as('rowid'))
+    .where(builder => builder.and(terms.map(term => buildTermCondition(builder, term))))
+    .orderBy(NEWEST_FIRST)
+    .limit(limit);
   const rows = await selectListRows(db)
     .select('receiptText')
-    .where(builder => builder.and(terms.map(term => buildTermCondition(builder, term))))
-    .limit(limit)
+    .where(sql`rowid`, 'in', matches)
     .execute();
   return (await convertListRows(db, rows)).map(({ receiptText, ...item }) => ({
     ...item,

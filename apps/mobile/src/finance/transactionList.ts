@@ -1,6 +1,6 @@
 import type { Transaction, YearMonth } from '@homnay/contracts';
 import { convertSum, getMonthRange, type MoneySummary, type Total } from '@homnay/core';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 
 import type { DatabaseReader, Tables } from '../database';
 import { listBudgetStatuses, type BudgetStatus } from './budgets';
@@ -22,6 +22,8 @@ const LIST_COLUMNS = [
   'baseCurrency',
   'isRateEstimated',
 ] as const;
+
+export const NEWEST_FIRST = sql`date desc, createdAt desc`;
 
 type ListRow = Pick<Tables['transaction'], (typeof LIST_COLUMNS)[number]>;
 
@@ -45,15 +47,10 @@ export interface Dashboard {
   transactions: TransactionListItem[];
 }
 
-/** Newest first. */
 export function selectListRows(
   db: DatabaseReader
 ): SelectQueryBuilder<Tables, 'transaction', ListRow> {
-  return db
-    .selectFrom('transaction')
-    .select(LIST_COLUMNS)
-    .orderBy('date', 'desc')
-    .orderBy('createdAt', 'desc');
+  return db.selectFrom('transaction').select(LIST_COLUMNS).orderBy(NEWEST_FIRST);
 }
 
 export async function convertListRows<Row extends ListRow>(

@@ -1,4 +1,4 @@
-import { IconButton, Row, Screen } from '@homnay/design';
+import { Column, IconButton, Row, Screen } from '@homnay/design';
 import { Plus, Search, X } from 'lucide-react-native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -54,9 +54,11 @@ export function MoneyScreen(props: TabScreenProps<'Money'>): ReactElement {
         </>
       }
     >
-      <Row justify="space-between" wrap>
+      <Row justify="space-between">
         <WalletFilter value={walletId} onChange={setWalletId} />
-        <MonthStepper month={month} onChange={setMonth} />
+        <Column flex={1} align="flex-end">
+          <MonthStepper month={month} onChange={setMonth} />
+        </Column>
       </Row>
       <MonthOverview month={month} walletId={walletId} />
     </Screen>

@@ -53,11 +53,13 @@ export const createFinanceTables = [
   ) strict`,
   `create index transactionByDate on "transaction" (date, createdAt)`,
   `create index transactionByReceiptUrl on "transaction" (receiptUrl) where receiptUrl is not null`,
-  `create index transactionByCreatedAt on "transaction" (walletId, createdAt)`,
+  `create index transactionByWallet on "transaction" (walletId, createdAt)`,
   `create index transactionByCategory on "transaction" (categoryId, date)`,
   // Covers the sums of wallet balances, which read every transaction.
-  `create index transactionByWallet on "transaction"
+  `create index transactionWalletSums on "transaction"
     (walletId, type, currency, baseCurrency, isRateEstimated, amountMinor, baseAmountMinor)`,
+  // Covers search, which would otherwise read each row together with its receipt and items.
+  `create index transactionSearch on "transaction" (date, createdAt, categoryId, searchText)`,
   `create index transactionByAmount on "transaction" (date, currency, amountMinor)`,
   `create index transactionByImageHash on "transaction" (imageHash) where imageHash is not null`,
   `create index transactionBySplitId on "transaction" (splitId) where splitId is not null`,

@@ -1,13 +1,6 @@
 export * from './dashboard';
 export { TransactionEditor } from './editor';
-export {
-  AmountField,
-  CategorySheet,
-  RateField,
-  TypeField,
-  useCategoryOptions,
-  WalletSheet,
-} from './fields';
+export { AmountField, CategorySheet, RateField, TypeField, WalletSheet } from './fields';
 export {
   BudgetEditor,
   BudgetList,

@@ -1,6 +1,7 @@
 import { Chip, OptionSheet } from '@homnay/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useDisclosure } from '../../../components';
 import type { FieldBinding } from '../../../forms';
@@ -20,7 +21,7 @@ export function WalletFilter({ value, onChange }: FieldBinding<string | null>): 
   }));
   const { label } = options.find(option => option.value === value) ?? allOption;
   return (
-    <>
+    <View style={styles.filter}>
       <Chip label={label} aria-label={`${title}, ${label}`} dropdown onPress={sheet.open} />
       <OptionSheet
         {...sheet.overlayProps}
@@ -29,6 +30,11 @@ export function WalletFilter({ value, onChange }: FieldBinding<string | null>): 
         value={value}
         onSelect={onChange}
       />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Leaves the rest of the row to the month.
+  filter: { maxWidth: '40%' },
+});

@@ -1,6 +1,6 @@
 import type { CurrencyCode } from '@homnay/contracts';
 import { convertToBase, type RateQuote } from '@homnay/core';
-import { PickerField } from '@homnay/design';
+import { ListRow, PickerField } from '@homnay/design';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,6 +19,8 @@ interface RateFieldProps {
   value: RateQuote | null;
   onChange: (quote: RateQuote) => void;
   error?: string;
+  /** Renders one row, for a card. */
+  compact?: boolean;
 }
 
 /** Shows a conversion and opens its editor. Renders nothing for an amount that needs none. */
@@ -28,6 +30,7 @@ export function RateField({
   value,
   onChange,
   error,
+  compact,
 }: RateFieldProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, formatNumber } = useFormatters();
@@ -38,7 +41,7 @@ export function RateField({
 
   function formatRate({ rateToBase }: RateQuote): string {
     const rate = formatNumber(Number(rateToBase), DISPLAYED_RATE_DECIMALS);
-    return `1 ${currency} = ${rate} ${baseCurrency}`;
+    return `1\u00a0${currency} = ${rate}\u00a0${baseCurrency}`;
   }
 
   function formatConversion(): string | undefined {
@@ -47,16 +50,27 @@ export function RateField({
     return t('finance.rate.countsAs', { amount });
   }
 
+  const label = t(value?.isRateEstimated ? 'finance.rate.estimatedTitle' : 'finance.rate.title');
+  const placeholder = t('finance.rate.placeholder');
   return (
     <>
-      <PickerField
-        label={t(value?.isRateEstimated ? 'finance.rate.estimatedTitle' : 'finance.rate.title')}
-        value={value && formatRate(value)}
-        placeholder={t('finance.rate.placeholder')}
-        hint={formatConversion()}
-        error={error}
-        onPress={sheet.open}
-      />
+      {compact ? (
+        <ListRow
+          title={formatConversion() ?? placeholder}
+          subtitle={value ? `${label} · ${formatRate(value)}` : label}
+          chevron
+          onPress={sheet.open}
+        />
+      ) : (
+        <PickerField
+          label={label}
+          value={value && formatRate(value)}
+          placeholder={placeholder}
+          hint={formatConversion()}
+          error={error}
+          onPress={sheet.open}
+        />
+      )}
       <RateSheet
         {...sheet.overlayProps}
         conversion={{ amountMinor, currency, baseCurrency, quote: value }}

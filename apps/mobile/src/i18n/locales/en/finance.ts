@@ -71,7 +71,7 @@ export const finance = {
     newTitle: 'New transaction',
     editTitle: 'Edit transaction',
     chooseCategory: 'Choose a category',
-    newWalletHint: 'Saving creates your first wallet, “{{name}}”',
+    newWalletHint: 'Saving creates the wallet “{{name}}”',
     deleteTitle: 'Delete this transaction?',
     deleteMessage: 'It is removed from your totals on all your devices.',
   },
