@@ -11,12 +11,19 @@ function getApiUrl(isRelease) {
   );
 }
 
+function getIconModule(importName) {
+  const iconName = importName.replace(/(?<!^)[A-Z]|(?<=[a-z]{2})\d/g, '-$&').toLowerCase();
+  return `lucide-react-native/icons/${iconName.replace(/-icon$/, '')}`;
+}
+
 export default function createBabelConfig(api) {
   process.env.HOMNAY_API_URL = getApiUrl(api.env('production'));
   return {
     presets: ['module:@react-native/babel-preset'],
     plugins: [
       ['transform-inline-environment-variables', { include: ['HOMNAY_API_URL'] }],
+      // Metro does no tree shaking, so the package's index would load every icon at startup.
+      ['transform-imports', { 'lucide-react-native': { transform: getIconModule } }],
       // For zod.
       '@babel/plugin-transform-export-namespace-from',
       // For kysely.
