@@ -33,11 +33,10 @@ function hasValidReferences(
   { walletId, categoryId, transactionType }: References,
   { wallets, categories }: ChatContext
 ): boolean {
-  const category = categories.find(({ id }) => id === categoryId);
-  const isCategoryValid = category && (transactionType ?? category.kind) === category.kind;
   return (
     (!walletId || wallets.some(({ id }) => id === walletId)) &&
-    (!categoryId || isCategoryValid === true)
+    (!categoryId ||
+      categories.some(({ id, kind }) => id === categoryId && kind === (transactionType ?? kind)))
   );
 }
 

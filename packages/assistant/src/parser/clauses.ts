@@ -12,7 +12,7 @@ import {
   hasDayOrTime,
   hasMarkedPrice,
 } from './slots';
-import { findMatches, hasMatch, pattern, slicePhrase, splitPhrase, type Phrase } from './text';
+import { findMatches, hasMatch, pattern, splitPhrase, type Phrase } from './text';
 import {
   ARITHMETIC_WORD,
   CLAUSE_SEPARATOR,
@@ -72,6 +72,11 @@ function mergeOutlines(first: Outline, second: Outline): Outline {
   return { ...first, ...Object.fromEntries(Object.entries(second).filter(([, isSet]) => isSet)) };
 }
 
+function isBareWords(outline: Outline): boolean {
+  const { hasNote, hasPrice, hasDrink, hasTime, hasRequest, hasQuestion, hasNegation } = outline;
+  return hasNote && !(hasPrice || hasDrink || hasTime || hasRequest || hasQuestion || hasNegation);
+}
+
 /** Decides whether the text after a separator says something new, or goes on with `current`. */
 function startsClause(current: Outline, next: Outline, isAfterPunctuation: boolean): boolean {
   const isReport = (next.hasPrice && next.hasNote) || next.hasDrink;
@@ -126,9 +131,9 @@ function splitAtSeparators(message: Phrase, context: ParserContext): Phrase[] {
       current = next;
       openPunctuation = undefined;
     } else {
-      const isBareWords = !next.hasPrice && !next.hasVolume && !next.hasTime && next.hasNote;
       current = current ? mergeOutlines(current, next) : next;
-      openPunctuation = isBareWords && (isPunctuation || openPunctuation) ? boundary : undefined;
+      openPunctuation =
+        isBareWords(next) && (isPunctuation || openPunctuation) ? boundary : undefined;
     }
   }
   return splitPhrase(message, boundaries);

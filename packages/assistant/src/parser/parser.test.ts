@@ -122,6 +122,12 @@ describe('messages that write nothing', () => {
   });
 });
 
+it('takes no more than a word and a price from a language that it has no grammar for', async () => {
+  const context = { language: 'es', baseCurrency: 'EUR' };
+  expect((await sendMessages('ayer no pagué el taxi 40', context)).actions).toEqual([]);
+  expect((await sendMessages('taxi 40', context)).actions).toMatchObject([{ amountMinor: 4000 }]);
+});
+
 it('returns valid output for any text', () => {
   const word = fc.oneof(
     fc.constantFrom(

@@ -3,6 +3,7 @@ import {
   type AssistantOutput,
   type ChatContext,
   type ChatRequest,
+  type Language,
   type OpenDraft,
   type ScanDraft,
 } from '@homnay/contracts';
@@ -20,8 +21,8 @@ import {
   type Turn,
 } from './interpretation';
 import { normalizeMessage } from './normalization';
-import { pattern, type Phrase } from './text';
-import { AFFIRMATION, REFUSAL } from './vocabulary';
+import { findMatches, hasMatch, pattern, type Phrase } from './text';
+import { AFFIRMATION, ENGLISH_WORD, REFUSAL } from './vocabulary';
 
 export interface ParseResult {
   output: AssistantOutput;
@@ -31,6 +32,9 @@ export interface ParseResult {
 
 const actionsSchema = actionSchema.array().max(MAX_ACTION_COUNT);
 
+const PARSED_LANGUAGES: readonly Language[] = ['en', 'vi'];
+
+const WORD = pattern`(?!\d)\w+`;
 const YES_OR_NO = pattern`${AFFIRMATION}|${REFUSAL}`;
 const REPHRASE: ParseResult = { output: createOutput('askRephrase'), isUnderstood: false };
 
@@ -75,6 +79,15 @@ function canReferToDraft(message: Phrase, history: ChatRequest['history']): bool
   return isDraftLast || !consistsOf(message, YES_OR_NO);
 }
 
+/** `ayer no pagué el taxi 40` has a known word and a number, and yet is no expense of today. */
+function isInOtherLanguage(message: Phrase, { language }: ChatContext): boolean {
+  return (
+    !PARSED_LANGUAGES.includes(language) &&
+    findMatches(message, WORD).length > 1 &&
+    !hasMatch(message, ENGLISH_WORD)
+  );
+}
+
 export function parseMessage(request: ChatRequest): ParseResult {
   const context = createParserContext(request.context);
   const message = normalizeMessage(request.text);
@@ -92,7 +105,9 @@ export function parseMessage(request: ChatRequest): ParseResult {
   if (draftUpdate)
     return { output: createOutput('draftUpdated', { draftUpdate }), isUnderstood: true };
 
-  return buildResult(conversation.interpretMessage(message));
+  return isInOtherLanguage(message, context)
+    ? REPHRASE
+    : buildResult(conversation.interpretMessage(message));
 }
 
 function toOpenDraft(draft: Exclude<ScanDraft, { kind: 'text' }>): OpenDraft {

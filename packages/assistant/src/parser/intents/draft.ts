@@ -47,7 +47,9 @@ function applyLeftover({ edits, rest }: DraftReading, draft: OpenDraft): DraftEd
   if (!isValue) return null;
 
   const { categoryId, ...otherEdits } = edits;
-  const isName = /^\p{Lu}/u.test(leftover) || hasMatch(rest, PLACE_PREPOSITION);
+  const isName =
+    (/^\p{Lu}/u.test(leftover) && /\p{Ll}/u.test(getSourceText(rest))) ||
+    hasMatch(rest, PLACE_PREPOSITION);
   if (isName) return { ...otherEdits, merchant: formatDescription(leftover, LIMITS.titleLength) };
   return categoryId ? edits : null;
 }

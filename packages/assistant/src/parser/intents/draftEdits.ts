@@ -63,7 +63,7 @@ function extractTextField(phrase: Phrase, label: Pattern, maxLength: number): Ex
   const start = match.index + match[0].length;
   const end =
     start +
-    phrase.text.slice(start).search(/[,;§\n]| and (?:it|the) |(?: nhé| nha| please)?[.!]*$/);
+    phrase.text.slice(start).search(/[,;§\n]| and (?:it|the) |(?: nh[ée]| nha| please)?[.!]*$/);
   const value = getSourceText(slicePhrase(phrase, start, end)).replace(/["“”]/g, '');
   return {
     value: truncateText(value, maxLength) || null,
@@ -112,13 +112,16 @@ function readTransactionEdits(
   const category = requireAlone(wallet.rest, extractCategoryName(wallet.rest, categories));
   const currency = requireAlone(category.rest, extractCurrency(category.rest, context));
 
+  const keywordCategory =
+    describeLeftover(currency.rest) === '' ? null : findCategory(currency.rest, kind, context);
+
   const edits = omitNulls({
     note: note.value,
     merchant: merchant.value,
     date: date.value && resolvePastDate(date.value, context.today),
     walletId: payment.value?.walletId ?? wallet.value?.id ?? null,
     transactionType: type.value,
-    categoryId: (category.value ?? findCategory(currency.rest, kind, context))?.id ?? null,
+    categoryId: (category.value ?? keywordCategory)?.id ?? null,
     currency: currency.value,
   });
   return { edits: { ...edits, ...amount.edits }, rest: currency.rest };

@@ -45,7 +45,7 @@ const TOTAL_WORD = pattern`total|altogether|tổng|tất cả`;
 const CONSUMPTION = pattern`${CONSUMPTION_VERB} (?:\S+ ){0,5}${DRINK}`;
 const DRINK_WORD = pattern`${DRINK}|${DRINK_MODIFIER}|${CONTAINER}|${LOG_VERB}|${COURTESY}|${DRINK_VERB}|${CONSUMPTION_VERB}`;
 const CONTINUATION_WORD = pattern`another|more|thêm|nữa`;
-const SERVING_WORD = pattern`${LOG_VERB}|${CONTAINER}|${CONTINUATION_WORD}|\d\d?`;
+const SERVING_WORD = pattern`${LOG_VERB}|${CONTAINER}|${CONTINUATION_WORD}|1|\d\d? (?:\w+ )?\w+s`;
 /** At most one unknown word, as in `mango juice 300ml`, and so not `spilled 200ml of juice`. */
 const LEADING_DRINK = pattern`^(?:(?:${DRINK_WORD}|${LEADING_FILLER}|${mergeLexicon(RELATIVE_DAYS)}|${STATED_DAY_PERIOD}) ?){0,6}
   (?:\d\S*|(?:\w+ )?${DRINK})`;

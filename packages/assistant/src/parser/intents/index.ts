@@ -5,3 +5,4 @@ export * from './query';
 export * from './schedule';
 export * from './smallTalk';
 export * from './transaction';
+export { outlinePurchase, type Purchase } from './transactionSlots';

@@ -14,7 +14,7 @@ import {
   type Occurrence,
   type Timing,
 } from '../slots';
-import { hasMatch, pattern, removeMatches, type Phrase } from '../text';
+import { hasMatch, removeMatches, type Phrase } from '../text';
 import {
   ADDITION_REQUEST,
   ALARM,

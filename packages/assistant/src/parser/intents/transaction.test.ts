@@ -32,6 +32,7 @@ describe('transactions', () => {
     ['mua máy giặt mười hai triệu năm trăm nghìn', 12_500_000, 'VND'],
     ['tiền điện tháng 2 450k', 450_000, 'VND'],
     ['cho ba 500k', 500_000, 'VND'],
+    ['500k cai ao', 500_000, 'VND'],
     ['rua xe may 20 nghin', 20_000, 'VND'],
     ['2 ly trà sữa mỗi ly 30k', 60_000, 'VND'],
     ['bún bò 40k à nhầm 45k', 45_000, 'VND'],
@@ -58,6 +59,9 @@ describe('transactions', () => {
     ['trả nợ bạn 200k', 'expense'],
     ['trả lương giúp việc 4tr', 'expense'],
     ['an voi ban 200k', 'expense'],
+    ['di cho het 2 tram', 'expense'],
+    ['Got gas 40k.', 'expense'],
+    ['nhan luong 12tr rồi nhe', 'income'],
     ['thu 5 trieu ban hang', 'income'],
   ])('reads %j as %s', async (text, transactionType) => {
     expect((await sendMessages(text)).actions).toMatchObject([{ transactionType }]);

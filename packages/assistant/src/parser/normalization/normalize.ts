@@ -1,12 +1,16 @@
 import { normalizeCharacters } from '@homnay/core';
 
 import { pattern, rewritePhrase, type Phrase, type Rule } from '../text';
-import { ENGLISH_WORD, SELF_CORRECTION } from '../vocabulary';
+import { DRINK, EMOJI, ENGLISH_WORD, INTERJECTION, SELF_CORRECTION } from '../vocabulary';
 import { NUMBER_RULES } from './numberWords';
 import { SPELLING_RULES } from './spelling';
 import { SPOKEN_AMOUNT_RULES, SPOKEN_TIME_RULES } from './spokenForms';
 
+const MAX_ACCENTED_SHARE = 0.3;
+
 const RULES: readonly Rule<string>[] = [
+  [pattern`^(?:${INTERJECTION}[ ,!.]{1,3}){1,2}(?!there$)(?=\S)`, () => ''],
+  [pattern`(?<=\w|[$€£₫)])(?:[ .!~]|(?!${DRINK})${EMOJI}){1,20}$`, () => ''],
   ...SPELLING_RULES,
   ...NUMBER_RULES,
   ...SPOKEN_TIME_RULES,
@@ -18,9 +22,11 @@ const RULES: readonly Rule<string>[] = [
   ],
 ];
 
+/** Most words of Vietnamese have diacritics, so a few of them come from autocorrection. */
 function isUnaccented(text: string): boolean {
-  // `café` and the `đ` of `50.000đ` come from keyboards that add no other diacritics.
-  const hasDiacritics = /[à-ỹ]/.test(text.replace(/café|\d ?(?:vn)?đ/g, ''));
+  const words = text.match(/(?<![\p{L}\d])\p{L}+/gu) ?? [];
+  const accentedWords = words.filter(word => word !== 'café' && /[à-ỹ]/.test(word));
+  const hasDiacritics = accentedWords.length > words.length * MAX_ACCENTED_SHARE;
   return !hasDiacritics && text.search(ENGLISH_WORD.getRegExp(false)) < 0;
 }
 

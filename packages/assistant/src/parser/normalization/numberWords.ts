@@ -70,7 +70,7 @@ const ENGLISH_RULES: readonly Rule<string>[] = [
 
 const VIETNAMESE_NUMBERS = [...VIETNAMESE_DIGITS, ...VIETNAMESE_FINAL_DIGITS];
 // `năm` is both five and year.
-const YEAR = pattern`(?<=(?:hàng|hằng|mỗi|cuối|đầu|\d) )năm(?! (?:mươi|chục|trăm|nghìn|ngàn|triệu|giờ|phút))
+const YEAR = pattern`(?<=(?:(?<!t)hàng|(?<!t)hằng|mỗi|cuối|đầu|\d) )năm(?! (?:mươi|chục|trăm|nghìn|ngàn|triệu|giờ|phút))
   |(?<!(?:thứ|tháng) )năm (?:nay|ngoái|sau|tới|trước|nữa|mới|nào|rồi|\d{4}|hai (?:nghìn|ngàn))(?!\w)`;
 const DIGIT = pattern`(?!${YEAR})${mergeLexicon(VIETNAMESE_DIGITS)}`;
 const FINAL_DIGIT = mergeLexicon(VIETNAMESE_FINAL_DIGITS);

@@ -1,9 +1,11 @@
 import { foldText, splitPhrases } from '@homnay/core';
 
-import { pattern, type Rule } from '../text';
+import { createPattern, pattern, type Rule } from '../text';
 import {
+  EMOJI,
   ENGLISH_KEYWORDS,
   KEYWORD_NEIGHBORS,
+  PREFERRED_READINGS,
   SPELLING_VARIANTS,
   UNAMBIGUOUS_WORDS,
   VIETNAMESE_KEYWORDS,
@@ -62,6 +64,10 @@ const CORRECTIONS = new Map([
   ),
 ]);
 
+const READINGS = new Map(
+  pairVariants(splitPhrases(PREFERRED_READINGS), words => [foldText(words)])
+);
+
 /** `hoá` and `hóa` are the same word in two orthographies. */
 function moveToneMark(word: string): string {
   return word
@@ -71,6 +77,7 @@ function moveToneMark(word: string): string {
 }
 
 export const SPELLING_RULES: readonly Rule<string>[] = [
+  [createPattern([...READINGS.keys()].join('|')), (_, words) => READINGS.get(words) ?? null],
   [pattern`(?<=\w)'ll`, () => ' will'],
   [pattern`[a-z]+'[a-z]+`, (_, word) => word.replace("'", '')],
   [
@@ -78,10 +85,7 @@ export const SPELLING_RULES: readonly Rule<string>[] = [
     (_, word) => moveToneMark(word),
   ],
   [pattern`\w+(?![$&])`, (_, word) => CORRECTIONS.get(word) ?? null],
-  [
-    pattern`^(?:[\u2600-\u27bf]|[\ud83c-\ud83e].)(?= )`,
-    (_, emoji) => CORRECTIONS.get(emoji) ?? null,
-  ],
+  [pattern`^${EMOJI}(?= )`, (_, emoji) => CORRECTIONS.get(emoji) ?? null],
   [pattern`w/(?= )`, () => 'with'],
   // Elsewhere, `toi` can also be `tối` (evening).
   [pattern`(?<=(?:nhắc|nhở|giúp|cho|của|gọi|thức|chúng|với) )toi`, () => 'tôi'],

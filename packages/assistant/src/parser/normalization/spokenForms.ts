@@ -76,6 +76,9 @@ export const SPOKEN_AMOUNT_RULES: readonly Rule<string>[] = [
       `${Math.round(Number(count.replace(',', '.')) * 100) + (half ? 50 : 0)}k`,
   ],
   [pattern`(?<count>\d+)(?:n|ng| cành(?! hoa| đào| mai))`, ({ count = '' }) => `${count}k`],
+  // These multipliers count tubers and pixels.
+  [pattern`(?<=\d )củ(?= (?:cải(?! \w\w+ )|khoai|hành|tỏi|gừng|cà rốt|su hào) .*\d)`, () => 'x'],
+  [pattern`[48]k(?= tv| monitor| video| camera)`, () => 'uhd'],
   [pattern`(?<=\d )đô(?: la)? mỹ`, () => 'usd'],
   // One space would group the digits of `tháng 3 450k` into 3,450k.
   [

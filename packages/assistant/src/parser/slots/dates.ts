@@ -128,7 +128,7 @@ const WEEKDAY_BESIDE_DATE = pattern`${WEEKDAY}(?=,? (?:the )?§)`;
 const DAY_OF_MONTH = pattern`(?<=on (?:the )?)\d\d?(?:st|nd|rd|th)(?! floor| ave| street| date)(?: day)?(?: of the month)?
   |(?<=the |§ )\d\d?(?:st|nd|rd|th)(?: day)?(?: of the month)?(?! (?!(?:at|as|is|of|in|to|from|for|about|i|we)(?!\w))\w)
   |(?:ngày|mùng|mồng|ngày mùng|hôm) \d\d?${NO_UNIT_FOLLOWS}`;
-const END_OF_MONTH = pattern`(?:end|last day) of (?:the |this )?month|cuối tháng(?: này)?(?! sau| trước)`;
+const END_OF_MONTH = pattern`(?:end|last day) of (?:the |this )?month|(?<!mừng |đám |ăn )cuối tháng(?: này)?(?! sau| trước)`;
 const VAGUE_DATE = pattern`(?:last|next) (?:week|month|year)|tuần (?:trước|rồi|sau|tới)|^tháng (?:trước|sau)|năm ngoái`;
 
 const FALLBACK_RULES: readonly Rule<DateResolver>[] = [

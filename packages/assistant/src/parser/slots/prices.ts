@@ -55,7 +55,8 @@ function weighEvidence(phrase: Phrase, amount: AmountMatch): number {
   const before = slicePhrase(phrase, Math.max(0, amount.start - CONTEXT_LENGTH), amount.start);
   const after = slicePhrase(phrase, amount.end, amount.end + CONTEXT_LENGTH);
   const isWeight = amount.currencies[0] === 'GBP' && /^ of (?!petrol|fuel)/.test(after.text);
-  if (isWeight || hasMatch(after, NOT_MONEY_AFTER)) return PRICE_EVIDENCE.none;
+  const isMeasure = amount.currencies.length === 0 && hasMatch(after, NOT_MONEY_AFTER);
+  if (isWeight || isMeasure) return PRICE_EVIDENCE.none;
   if (amount.currencies.length > 0 || amount.hasMultiplier) return PRICE_EVIDENCE.marker;
 
   const isLabel = hasMatch(before, LABEL_BEFORE);

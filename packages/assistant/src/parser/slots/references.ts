@@ -87,8 +87,9 @@ export function extractCategoryName(
 }
 
 export function findCategoryKey(phrase: Phrase, kind: TransactionType): CategoryKey | null {
-  const source = getSourceText(phrase);
-  return suggestCategoryKey(source, kind) ?? suggestCategoryKey(phrase.text, kind);
+  const suggestKey = (text: string): CategoryKey | null =>
+    suggestCategoryKey(phrase.isUnaccented ? foldText(text) : text, kind);
+  return suggestKey(getSourceText(phrase)) ?? suggestKey(phrase.text);
 }
 
 /** The user's own categories come first, then keywords, then the names of the default ones. */

@@ -50,7 +50,7 @@ export function pattern(strings: TemplateStringsArray, ...parts: Pattern[]): Pat
   return embedPatterns(joinTemplate(strings).replace(/\n */g, ''), parts);
 }
 
-/** Template tag for comma-separated alternatives, of which the longest is tried first. */
+/** Template tag for alternatives, longest first. Every comma separates, so `{1,2}` needs `pattern`. */
 export function anyOf(strings: TemplateStringsArray, ...parts: Pattern[]): Pattern {
   const alternatives = splitPhrases(joinTemplate(strings));
   alternatives.sort((first, second) => second.length - first.length);

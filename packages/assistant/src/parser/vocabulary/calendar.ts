@@ -65,8 +65,8 @@ export const STATED_DAY_PERIOD = anyOf`tonight, (?<!(?:movie|date|game|quiz) )${
   (?<!(?:ăn|bữa|cơm|ca|tiệc) )(?:buổi )?${VIETNAMESE_DAY_PERIOD}`;
 
 // `Mai` is also a given name.
-const NAME_PREFIX = anyOf`của, với, cho, chị, cô, dì, bé, bạn, gặp, đón, gọi, nhật, cưới, hoa, ô, phô,
-  khuyến, thương, with, call, meet, to, for, chiang`;
+const NAME_PREFIX = anyOf`của, với, cho, chị, cô, dì, bé, bạn, gặp, đón, gọi, nhật, cưới, hoa, ô,
+  phô, khuyến, thương, with, call, meet, to, for, chiang`;
 
 /** Days from today. Longer expressions come before those that they contain. */
 export const RELATIVE_DAYS: Lexicon<number> = [
@@ -130,8 +130,9 @@ export const REPEAT_WORDS: Lexicon<RepeatRule> = [
   ],
   [
     'daily',
-    anyOf`${EVERY} (?:single )?(?:day|ngày)(?! mai| mốt| \d+/), everyday, daily, nightly, once a day,
-      (?:every|each) ${ENGLISH_DAY_PERIOD}, ${EVERY} (?:buổi )?${VIETNAMESE_DAY_PERIOD}(?! hôm| ngày),
+    anyOf`${EVERY} (?:single )?(?:day|ngày)(?! mai| mốt| \d+/), everyday, daily, nightly,
+      once a day, (?:every|each) ${ENGLISH_DAY_PERIOD},
+      ${EVERY} (?:buổi )?${VIETNAMESE_DAY_PERIOD}(?! hôm| ngày),
       (?:ngày|${VIETNAMESE_DAY_PERIOD}) nào cũng`,
   ],
 ];

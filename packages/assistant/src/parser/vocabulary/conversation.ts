@@ -34,13 +34,15 @@ export const SMALL_TALK: Lexicon<MessageKey> = [
 ];
 
 /** Asks for the previous drink or purchase once more. */
-export const REPETITION = anyOf`(?:had |drank |log |add )?(?:another(?: 1)?|1 more|the same|same)
-  (?:again|thing), (?:had |drank |log |add )?(?:another(?: 1)?|1 more), same, again, ditto,
-  (?:uống )?thêm(?: 1)?(?: lần| cái)?, (?:1 )?(?:lần |cái )?nữa, 1(?= \w+ nữa), như (?:cũ|trên|vậy)`;
+export const REPETITION = anyOf`(?:had |drank |log |add )?(?:another(?: 1)?|1 more|the same|same) (?:again|thing),
+  (?:had |drank |log |add )?(?:another(?: 1)?|1 more), same, again, ditto,
+  (?:uống )?thêm(?: 1)?(?: lần| cái)?, (?:1 )?(?:lần |cái )?nữa, 1(?= \w+ nữa),
+  như (?:cũ|trên|vậy)`;
 
 /** Joins a slip of the tongue to its correction, as in `30k à nhầm 35k`. */
 export const SELF_CORRECTION = anyOf`no wait, wait no, wait, i meant?, sorry, oops, actually,
-  no actually, make (?:that|it), or rather, no, (?:à|ấy|í|ý) (?:nhầm|lộn|không|quên), nhầm, lộn, ý là`;
+  no actually, make (?:that|it), or rather, no, (?:à|ấy|í|ý) (?:nhầm|lộn|không|quên), nhầm, lộn,
+  ý là`;
 
 export const EDIT_REQUEST = pattern`${REQUEST_START}${anyOf`delete, remove, erase, cancel, clear,
   undo, reschedule, postpone, rename, get rid of, scratch that,

@@ -11,15 +11,17 @@ export const DRAFT_COMMANDS: Lexicon<NonNullable<DraftUpdate['command']>> = [
   ],
   [
     'confirm',
-    anyOf`save, confirm(?:ed)?, approve, accept, go ahead, (?:keep|log|add|record|do) (?:it|that|this)(?! to| as| under| in),
-      lưu(?: lại)?, xác nhận, chốt, duyệt`,
+    anyOf`save, confirm(?:ed)?, approve, accept, go ahead,
+      (?:keep|log|add|record|do) (?:it|that|this)(?! to| as| under| in), lưu(?: lại)?, xác nhận,
+      chốt, duyệt`,
   ],
 ];
 
 export const TRANSACTION_TYPE_NAMES: Lexicon<TransactionType> = [
   [
     'income',
-    anyOf`income, refund, money in, received, thu nhập, khoản thu, tiền (?:vào|nhận|thu), hoàn tiền`,
+    anyOf`income, refund, money in, received, thu nhập, khoản thu, tiền (?:vào|nhận|thu),
+      hoàn tiền`,
   ],
   ['expense', anyOf`expense, spending, money out, khoản chi, chi tiêu, tiền (?:ra|chi)`],
 ];
@@ -37,17 +39,18 @@ export const TEXT_FIELD_LABELS = {
 
 /** Shows that a message is about the draft, and not a new request. */
 export const DRAFT_REFERENCE = anyOf`it, its, that, thats, this, these, those, actually, should be,
-  change, correct, fix, wrong, i meant, total, amount, category, categori[sz]e, under, receipt, draft,
-  (?:cái|khoản|hóa đơn) (?:này|đó), (?:đây|đó|phải) là, nó, sửa (?:lại|thành), đổi (?:lại|thành|sang), nhầm, sai,
-  (?:thật|thực) ra, tổng, số tiền, danh mục, mục, loại`;
+  change, correct, fix, wrong, i meant, total, amount, category, categori[sz]e, under, receipt,
+  draft, (?:cái|khoản|hóa đơn) (?:này|đó), (?:đây|đó|phải) là, nó, sửa (?:lại|thành),
+  đổi (?:lại|thành|sang), nhầm, sai, (?:thật|thực) ra, tổng, số tiền, danh mục, mục, loại`;
 
 /** Words that a correction or a caption may have beside its values. */
-export const CORRECTION_FILLER = anyOf`${DRAFT_REFERENCE}, no, nope, sorry, oops, wait, make, set, put,
-  move, use, used, file, mark, update, switch, add, log, record, scan, read, heres?, go(?:es)?, belongs,
-  should, be, paid, pay, charged?, cost, came, price, date, day, time, wallet, currency, starts?, really,
-  instead, in, the, my, cho, là, nha, now, photo, image, bill, 1, không, ghi, lưu, quét, sửa, đổi, chỉnh, chuyển, xếp, tính, đặt, trả,
-  thanh toán, trừ, dùng, thành, sang, bằng, lại, đi, mà, chứ, cơ, mới đúng, đúng, này, đây, ngày, giờ, ví,
-  tiền(?: tệ)?, đơn vị, hóa đơn, ảnh, bản nháp, hết, mua, bắt đầu`;
+export const CORRECTION_FILLER = anyOf`${DRAFT_REFERENCE}, no, nope, sorry, oops, wait, make, set,
+  put, move, use, used, file, mark, update, switch, add, log, record, scan, read, heres?,
+  go(?:es)?, belongs, should, be, paid, pay, charged?, cost, came, price, date, day, time, wallet,
+  currency, starts?, really, instead, in, the, my, cho, là, nha, now, photo, image, bill, 1, không,
+  ghi, lưu, quét, sửa, đổi, chỉnh, chuyển, xếp, tính, đặt, trả, thanh toán, trừ, dùng, thành, sang,
+  bằng, lại, đi, mà, chứ, cơ, mới đúng, đúng, này, đây, ngày, giờ, ví, tiền(?: tệ)?, đơn vị,
+  hóa đơn, ảnh, bản nháp, hết, mua, bắt đầu`;
 
 /** The value that a correction rejects, as in `54k, not 45k`. */
 export const REJECTED_VALUE = pattern`(?:(?<!do )not|wasnt|isnt|instead of|(?:chứ )?không phải|thay vì)

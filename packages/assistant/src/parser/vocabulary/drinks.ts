@@ -11,9 +11,9 @@ export const DRINKS: Lexicon<DrinkType> = [
   ],
   [
     'soda',
-    anyOf`sodas?(?! water), soft drinks?, fizzy drinks?, cokes?, colas?, coca(?:[ -]?cola)?, pepsi, sprite,
-      fanta, 7 ?up, dr pepper, mountain dew, root beer, ginger ale, pop, tonic, mirinda, nước ngọt,
-      nước có gas?, xá xị, 🥤`,
+    anyOf`sodas?(?! water), soft drinks?, fizzy drinks?, cokes?, colas?, coca(?:[ -]?cola)?, pepsi,
+      sprite, fanta, 7 ?up, dr pepper, mountain dew, root beer, ginger ale, pop, tonic, mirinda,
+      nước ngọt, nước có gas?, xá xị, 🥤`,
   ],
   [
     'tea',
@@ -23,12 +23,14 @@ export const DRINKS: Lexicon<DrinkType> = [
   [
     'coffee',
     anyOf`coffees?, espressos?, lattes?, cappuccinos?, americanos?, mochas?, macchiato, flat white,
-      cold brew, cortado, decaf, frappuccino, cafe, café, cà phê, cà fê, bạc (?:xỉu|sỉu), (?:nâu|đen) đá, ☕`,
+      cold brew, cortado, decaf, frappuccino, cafe, café, cà phê, cà fê, bạc (?:xỉu|sỉu),
+      (?:nâu|đen) đá, ☕`,
   ],
   [
     'juice',
     anyOf`juices?, oj, smoothies?, lemonade, coconut water, sinh tố,
-      nước (?:ép|cam|chanh|dừa|mía|táo|dứa|bưởi|ổi|trái cây|hoa quả), (?:cam|táo|dứa) (?:ép|vắt), 🧃`,
+      nước (?:ép|cam|chanh|dừa|mía|táo|dứa|bưởi|ổi|trái cây|hoa quả), (?:cam|táo|dứa) (?:ép|vắt),
+      🧃`,
   ],
   [
     'beer',
@@ -36,22 +38,22 @@ export const DRINKS: Lexicon<DrinkType> = [
   ],
   [
     'wine',
-    anyOf`wines?, champagne, prosecco, merlot, chardonnay, cabernet, pinot, sauvignon, riesling, rosé,
-      rượu(?! mạnh| đế), vang, sâm panh, 🍷, 🥂`,
+    anyOf`wines?, champagne, prosecco, merlot, chardonnay, cabernet, pinot, sauvignon, riesling,
+      rosé, rượu(?! mạnh| đế), vang, sâm panh, 🍷, 🥂`,
   ],
   ['milk', anyOf`milk, milkshakes?, sữa, milo, 🥛`],
   [
     'other',
-    anyOf`energy drinks?, red ?bull, monster, kombucha, hot chocolate, cocoa, (?:protein )?shake, cider,
-      cocktails?, whiske?y, vodka, gin, rum, tequila, soju, sake, broth, (?:nước )?tăng lực, bò húc,
-      sting, ca ?cao, rượu \w+, nước (?:sâm|yến|rau má)`,
+    anyOf`energy drinks?, red ?bull, monster, kombucha, hot chocolate, cocoa, (?:protein )?shake,
+      cider, cocktails?, whiske?y, vodka, gin, rum, tequila, soju, sake, broth, (?:nước )?tăng lực,
+      bò húc, sting, ca ?cao, rượu \w+, nước (?:sâm|yến|rau má)`,
   ],
   ['water', anyOf`waters?, seltzer, aquafina, lavie, evian, dasani, nước, 💧, 🚰, 💦`],
 ];
 export const DRINK = mergeLexicon(DRINKS);
 
-export const DRINK_VERB = anyOf`drank, drunk(?! driv), (?<!(?:a|soft|sports|energy) )drink, drinking,
-  chugged, downed, sipped, sipping, gulped, guzzled, knocked back, hydrated,
+export const DRINK_VERB = anyOf`drank, drunk(?! driv), (?<!(?:a|soft|sports|energy) )drink,
+  drinking, chugged, downed, sipped, sipping, gulped, guzzled, knocked back, hydrated,
   (?<!đồ |thức |ăn )uống(?! thuốc| vitamin), nốc, nhâm nhi`;
 
 /** Verbs that mean drinking only before a drink. */
@@ -75,10 +77,10 @@ export const CONTAINER = anyOf`glass(?:es)?, cups?, mugs?, bottles?, cans?, shot
   ly, li, cốc, tách, chai, lon, bình, hộp, chén, ngụm, vại`;
 
 /** Words that describe a drink without making the message about anything else. */
-export const DRINK_MODIFIER = anyOf`big, large, small, medium, tall, full, hot, cold, iced?, warm, fresh,
-  black, green, white, red, herbal, orange, apple, sparkling, still, tap, mineral, plain, diet, double,
-  more, another, done, morning, afternoon, intake, hydration, drink, lọc, suối, khoáng, đá, nóng, lạnh, ấm, đen, xanh, tươi, ép,
-  lớn, nhỏ, đầy, (?:không|ít) đường, lượng`;
+export const DRINK_MODIFIER = anyOf`big, large, small, medium, tall, full, hot, cold, iced?, warm,
+  fresh, black, green, white, red, herbal, orange, apple, sparkling, still, tap, mineral, plain,
+  diet, double, more, another, morning, afternoon, intake, hydration, drink, lọc, suối, khoáng, đá,
+  nóng, lạnh, ấm, đen, xanh, tươi, ép, lớn, nhỏ, đầy, (?:không|ít) đường, lượng`;
 
 /** Liquids that are measured in litres and not drunk. */
 export const OTHER_LIQUID = anyOf`gas, gasoline, petrol, diesel, fuel, oil, paint, shampoo, syrup,

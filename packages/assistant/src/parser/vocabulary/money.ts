@@ -8,74 +8,85 @@ import { LOG_VERB, REPORT_START, SPEAKER, VIETNAMESE_OBJECT } from './fillers';
 /** Currencies in which people leave out the thousands of a price. */
 export const IMPLIED_THOUSANDS_CURRENCIES = new Set(['VND', 'IDR']);
 
-export const EXPENSE_WORD = anyOf`spent(?! (?:\S+ )?(?:${CLOCK_UNIT}|${CALENDAR_UNIT}|time|night|weekend)(?!\w)), paid, bought, purchased?, ordered, dropped, blew, splurged,
-  shelled out, forked (?:out|over), charged, cost (?:me|us), it cost, set me back, came to, tipped, donated,
-  lent, loaned, gave, sent, transferred, rented, renewed, booked, subscribed, topped up, filled up,
-  refueled, picked up, grabbed, treated, withdrew, repaid, fined, expenses?, spending, payment,
-  transaction, ${REPORT_START}(?:spend|pay|buy)(?=.*§), mua, chi tiêu, khoản chi, chi phí, giao dịch,
-  thanh toán, đổ xăng, đi chợ, đóng (?:tiền|phí|học phí), trả (?:tiền|nợ|góp|lương), bị (?:phạt|trừ),
-  cho (?:\w+ )?(?:\w+ )?(?:vay|mượn), (?:hết|mất|tốn)(?= (?:\w+ )?§),
+export const EXPENSE_WORD = anyOf`spent(?! (?:\S+ )?(?:${CLOCK_UNIT}|${CALENDAR_UNIT}|time|night|weekend)(?!\w)),
+  paid, bought, purchased?, ordered, dropped, blew, splurged, shelled out, forked (?:out|over),
+  charged, cost (?:me|us), it cost, set me back, came to, tipped, donated, lent, loaned, gave,
+  sent, transferred, rented, renewed, booked, subscribed, topped up, filled up, refueled,
+  picked up, grabbed, treated, withdrew, repaid, fined, expenses?, spending, payment, transaction,
+  ${REPORT_START}(?:spend|pay|buy)(?=.*§), mua, chi tiêu, khoản chi, chi phí, giao dịch,
+  thanh toán, đổ xăng, đi chợ, đóng (?:tiền|phí|học phí), trả (?:tiền|nợ|góp|lương),
+  bị (?:phạt|trừ), cho (?:\w+ )?(?:\w+ )?(?:vay|mượn), (?:hết|mất|tốn)(?= (?:\w+ )?§),
   ${REPORT_START}(?:chi|tiêu|xài|trả|đóng|nộp|nạp|sắm|thuê|tặng|biếu|mừng|ủng hộ|bao|khao|đãi|rút|góp)`;
 
 const RELATIVE = anyOf`bố mẹ, 3 mẹ, ông bà, mẹ, má, bố, 3, cha, ông, bà, cô, chú, bác, dì, cậu, vợ,
-  chồng, sếp, công ty, cty, khách(?: hàng)?, bạn, người yêu, ny, (?:anh|chị|em) (?!vừa|mới|đã|có|phải)\w+(?= (?:trả|cho|gửi|chuyển))(?<!trả|gửi|chuyển|mua|tặng|đưa|chi),
+  chồng, sếp, công ty, cty, khách(?: hàng)?, bạn, người yêu, ny,
+  (?:anh|chị|em) (?!vừa|mới|đã|có|phải)\w+(?= (?:trả|cho|gửi|chuyển))(?<!trả|gửi|chuyển|mua|tặng|đưa|chi),
   đồng nghiệp`;
 
 export const INCOME_WORD = anyOf`received?, earned, earnings, income, salary, wages?, paycheck,
-  paycheque, payday, pay ?check, bonus, commission, dividends?, pension, stipend, allowance, payout,
-  refund(?:ed)?, reimburse(?:d|ment), cash ?back, rebate, sold, won, inherited, profit, revenue,
-  royalt(?:y|ies), freelanc(?:e|ing), (?:got|been|was|get) paid, came in, deposited, credited,
-  (?:gave|sent|paid|transferred|wired|venmoed|tipped|gifted|lent|repaid) (?:me|us), borrowed,
-  (?:client|boss|company|customer|employer|tenant) (?:just )?(?:paid|sent|payment), payment (?:from|received),
-  (?:made|found|collected|got(?! \w+ed ))(?= (?:\w+ )?§)(?! \w+ §$| (?:an?|the) §(?! (?:tip|gift from))), in tips,
-  (?:^|bank |savings )interest, ^tips, money from, interest (?:from|earned), gift(?: §)? from, money back, returned,
-  lương(?! thực), thưởng(?! thức), thu nhập, khoản thu, doanh thu, hoàn (?:tiền|lại|thuế|§), trợ cấp,
-  phụ cấp, hoa hồng(?= (?:bán|tháng|môi giới)), tiền hoa hồng, học bổng, cổ tức, tiền (?:lãi|lời|về(?! quê| xe| máy)),
+  paycheque, payday, pay ?check, bonus, commission, dividends?, pension, stipend, allowance,
+  payout, refund(?:ed)?, reimburse(?:d|ment), cash ?back, rebate, sold, won, inherited, profit,
+  revenue, royalt(?:y|ies), freelanc(?:e|ing), (?:got|been|was|get) paid, came in, deposited,
+  credited, (?:gave|sent|paid|transferred|wired|venmoed|tipped|gifted|lent|repaid) (?:me|us),
+  borrowed, (?:client|boss|company|customer|employer|tenant) (?:just )?(?:paid|sent|payment),
+  payment (?:from|received),
+  (?:made|found|collected|got(?! \w+ed ))(?= (?:\w+ )?§)(?! \w+ §$| (?:an?|the) §(?! (?:tip|gift from))),
+  in tips, (?:^|bank |savings )interest, ^tips, money from, interest (?:from|earned),
+  gift(?: §)? from, money back, returned, lương(?! thực), thưởng(?! thức), thu nhập, khoản thu,
+  doanh thu, hoàn (?:tiền|lại|thuế|§), trợ cấp, phụ cấp, hoa hồng(?= (?:bán|tháng|môi giới)),
+  tiền hoa hồng, học bổng, cổ tức, tiền (?:lãi|lời|về(?! quê| xe| máy)),
   lãi (?:ngân hàng|tiết kiệm), kiếm được, nhặt được, trúng (?:số|thưởng|xổ số|vé số), được(?= §),
   được (?:\w+ )?(?:\w+ )?(?:cho|tặng|lì xì|mừng tuổi|trả|hoàn|biếu|bo|tip|chia),
-  (?:trả|chuyển|gửi|đưa)(?: khoản| lại| nợ| tiền)?(?: cho)? ${SPEAKER}, (?:cho|tặng|lì xì) ${SPEAKER}(?= §),
+  (?:trả|chuyển|gửi|đưa)(?: khoản| lại| nợ| tiền)?(?: cho)? ${SPEAKER},
+  (?:cho|tặng|lì xì) ${SPEAKER}(?= §),
   ${REPORT_START}(?:${LOG_VERB} )?(?:nhận(?! hàng| đồ)|thu|bán|lãnh|lĩnh|thanh lý|vay của|mượn),
   ${REPORT_START}${RELATIVE} (?:\w+ )?(?:vừa |mới )?(?:cho|tặng|lì xì|mừng tuổi|gửi|chuyển|trả|đưa|thanh toán|bo)`;
 
 /** Words that a note leaves out, since the transaction's type says the same. */
 export const TRANSACTION_WORD = anyOf`${LOG_VERB}, spent, spend, paid, pay, bought, buy, purchased,
   dropped, received, earned, got, had, (?:new )?(?:expense|income|transaction), (?:want|need) to,
-  chi tiêu, khoản (?:chi|thu), thu nhập, giao dịch, chi(?! phí), tiêu, xài, thu, nhận(?: được)?, hết, mất, tốn`;
+  chi tiêu, khoản (?:chi|thu), thu nhập, giao dịch, chi(?! phí), tiêu, xài, thu, nhận(?: được)?,
+  hết, mất, tốn`;
 
 /** Marks an amount as a price or a balance, and not as a payment. */
-export const STATEMENT_WORD = anyOf`is, are, have, has, costs, sells?, worth, priced?, prices, budget,
-  goal, limit, balance, owes?, left, only got, quoted?, offer(?:ed)?, on sale, expensive, cheap, too much, ^i (?:love|hate|like), saw, seen, heard, says, declined, wants, charges?(?= §), (?:under|over|below|than|up to) §,
-  ^tip on, ^§ (?:in|to|into) (?:\w+ )?(?:pesos|rupees|won|dong|baht|yuan)$, ${SPEAKER} (?:thích|ghét), thấy, nghe nói, tận, (?:lên|dưới|tăng|xuống) §,
-  (?:i|we|he|she) (?:earns?|makes?), (?:per|an?) (?:hour|year), saved, (?:lost|gained) §$, giá(?! đỗ| vị| đình| sư| hạn| dụng),
-  (?:${REPORT_START}|(?:ví|khoản|chỉ|đang) )(?:còn|có|nợ|dư)(?: \w+)?(?= §), ngân sách, hạn mức, mục tiêu, số dư, (?:đắt|mắc|rẻ) (?:quá|thế|vậy|ghê),
-  tiết kiệm được`;
+export const STATEMENT_WORD = anyOf`is, are, have, has, costs, sells?, worth, priced?, prices,
+  budget, goal, limit, balance, owes?, left, only got, quoted?, offer(?:ed)?, on sale, expensive,
+  cheap, too much, ^i (?:love|hate|like), saw, seen, heard, says, declined, wants, charges?(?= §),
+  (?:under|over|below|than|up to) §, ^tip on,
+  ^§ (?:in|to|into) (?:\w+ )?(?:pesos|rupees|won|dong|baht|yuan)$, ${SPEAKER} (?:thích|ghét),
+  thấy (?:cái|có|con|chiếc|đôi|bán), nghe nói, tận, (?:lên|dưới|tăng|xuống) §,
+  (?:i|we|he|she) (?:earns?|makes?), (?:per|an?) (?:hour|year), saved, (?:lost|gained) §$,
+  giá(?! đỗ| vị| đình| sư| hạn| dụng),
+  (?:${REPORT_START}|(?:ví|khoản|chỉ|đang) )(?:còn|có|nợ|dư)(?: \w+)?(?= §), ngân sách, hạn mức,
+  mục tiêu, số dư, (?:đắt|mắc|rẻ) (?:quá|thế|vậy|ghê), tiết kiệm được`;
 
 /** Relates two amounts in a way that takes arithmetic. */
-export const ARITHMETIC_WORD = anyOf`split, my (?:share|half|part), discount(?:ed)?, coupon, \d\S* off,
-  down from, instead of, (?:in|got|as) change, change back, chia(?: đôi| đều)?, giảm(?: giá| còn)?,
-  thối(?: lại)? \d\S*, tiền thừa, phần (?:của )?${VIETNAMESE_OBJECT}, thay vì`;
+export const ARITHMETIC_WORD = anyOf`split, my (?:share|half|part), discount(?:ed)?, coupon,
+  \d\S* off, down from, instead of, (?:in|got|as) change, change back, chia(?: đôi| đều)?,
+  giảm(?: giá| còn)?, thối(?: lại)? \d\S*, tiền thừa, phần (?:của )?${VIETNAMESE_OBJECT}, thay vì`;
 
 export const PRICE_PREFIX = anyOf`spent, spend, paid, pay, for, was, were, costs?, me, total, of,
-  came to, earned, received, made, tipped, about, around, hết, mất, tốn, giá, tổng, chi, tiêu, trả, là,
-  thu, nhận, được`;
+  came to, earned, received, made, tipped, about, around, hết, mất, tốn, giá, tổng, chi, tiêu, trả,
+  là, thu, nhận, được`;
 
-export const PRICE_SUFFIX = anyOf`for, on, at, in, into, from, to(?! pho| bun| mi| chao| hu), with, by, via, using, and, total,
-  each, cash, card, please, back, tiền, cho, bằng, từ, vào, ở, tại, với, qua, ví, nhé, nha, rồi, thôi,
-  nữa, ạ, mua, ăn, chuyển khoản, mỗi`;
+export const PRICE_SUFFIX = anyOf`for, on, at, in, into, from, to(?! pho| bun| mi| chao| hu), with,
+  by, via, using, and, total, each, cash, card, please, back, tiền, cho, bằng, từ, vào, ở, tại,
+  với, qua, ví, nhé, nha, rồi, thôi, nữa, ạ, mua, ăn, chuyển khoản, mỗi`;
 
 /** Words before a number that is a name and not a price. */
 export const LABEL_PREFIX = anyOf`at, number, no\., route, line, room, gate, table, size, page,
-  chapter, level, grade, version, iphone, galaxy, pixel, (?:table|reservation|room) for, age, aged, top,
-  lúc, số, tháng, quý, kỳ, tuần, năm, ngày, lớp, tầng, quận, tuyến, lần, đợt, thứ, ron`;
+  chapter, level, grade, version, iphone, galaxy, pixel, (?:table|reservation|room) for, age, aged,
+  top, lúc, số, tháng, quý, kỳ, tuần, năm, ngày, lớp, tầng, quận, tuyến, lần, đợt, thứ, ron`;
 
 /** Words after a number that is a quantity and not a price. */
-export const QUANTITY_SUFFIX = anyOf`${CALENDAR_UNIT}, ${CLOCK_UNIT}, ${CONTAINER}, of, x, times, people,
-  persons?, percent, items?, pieces?, packs?, dozen, kg, kilos?, g, grams?, lbs?, km, miles?, gb, inch, eleven, người, đứa, cái, chiếc, con, quả, trái, ổ, tô, bát, đĩa,
-  dĩa, phần, suất, gói, bịch, túi, thùng, bộ, đôi, cuốn, quyển, vé, cây, bó, ký, cân, lạng, lần, buổi`;
+export const QUANTITY_SUFFIX = anyOf`${CALENDAR_UNIT}, ${CLOCK_UNIT}, ${CONTAINER}, of, x, times,
+  people, persons?, percent, items?, pieces?, packs?, dozen, kg, kilos?, g, grams?, lbs?, km,
+  miles?, gb, inch, eleven, người, đứa, cái, chiếc, con, quả, trái, ổ, tô, bát, đĩa, dĩa, phần,
+  suất, gói, bịch, túi, thùng, bộ, đôi, cuốn, quyển, vé, cây, bó, ký, cân, lạng, lần, buổi`;
 
 /** Units that even a number such as `10k` or `1000` measures. */
-export const NON_MONETARY_UNIT = anyOf`${VOLUME_UNIT}, steps, followers, views, likes, subscribers, words, miles,
-  points, calories, people, run, race, tv, monitor, video, bước, lượt, view, like, điểm, calo, dân, cải, khoai, hành, tỏi, gừng, cà rốt, su hào`;
+export const NON_MONETARY_UNIT = anyOf`${VOLUME_UNIT}, steps, followers, views, likes, subscribers,
+  words, miles, points, calories, people, run, race, bước, lượt, view, calo`;
 
 /** Shows that something for a later day is already paid. */
 export const PREPAYMENT = pattern`(?:bought|paid|booked|ordered|vừa|đã|vé|cọc) [^§]{0,60}§`;
@@ -92,8 +103,9 @@ export const PAYMENT_METHODS: Lexicon<PaymentMethod> = [
   ],
   [
     'card',
-    anyOf`(?:credit|debit) card(?! bill), (?<=(?:by|with|on|via|using|my|§) )(?:card|credit|debit|visa),
-      mastercard, amex, (?:quẹt|cà) thẻ, (?<=bằng |qua )thẻ(?: tín dụng| visa)?, thẻ tín dụng`,
+    anyOf`(?:credit|debit) card(?! bill),
+      (?<=(?:by|with|on|via|using|my|§) )(?:card|credit|debit|visa), mastercard, amex,
+      (?:quẹt|cà) thẻ, (?<=bằng |qua )thẻ(?: tín dụng| visa)?, thẻ tín dụng`,
   ],
   [
     'ewallet',

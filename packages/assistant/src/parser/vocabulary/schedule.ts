@@ -17,28 +17,35 @@ export const DEFAULT_TITLES = {
   event: { en: 'Event', vi: 'Sự kiện', es: 'Evento', fr: 'Événement' },
 } satisfies Record<string, Record<Language, string>>;
 
-const SCHEDULING_VERB = anyOf`add, set(?: up)?, setup, create, make(?: sure)?, put(?: in| down)?, schedule, book,
-  plan, arrange, organi[sz]e, enter, insert, save, mark(?: down)?, note(?: down)?, pencil in, place, include,
-  block(?: off| out)?, update, new, (?:turn on|start|ring|sound|activate|bật|cho ${SPEAKER})(?= (?:an? |my |1 )?(?:new )?(?:alarm|báo thức|lời nhắc)), give me, send me, (?:(?:i )?(?:need|want|would like)|id like)(?! to), thêm,
-  đặt, tạo, lên, lập, thiết lập, cài(?: đặt)?, xếp, sắp xếp, ghi(?: chú| lại)?, lưu, đánh dấu, cập nhật,
-  bổ sung, đưa, gửi(?= cho ${SPEAKER} ), hẹn(?= 1| lịch| giờ), ${SPEAKER} (?:cần|muốn)`;
+const SCHEDULING_VERB = anyOf`add, set(?: up)?, setup, create, make(?: sure)?, put(?: in| down)?,
+  schedule, book, plan, arrange, organi[sz]e, enter, insert, save, mark(?: down)?, note(?: down)?,
+  pencil in, place, include, block(?: off| out)?, update, new,
+  (?:turn on|start|ring|sound|activate|bật|cho ${SPEAKER})(?= (?:an? |my |1 )?(?:new )?(?:alarm|báo thức|lời nhắc)),
+  give me, send me, (?:(?:i )?(?:need|want|would like)|id like)(?! to), thêm, đặt, tạo, lên, lập,
+  thiết lập, cài(?: đặt)?, xếp, sắp xếp, ghi(?: chú| lại)?, lưu, đánh dấu, cập nhật, bổ sung, đưa,
+  gửi(?= cho ${SPEAKER} ), hẹn(?= 1| lịch| giờ), ${SPEAKER} (?:cần|muốn)`;
 
 /** The words of a scheduling request before its subject. */
 export const SCHEDULING_PREFIX = pattern`(?<=^(?:(?:on|at|§|please)[ ,]{1,2}){1,6})(?:add|schedule|set|create|put)
  |${REQUEST_START}(?:${SCHEDULING_VERB}(?: ${FOR_ME})?
   )?(?: ?1(?= (?!giờ|tiếng|tháng|[ap]m)))?`;
 
-export const ALARM = anyOf`alarms?(?: clock)?(?: set)?, wake[ -]up call, wake (?:me|us)(?: up)?, get me up, (?:wake|get) up, (?:im|i am) (?:up|awake), be woken, thức dậy,
-  (?:đồng hồ |chuông )?báo thức, chuông(?: báo)?(?! cửa| báo thức), đánh thức(?: ${VIETNAMESE_OBJECT})?(?: dậy)?,
-  (?:gọi|kêu) ${VIETNAMESE_OBJECT} (?:thức )?dậy`;
+export const ALARM = anyOf`alarms?(?: clock)?(?: set)?, wake[ -]up call, wake (?:me|us)(?: up)?,
+  get me up, (?:wake|get) up, (?:im|i am) (?:up|awake), be woken, thức dậy,
+  (?:đồng hồ |chuông )?báo thức, chuông(?: báo)?(?! cửa| báo thức),
+  đánh thức(?: ${VIETNAMESE_OBJECT})?(?: dậy)?, (?:gọi|kêu) ${VIETNAMESE_OBJECT} (?:thức )?dậy`;
 
 /** Asks for a reminder wherever it stands. */
-const REMINDER_VERB = anyOf`remind(?: me| us)?, be (?:reminded|notified|alerted|woken(?: up)?), (?:help me|dont want to) (?:remember|forget)(?= to), (?:notify|alert|ping|nudge|warn|buzz) me,
-  (?:dont|do not) (?:let me )?forget, ^remember to, i (?:need|have) to remember, wake (?:me|us)(?: up)?,
-  get me up, (?<=i (?:want|need|have) to )(?:wake|get) up, (?<=make )sure (?:im|i am) (?:up|awake), tell me(?= to),
- let me know(?= at| to| in), (?<=(?:cần|muốn|phải) )(?:thức )?dậy, nhắc(?: nhở| lại)?(?: cho| giúp| giùm)? ${VIETNAMESE_OBJECT}, ${REQUEST_START}nhắc(?: nhở)?,
-  (?<=(?:nữa|mai|nay|nhớ|\dh|\dh\d\d) )nhắc, đừng (?:để ${SPEAKER} )?quên, (?:thông )?báo (?:cho )?${SPEAKER}(?! biết),
-  đánh thức ${VIETNAMESE_OBJECT}(?: dậy)?, (?:gọi|kêu) ${VIETNAMESE_OBJECT} (?:thức )?dậy`;
+const REMINDER_VERB = anyOf`remind(?: me| us)?, be (?:reminded|notified|alerted|woken(?: up)?),
+  (?:help me|dont want to) (?:remember|forget)(?= to), (?:notify|alert|ping|nudge|warn|buzz) me,
+  (?:dont|do not) (?:let me )?forget, ^remember to, i (?:need|have) to remember,
+  wake (?:me|us)(?: up)?, get me up, (?<=i (?:want|need|have) to )(?:wake|get) up,
+  (?<=make )sure (?:im|i am) (?:up|awake), tell me(?= to), let me know(?= at| to| in),
+  (?<=(?:cần|muốn|phải) )(?:thức )?dậy,
+  nhắc(?: nhở| lại)?(?: cho| giúp| giùm)? ${VIETNAMESE_OBJECT}, ${REQUEST_START}nhắc(?: nhở)?,
+  (?<=(?:nữa|mai|nay|nhớ|\dh|\dh\d\d) )nhắc, đừng (?:để ${SPEAKER} )?quên,
+  (?:thông )?báo (?:cho )?${SPEAKER}(?! biết), đánh thức ${VIETNAMESE_OBJECT}(?: dậy)?,
+  (?:gọi|kêu) ${VIETNAMESE_OBJECT} (?:thức )?dậy`;
 
 const REMINDER_NOUN = anyOf`(?:new )?(?:reminders?|alert|notification)(?: set)?, ${ALARM},
   (?:lời|lịch) nhắc(?: nhở)?(?: mới)?, nhắc nhở, cảnh báo, thông báo, báo động, hẹn giờ`;
@@ -54,23 +61,27 @@ const CALENDAR = anyOf`calendar, schedule, agenda, diary, planner,
 
 /** Words that name the calendar or an entry of it, which a title leaves out. */
 export const CALENDAR_WORD = anyOf`(?:(?:add|put) (?:it|this|that) (?:to|on|in) )?(?:my |the |our )?${CALENDAR}(?: entry| event| item| của ${SPEAKER})?,
-  (?<=(?:^|§ |an? |this ))(?:new |recurring |repeating )?event, sự kiện(?: mới| này)?, thêm(?= vào lịch), (?<=§ )không\W*$`;
+  (?<=(?:^|§ |an? |this ))(?:new |recurring |repeating )?event, sự kiện(?: mới| này)?,
+  thêm(?= vào lịch), (?<=(?:§|lịch) )không\W*$`;
 
 /** Occasions that belong in a calendar. */
 const OCCASION = anyOf`meetings?, appointments?, events?, interview, conference, party, birthday,
-  anniversary, wedding, exams?, deadline, presentation, workshop, seminar, webinar, stand-?up, check-?up,
-  ceremony, graduation, reunion, offsite, recital, funeral, (?:lunch|dinner|breakfast|brunch|coffee|call|date|drinks) with,
-  (?:cuộc|buổi|lịch|đi|có) (?:họp|hẹn|gặp), họp(?! sữa| bánh| cơm), hẹn, sự kiện, phỏng vấn, hội (?:nghị|thảo), tiệc, sinh nhật,
-  đám (?:cưới|giỗ|hỏi), ăn cưới, giỗ (?:ông|bà|cụ), liên hoan, tất niên, thuyết trình, lễ tốt nghiệp, hạn (?:nộp|chót)`;
+  anniversary, wedding, exams?, deadline, presentation, workshop, seminar, webinar, stand-?up,
+  check-?up, ceremony, graduation, reunion, offsite, recital, funeral,
+  (?:lunch|dinner|breakfast|brunch|coffee|call|date|drinks) with,
+  (?:cuộc|buổi|lịch|đi|có) (?:họp|hẹn|gặp), họp(?! sữa| bánh| cơm), hẹn, sự kiện, phỏng vấn,
+  hội (?:nghị|thảo), tiệc, sinh nhật, đám (?:cưới|giỗ|hỏi), ăn cưới, giỗ (?:ông|bà|cụ), liên hoan,
+  tất niên, thuyết trình, lễ tốt nghiệp, hạn (?:nộp|chót)`;
 
 /** Activities that are events when they come with a future day or time. */
 const ACTIVITY = anyOf`dentist, doctors?, dr, vet, therapy, physio, haircut, massage, gym, yoga,
-  pilates, workout, practice, training, class, lesson, lecture, session, call, meet, sync, review, demo,
-  lunch, dinner, breakfast, brunch, drinks, date, movie, concert, game, match, show, flight, trip,
-  vacation, holiday, visit, picnic, bbq, tennis, football, soccer, golf, swimming, church, club, pick up,
-  nha sĩ, bác sĩ, khám, tiêm, cắt tóc, tập, học, lớp, thi, gặp, gọi, đón, thăm, ăn (?:sáng|trưa|tối),
-  bữa (?:sáng|trưa|tối), nhậu, xem phim, đá (?:bóng|banh), cầu lông, bơi, chuyến (?:bay|đi), bay, công tác,
-  du lịch, về quê, đi (?:chơi|cà phê|cafe|ăn), buổi (?!sáng|trưa|chiều|tối)\w+`;
+  pilates, workout, practice, training, class, lesson, lecture, session, call, meet, sync, review,
+  demo, lunch, dinner, breakfast, brunch, drinks, date, movie, concert, game, match, show, flight,
+  trip, vacation, holiday, visit, picnic, bbq, tennis, football, soccer, golf, swimming, church,
+  club, pick up, nha sĩ, bác sĩ, khám, tiêm, cắt tóc, tập, học, lớp, thi, gặp, gọi, đón, thăm,
+  ăn (?:sáng|trưa|tối), bữa (?:sáng|trưa|tối), nhậu, xem phim, đá (?:bóng|banh), cầu lông, bơi,
+  chuyến (?:bay|đi), bay, công tác, du lịch, về quê, đi (?:chơi|cà phê|cafe|ăn),
+  buổi (?!sáng|trưa|chiều|tối)\w+`;
 
 export const EVENT_NOUN = pattern`${OCCASION}|${ACTIVITY}`;
 
@@ -87,10 +98,11 @@ export const BOOKING_REQUEST = pattern`${REQUEST_START}(?:set(?: up)?|book|đặ
 export const ADDITION_REQUEST = pattern`${REQUEST_START}(?:add|put|plan|set up|create|arrange|thêm|tạo|sắp xếp)
   |${BOOKING_REQUEST}`;
 
-const MEMORY_NOUN = anyOf`memory(?! card| stick| foam), memories, milestones?, moment, kỷ niệm, cột mốc,
-  dấu mốc, khoảnh khắc, ký ức`;
+const MEMORY_NOUN = anyOf`memory(?! card| stick| foam), memories, milestones?, moment, kỷ niệm,
+  cột mốc, dấu mốc, khoảnh khắc, ký ức`;
 
-const MEMORY_VERB = anyOf`${LOG_VERB}, create, make, keep, store, mark, capture, new, tạo, đánh dấu, ghi nhớ`;
+const MEMORY_VERB = anyOf`${LOG_VERB}, create, make, keep, store, mark, capture, new, tạo,
+  đánh dấu, ghi nhớ`;
 
 export const MEMORY_REQUEST = pattern`${REQUEST_START}(?:${MEMORY_VERB} (?:\S+ ){0,4})?${MEMORY_NOUN}
   |(?:as|to|in|into|vào|làm|thành) (?:an? |our |my |the |1 )?(?:\w+ )?${MEMORY_NOUN}
@@ -104,7 +116,8 @@ export const MEMORY_WORD = pattern`${REQUEST_START}(?:${MEMORY_VERB}|remember)(?
   (?:(?:our|1|new|couple|couples|relationship|special|love|sweet) ){0,3}${MEMORY_NOUN}(?: mới| đẹp| này)?`;
 
 /** Turning points of a relationship, which are memories even without a request. */
-export const MILESTONE = anyOf`our 1st (?:date|kiss|trip|home|apartment), we (?:got (?:engaged|married)|moved in together|1st met),
-  (?:he|she|i) proposed, nụ hôn đầu, hẹn hò (?:lần )?đầu, cầu hôn, đính hôn, dọn về ở chung`;
+export const MILESTONE = anyOf`our 1st (?:date|kiss|trip|home|apartment),
+  we (?:got (?:engaged|married)|moved in together|1st met), (?:he|she|i) proposed, nụ hôn đầu,
+  hẹn hò (?:lần )?đầu, cầu hôn, đính hôn, dọn về ở chung`;
 
 export const MILESTONE_NOUN = anyOf`milestones?, cột mốc, dấu mốc`;

@@ -1,11 +1,13 @@
 import type { PhraseList } from '@homnay/core';
 
-import { anyOf } from '../text';
+import { anyOf, pattern } from '../text';
 
 /** Frequent English words that are not Vietnamese syllables. */
-export const ENGLISH_WORD = anyOf`i, for, at, and, of, with, was, is, are, from, this, that, our, we,
-  you, what, how, when, please, remind, add, set, had, have, got, paid, spent, bought, drank, today,
-  tomorrow, yesterday, next, last, every, first, new, (?<!(?:nap|quet|bang|ca|co|qua|nhu|mua|tien|vao|tu) )the(?= \w)(?! thao| duc| nao| tin| cao), should, its, dont, don't, pay, rent, not, dollars, bucks, \w+day, \w\w\w+ing`;
+export const ENGLISH_WORD = anyOf`i, for, at, and, of, with, was, is, are, from, this, that, our,
+  we, you, what, how, when, please, remind, add, set, had, have, got, paid, spent, bought, drank,
+  today, tomorrow, yesterday, next, last, every, first, new,
+  (?<!(?:nap|quet|bang|ca|co|qua|nhu|mua|tien|vao|tu) )the(?= \w)(?! thao| duc| nao| tin| cao),
+  should, its, dont, don't, pay, rent, not, dollars, bucks, \w+day, \w\w\w+ing`;
 
 /** Abbreviations and misspellings, by the words that the grammar uses. */
 export const SPELLING_VARIANTS: Record<string, PhraseList> = {
@@ -41,7 +43,7 @@ export const SPELLING_VARIANTS: Record<string, PhraseList> = {
   drank: 'drnk, drinked',
   water: 'watr, wtr, h2o',
   received: 'rcvd',
-  you: 'u',
+
   'hôm nay': 'hnay, homnay',
   'hôm qua': 'hqua, homqua',
   'chủ nhật': 'cn',
@@ -87,3 +89,9 @@ export const VIETNAMESE_KEYWORDS: PhraseList = `ăn, uống, nước, sáng, tr�
 /** Words that people leave unaccented in otherwise accented text, and that then mean nothing else. */
 export const UNAMBIGUOUS_WORDS: PhraseList = `hôm, uống, nước, chiều, trưa, tiền, hết, nhắc, lịch,
   lúc, giờ, phút, mình, vừa, nhiêu, được, không`;
+
+/** Without diacritics these would be misread: `di cho` is also `dì cho` (my aunt gave). */
+export const PREFERRED_READINGS: PhraseList = `đi chợ, tên quán, tên cửa hàng, tên là, kỉ niệm,
+  đêm nay, đêm mai, cái này`;
+
+export const EMOJI = pattern`[\u2600-\u27bf\ufe0f\u200d]|[\ud83c-\ud83e][\udc00-\udfff]`;

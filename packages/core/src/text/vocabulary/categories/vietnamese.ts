@@ -22,7 +22,7 @@ export const VIETNAMESE: CategoryKeywords = {
     tiền rác`,
   housing: `tiền nhà, thuê nhà, tiền phòng, tiền trọ, phòng trọ, nhà trọ, phí chung cư,
     phí quản lý, sửa nhà, nội thất, giặt ủi, giúp việc, khách sạn, nhà nghỉ`,
-  health: `sức khỏe, sức khoẻ, thuốc, nhà thuốc, hiệu thuốc, dược, khám, khám bệnh, phòng khám,
+  health: `sức khỏe, sức khoẻ, thuốc, nhà thuốc, hiệu thuốc, dược phẩm, khám, khám bệnh, phòng khám,
     bệnh viện, viện phí, bác sĩ, nha khoa, nha sĩ, nhổ răng, xét nghiệm, tiêm phòng, khẩu trang,
     phòng tập, bảo hiểm y tế`,
   entertainment: `giải trí, phim, xem phim, vé phim, rạp phim, ca nhạc, hòa nhạc, đi chơi, du lịch,
