@@ -1,6 +1,7 @@
-import type { CalendarDate, OcrLine, ScanContext } from '@homnay/contracts';
+import type { CalendarDate, ScanContext } from '@homnay/contracts';
 
 import { parseDocument, type Document } from './document';
+import type { TextRow } from './layout';
 import { inferLocale, type Locale } from './locale';
 import { findPrices, type Price } from './prices';
 
@@ -12,8 +13,8 @@ export interface Analysis {
   today: CalendarDate;
 }
 
-export function analyzeLines(lines: readonly OcrLine[], context: ScanContext): Analysis {
-  const document = parseDocument(lines, context.today);
+export function analyzeRows(textRows: readonly TextRow[], context: ScanContext): Analysis {
+  const document = parseDocument(textRows, context.today);
   const locale = inferLocale(document, context);
   return {
     document,

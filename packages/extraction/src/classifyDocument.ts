@@ -1,10 +1,10 @@
 import type { ScanDraft } from '@homnay/contracts';
 
 import type { Analysis } from './analysis';
-import { countTaggedRows, isStatusBar } from './document';
+import { countLetters, countTaggedRows, isStatusBar } from './document';
 import { findPrintedDates } from './fields';
 import { getNotation } from './locale';
-import { hasRole, TOTAL_ROLES, type Price, type Role } from './prices';
+import { hasCertainRole, hasRole, TOTAL_ROLES, type Price, type Role } from './prices';
 import { scoreFeatures, sortByScore } from './ranking';
 import type { Tag } from './vocabulary';
 
@@ -14,14 +14,15 @@ const RECEIPT_WEIGHTS = {
   tillRoleCount: 1,
   receiptWordCount: 0.7,
   menuWordCount: -2,
-  isBareList: -2,
+  isPriceList: -2,
+  isBareScreen: -2,
 };
 const PAYMENT_WEIGHTS = {
   hasMoney: 1,
   hasStatusBar: 4,
   screenWordCount: 2,
   hasSignedMoney: 1.5,
-  hasCashRole: -4,
+  hasChange: -4,
   isLong: -3,
 };
 const EVENT_WEIGHTS = {
@@ -39,88 +40,114 @@ const MAX_WORD_COUNT = 3;
 const MIN_LIST_LENGTH = 5;
 const MAX_SCREEN_ROW_COUNT = 30;
 const TILL_ROLES: readonly Role[] = ['subtotal', 'tax', 'cash', 'paid', 'change', 'rounding'];
+const QUANTITY_OR_TAX_CLASS = /^1 ?x? ?\p{L}|\d[ *]?[A-JL-Z]$/u;
+
+function countWords({ document }: Analysis, tags: readonly Tag[]): number {
+  return Math.min(MAX_WORD_COUNT, countTaggedRows(document.rows, tags));
+}
+
+function countTillRoles(prices: readonly Price[]): number {
+  return TILL_ROLES.filter(role => prices.some(price => hasCertainRole(price, [role]))).length;
+}
 
 function hasCurrency({ number, role }: Price): boolean {
   return number.currencies.length > 0 && role !== 'informational';
 }
 
-/** True for a price that has a label or stands apart, as opposed to one inside a sentence. */
-function isStatedPrice(price: Price): boolean {
-  if (price.isRoleCertain) return !hasRole(price, ['informational', 'quantity', 'discount']);
-  return hasCurrency(price) && price.row.cells.some(({ start }) => start === price.number.start);
+function isLabelled(price: Price): boolean {
+  return price.isRoleCertain && !hasRole(price, ['informational', 'quantity', 'discount']);
 }
 
-/** Formatted numbers at the ends of rows, as in a column of prices. */
-function countColumnPrices(prices: readonly Price[]): number {
-  return prices.filter(
+/** True for prices that are labelled or stand apart, as opposed to one inside a sentence. */
+function hasMoney(prices: readonly Price[]): boolean {
+  const startsCell = ({ row, number }: Price): boolean =>
+    row.cells.some(
+      ({ start }) =>
+        start <= number.start && countLetters(row.text.slice(start, number.start)) === 0
+    );
+  const column = prices.filter(
     ({ row, number }) =>
       getNotation(number.literal) !== 'plain' && !/\p{Ll}/u.test(row.text.slice(number.end))
-  ).length;
-}
-
-/** A till adds quantities or tax classes to its rows, and a menu does not. */
-function isPlainList(prices: readonly Price[]): boolean {
-  const tillRowCount = prices.filter(({ row }) =>
-    /^1 ?x? ?\p{L}|\d[ *]?[A-JL-Z]$/u.test(row.text)
-  ).length;
-  return prices.length >= MIN_LIST_LENGTH && tillRowCount < 2;
-}
-
-export function classifyDocument(analysis: Analysis): ScanDraft['kind'] {
-  const {
-    document: { rows },
-    prices,
-    today,
-  } = analysis;
-  const dates = findPrintedDates(analysis);
-  const countWords = (...tags: Tag[]): number =>
-    Math.min(MAX_WORD_COUNT, countTaggedRows(rows, tags));
-  const hasCertainRole = (...roles: readonly Role[]): boolean =>
-    prices.some(price => price.isRoleCertain && hasRole(price, roles));
-  const hasMoney = prices.some(isStatedPrice) || countColumnPrices(prices) >= 2;
-  const hasTotal = hasCertainRole(...TOTAL_ROLES);
-  const tillRoleCount = TILL_ROLES.filter(role => hasCertainRole(role)).length;
-  const receiptWordCount = countWords('receiptTitle', 'reference', 'itemHeading', 'quantity');
-  const eventWordCount = countWords('event');
-  const screenWordCount = countWords('paymentScreen', 'sent', 'received');
-  const isUpcoming = dates.some(
-    date => !date.hasOtherLabel && (date.localReading?.date ?? '') > today
   );
-  const isSettled = hasTotal || tillRoleCount > 0;
+  return (
+    column.length >= 2 ||
+    prices.some(price => isLabelled(price) || (hasCurrency(price) && startsCell(price)))
+  );
+}
 
-  const receiptScore = scoreFeatures(RECEIPT_WEIGHTS, {
-    hasMoney,
+function scoreReceipt(analysis: Analysis): number {
+  const { document, prices } = analysis;
+  const hasTotal = prices.some(price => hasCertainRole(price, TOTAL_ROLES));
+  const tillRoleCount = countTillRoles(prices);
+  const isSettled = hasTotal || tillRoleCount > 0;
+  const wordCount = countWords(analysis, ['receiptTitle', 'reference', 'itemHeading', 'quantity']);
+  const isFromTill =
+    isSettled ||
+    wordCount + findPrintedDates(analysis).length > 0 ||
+    prices.filter(({ row }) => QUANTITY_OR_TAX_CLASS.test(row.text)).length >= 2;
+  return scoreFeatures(RECEIPT_WEIGHTS, {
+    hasMoney: hasMoney(prices),
     hasTotal,
     tillRoleCount,
-    receiptWordCount: prices.length > 0 || countWords('receiptTitle') > 0 ? receiptWordCount : 0,
-    menuWordCount: isSettled ? 0 : countWords('menu'),
-    isBareList: !isSettled && dates.length + receiptWordCount === 0 && isPlainList(prices),
+    receiptWordCount: prices.length + countWords(analysis, ['receiptTitle']) > 0 ? wordCount : 0,
+    menuWordCount: isSettled ? 0 : countWords(analysis, ['menu']),
+    isPriceList: !isFromTill && prices.length >= MIN_LIST_LENGTH,
+    isBareScreen: !isFromTill && document.rows.some(isStatusBar),
   });
-  const paymentScore = scoreFeatures(PAYMENT_WEIGHTS, {
-    hasMoney,
-    hasStatusBar: rows.some(isStatusBar),
+}
+
+function scorePayment(analysis: Analysis): number {
+  const { document, prices } = analysis;
+  const screenWordCount = countWords(analysis, ['paymentScreen', 'sent', 'received', 'failure']);
+  const hasSignedMoney = prices.some(
+    price => hasCurrency(price) && price.number.sign !== null && price.role !== 'discount'
+  );
+  // A chat or a product page has a status bar and a price too.
+  const isTransaction =
+    screenWordCount + findPrintedDates(analysis).length > 0 ||
+    hasSignedMoney ||
+    prices.some(isLabelled);
+  if (!isTransaction || !(hasMoney(prices) || prices.some(hasCurrency))) return 0;
+  return scoreFeatures(PAYMENT_WEIGHTS, {
+    hasMoney: hasMoney(prices),
+    hasStatusBar: document.rows.some(isStatusBar),
     screenWordCount,
-    hasSignedMoney: prices.some(
-      ({ number, role }) =>
-        number.sign !== null && number.currencies.length > 0 && role !== 'discount'
-    ),
-    hasCashRole: hasCertainRole('change'),
-    isLong: rows.length > MAX_SCREEN_ROW_COUNT,
+    hasSignedMoney,
+    hasChange: prices.some(price => hasCertainRole(price, ['change'])),
+    isLong: document.rows.length > MAX_SCREEN_ROW_COUNT,
   });
-  const eventScore = scoreFeatures(EVENT_WEIGHTS, {
+}
+
+function scoreEvent(analysis: Analysis): number {
+  const { document, prices, today } = analysis;
+  const dates = findPrintedDates(analysis);
+  if (dates.length === 0) return 0;
+  const eventWordCount = countWords(analysis, ['event']);
+  const isUpcoming = dates.some(
+    ({ hasOtherLabel, hasYear, localReading }) =>
+      !hasOtherLabel &&
+      ((localReading?.date ?? '') > today || (!hasYear && eventWordCount > 0 && !hasMoney(prices)))
+  );
+  return scoreFeatures(EVENT_WEIGHTS, {
     eventWordCount,
     isUpcoming,
     isUpcomingEvent: isUpcoming && eventWordCount > 0,
-    hasTime: rows.some(row => row.times.length > 0),
-    isPastPurchase: hasMoney && !isUpcoming,
-    tillRoleCount,
+    hasTime: document.rows.some(row => row.times.length > 0),
+    isPastPurchase: hasMoney(prices) && !isUpcoming,
+    tillRoleCount: countTillRoles(prices),
   });
+}
 
+export function classifyDocument(analysis: Analysis): ScanDraft['kind'] {
   const [best] = sortByScore([
     { kind: 'text', score: TEXT_SCORE },
-    { kind: 'receipt', score: receiptScore },
-    { kind: 'payment', score: hasMoney || prices.some(hasCurrency) ? paymentScore : 0 },
-    { kind: 'event', score: dates.length > 0 ? eventScore : 0 },
+    { kind: 'receipt', score: scoreReceipt(analysis) },
+    // A payment that failed moved no money.
+    {
+      kind: countWords(analysis, ['failure']) > 0 ? 'text' : 'payment',
+      score: scorePayment(analysis),
+    },
+    { kind: 'event', score: scoreEvent(analysis) },
   ] as const);
   return best?.kind ?? 'text';
 }

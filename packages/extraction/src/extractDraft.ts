@@ -1,7 +1,8 @@
 import type { EventDraft, OcrResult, ScanContext, ScanDraft, TextDraft } from '@homnay/contracts';
 
-import { analyzeLines, type Analysis } from './analysis';
+import { analyzeRows, type Analysis } from './analysis';
 import { classifyDocument } from './classifyDocument';
+import { buildTextRows } from './document';
 import { extractDates, extractEventTitle, extractStartTime } from './fields';
 import { getBoxes } from './layout';
 import { buildTransactionDraft } from './transactionDraft';
@@ -24,10 +25,11 @@ export function extractDraft(
   { image, lines, defects }: OcrResult,
   context: ScanContext
 ): ScanDraft {
-  const analysis = analyzeLines(lines, context);
-  const rows = analysis.document.rows.map(row => ({ value: row.text, boxes: getBoxes(row) }));
+  const textRows = buildTextRows(lines);
+  const rows = textRows.map(row => ({ value: row.text, boxes: getBoxes(row) }));
   const textDraft: TextDraft = { kind: 'text', image, defects, rows };
 
+  const analysis = analyzeRows(textRows, context);
   const kind = classifyDocument(analysis);
   if (kind === 'text') return textDraft;
   if (kind === 'event') return buildEventDraft(textDraft, analysis);

@@ -101,9 +101,11 @@ export function findAmounts(text: string): AmountMatch[] {
 function selectReading(number: SignedNumber, currency: CurrencyCode): Decimal | undefined {
   const [groupedReading, decimalReading] = number.readings;
   if (decimalReading === undefined || isWholeUnitCurrency(currency)) return groupedReading;
-  const decimalSeparator = DECIMAL_COMMA_CURRENCIES.has(currency) ? ',' : '.';
-  if (!number.literal.includes(decimalSeparator)) return groupedReading;
-  return getCurrencyExponent(currency) >= 3 ? decimalReading : undefined;
+  const hasDecimalSeparator = number.literal.includes(
+    DECIMAL_COMMA_CURRENCIES.has(currency) ? ',' : '.'
+  );
+  if (getCurrencyExponent(currency) < 3) return hasDecimalSeparator ? undefined : groupedReading;
+  return hasDecimalSeparator || number.literal.includes('.') ? decimalReading : undefined;
 }
 
 /** Converts a result of `findAmounts` to signed minor units of `currency`. */

@@ -55,7 +55,7 @@ const MONTH = String.raw`(?<!\p{L})(\p{Ll}{3,12})(?!\p{L})`;
 const YEAR = String.raw`((?:19|20|25)\d\d)`;
 const SHORT_YEAR = String.raw`(\d\d)(?![.,:]\d|h| ?[ap]m\b)`;
 const SEPARATOR = ' ?[./-] ?';
-const GAP = String.raw`(?: (?:of|del?) |[ .,/'-]{0,3})`;
+const GAP = String.raw`(?:\.? (?:of|del?) |[ .,/'-]{0,3})`;
 const VIETNAMESE_MONTH = String.raw`(?:ng[aà]y *)?${NUMBER},? ?(?:th[aá]ng|thg|th) *${NUMBER}`;
 
 function createFormat(source: string, orders: readonly DateOrder[], yearOffset = 0): DateFormat {
@@ -75,7 +75,7 @@ const FORMATS = [
   createFormat(`${DAY}${GAP}${MONTH}${GAP}${YEAR}`, ['dmy']),
   createFormat(String.raw`${MONTH}${GAP}${DAY}(?!\d)${GAP}${YEAR}`, ['mdy']),
   createFormat(`${YEAR}${GAP}${MONTH}${GAP}${NUMBER}`, ['ymd']),
-  ...['/', '-', '[.]'].map(separator =>
+  ...['/', '-', '[.] ?'].map(separator =>
     createFormat(
       String.raw`(?<!\d-)${NUMBER}${separator}${NUMBER}${separator}(\d\d)(?!${separator}\d+(?![\d:]))`,
       ['dmy', 'mdy', 'ymd']

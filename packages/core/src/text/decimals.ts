@@ -52,13 +52,12 @@ export function parseDecimalInput(
   const readings = parseNumberLiteral(input.replace(/^[+-] */, '')).map(reading =>
     input.startsWith('-') && reading !== '0' ? `-${reading}` : reading
   );
-  if (readings.length === 0) return { isValid: false, error: 'invalid' };
-
   const { min = -Infinity, max = Infinity } = expectedRange ?? {};
-  const [value, otherValue] = readings.filter(
-    reading => readings.length === 1 || (Number(reading) >= min && Number(reading) <= max)
+  const [value = readings[0], otherValue] = readings.filter(
+    reading => Number(reading) >= min && Number(reading) <= max
   );
-  return value !== undefined && otherValue === undefined
+  if (value === undefined) return { isValid: false, error: 'invalid' };
+  return otherValue === undefined
     ? { isValid: true, value }
     : { isValid: false, error: 'ambiguous' };
 }

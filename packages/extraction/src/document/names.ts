@@ -13,7 +13,6 @@ export interface Name {
 }
 
 const MIN_LETTER_COUNT = 2;
-const MAX_NAME_LENGTH = 200;
 const MIN_FREE_LABEL_LENGTH = 6;
 
 const LEADING_DECORATION = /^[^\p{L}\d]*/u;
@@ -23,7 +22,7 @@ const TRAILING_DECORATION = /[^\p{L}\d).!]*$/u;
 
 /** Trims decoration and numbers from `span`. The result is empty if no name remains. */
 export function readName(row: Row, span: TextSpan = getRowSpan(row)): Name[] {
-  const rawText = getText(row, span).slice(0, MAX_NAME_LENGTH);
+  const rawText = getText(row, span);
   const offset = LEADING_DECORATION.exec(rawText)?.[0].length ?? 0;
   const { length } = rawText
     .slice(offset)

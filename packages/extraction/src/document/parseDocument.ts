@@ -1,16 +1,17 @@
 import type { CalendarDate, OcrLine } from '@homnay/contracts';
 import { findAmounts, findDates, findTimes, getMatchSpan, type TextSpan } from '@homnay/core';
 
-import { getTextHeight, groupLines, joinLines, type TextRow } from '../layout';
-import { getMedian } from '../ranking';
+import { getTextHeight, groupLines, joinLines, truncateRow, type TextRow } from '../layout';
+import { getMedian, sumValues } from '../ranking';
 import { maskCardNumbers } from './cardNumbers';
-import { eraseSpans, repairAmounts, repairDates } from './repairs';
+import { eraseSpans, repairAmounts, repairDates, repairTimes } from './repairs';
 import type { Document, Row } from './row';
 import { findTerms, type Term } from './terms';
 
-// These bound the running time. They exceed what a receipt of the most items that we store needs.
-const MAX_LINE_COUNT = 2500;
-const MAX_PARSED_ROW_LENGTH = 200;
+// These bound the running time. A printed row is shorter, and so is all but the longest receipt.
+const MAX_LINE_COUNT = 2000;
+const MAX_ROW_LENGTH = 200;
+const MAX_DOCUMENT_LENGTH = 16_000;
 
 // In an item row, `2 150.00` is a quantity and a price, unless the next price is grouped alike.
 const SPACE_AFTER_QUANTITY = /(?<=(?<![\d.,])\d\d?) (?=\d{3}(?:\.\d\d|,\d\d \d+,))/g;
@@ -30,27 +31,39 @@ function parseValues(
   today: CalendarDate
 ): Pick<Row, 'dates' | 'times' | 'numbers'> {
   const dates = findDates(repairDates(row.text), today);
-  const times = findTimes(eraseSpans(row.text, dates));
+  const times = findTimes(repairTimes(eraseSpans(row.text, dates)));
   const erasedSpans = [...dates, ...times, ...findNumberBreaks(row, terms)];
   return { dates, times, numbers: findAmounts(repairAmounts(eraseSpans(row.text, erasedSpans))) };
 }
 
-/** Orders `lines` into rows, and finds the terms, dates, times and numbers in each. */
-export function parseDocument(lines: readonly OcrLine[], today: CalendarDate): Document {
-  const textRows = groupLines(lines.slice(0, MAX_LINE_COUNT))
+/** Orders `lines` into printed rows, and masks the card numbers in them. */
+export function buildTextRows(lines: readonly OcrLine[]): TextRow[] {
+  return groupLines(lines.slice(0, MAX_LINE_COUNT))
     .map(joinLines)
     .filter(({ text }) => text !== '')
     .map(row => ({ ...row, text: maskCardNumbers(row.text) }));
-  const texts = textRows.map(({ text }) => text.slice(0, MAX_PARSED_ROW_LENGTH));
-  const { termsByRow, languageScores } = findTerms(texts);
-  const rows = textRows.map((row, index): Row => {
+}
+
+/** Of an overlong text, keeps the start, which names the merchant, and the end with the total. */
+function limitRows(textRows: readonly TextRow[]): TextRow[] {
+  const rows = textRows.map(row => truncateRow(row, MAX_ROW_LENGTH));
+  let lengthAbove = 0;
+  let lengthBelow = sumValues(rows.map(({ text }) => text.length));
+  return rows.filter(({ text }) => {
+    lengthBelow -= text.length;
+    const isNearAnEnd = Math.min(lengthAbove, lengthBelow) <= MAX_DOCUMENT_LENGTH / 2;
+    lengthAbove += text.length;
+    return isNearAnEnd;
+  });
+}
+
+/** Finds the terms, dates, times and numbers in each row. */
+export function parseDocument(textRows: readonly TextRow[], today: CalendarDate): Document {
+  const limitedRows = limitRows(textRows);
+  const { termsByRow, languageScores } = findTerms(limitedRows.map(({ text }) => text));
+  const rows = limitedRows.map((row, index): Row => {
     const terms = termsByRow[index] ?? [];
-    return {
-      ...row,
-      index,
-      terms,
-      ...parseValues({ ...row, text: texts[index] ?? '' }, terms, today),
-    };
+    return { ...row, index, terms, ...parseValues(row, terms, today) };
   });
   return { rows, languageScores, textHeight: getMedian(rows.map(row => getTextHeight(row))) };
 }

@@ -31,10 +31,15 @@ const LOOKALIKES: Partial<Record<string, string>> = { 0: 'o', l: 'i', ß: 'b' };
 const SIMILAR_LETTERS = ['hmn', 'fit', 'aceos', 'be', 'cg', 'uv', '1i', '5s', '6o'];
 const WORD_PATTERN = /\p{Script=Han}|\p{Lu}?\p{Ll}+|\p{Lu}+(?!\p{Ll})|\d+|\p{L}/gu;
 
+function readLetter(character: string): string {
+  const letter = character <= 'z' ? character.toLowerCase() : foldText(character);
+  return LOOKALIKES[letter] ?? letter;
+}
+
 function splitGlyphs(text: string): Glyph[] {
   return [...text.matchAll(WORD_PATTERN)].flatMap(match =>
-    Array.from(foldText(match[0]), (letter, offset) => ({
-      letter: LOOKALIKES[letter] ?? letter,
+    Array.from(match[0], (character, offset) => ({
+      letter: readLetter(character),
       index: match.index + offset,
       isWordStart: offset === 0,
     }))
@@ -66,10 +71,6 @@ function buildTrie<Key>(entries: Iterable<readonly [Key, PhraseList]>): TrieNode
   return root;
 }
 
-function areSimilar(first: string, second: string): boolean {
-  return SIMILAR_LETTERS.some(letters => letters.includes(first) && letters.includes(second));
-}
-
 function isDelimited(
   { start, end, skeleton, isExact }: PhraseMatch<unknown>,
   startsWord: boolean,
@@ -85,7 +86,8 @@ function isDelimited(
 function matchAt<Key>(
   root: TrieNode<Key>,
   glyphs: readonly Glyph[],
-  start: number
+  start: number,
+  isFuzzy: boolean
 ): PhraseMatch<Key>[] {
   const matches: PhraseMatch<Key>[] = [];
   const first = glyphs[start];
@@ -94,35 +96,43 @@ function matchAt<Key>(
   function visitNode(node: TrieNode<Key>, position: number, minLength: number): void {
     const { keys, skeleton, children } = node;
     const isExact = minLength === 0;
-    const last = glyphs[position - 1];
     const next = glyphs[position];
-    if (first && last && keys.length > 0 && skeleton.length >= minLength) {
+    const last = keys.length > 0 && skeleton.length >= minLength && glyphs[position - 1];
+    if (first && last) {
       const match = { start: first.index, end: last.index + 1, keys, skeleton, isExact };
       if (isDelimited(match, first.isWordStart, next?.isWordStart ?? true)) matches.push(match);
     }
 
     const exactChild = next && children.get(next.letter);
     if (exactChild) visitNode(exactChild, position + 1, minLength);
-    if (!isExact || !first?.isWordStart) return;
-    if (next && position > start) visitNode(node, position + 1, MIN_EDITED_LENGTH);
-    for (const [letter, child] of children) {
+    if (isFuzzy && isExact && first?.isWordStart) visitEdits(node, position);
+  }
+
+  function visitEdits(node: TrieNode<Key>, position: number): void {
+    const nextLetter = glyphs[position]?.letter;
+    const similarLetters = SIMILAR_LETTERS.filter(
+      group => nextLetter && group.includes(nextLetter)
+    ).join('');
+    if (nextLetter && position > start) visitNode(node, position + 1, MIN_EDITED_LENGTH);
+    node.children.forEach((child, letter) => {
       visitNode(child, position, MIN_EDITED_LENGTH);
-      if (!next || child === exactChild) continue;
+      if (!nextLetter || letter === nextLetter) return;
       visitNode(
         child,
         position + 1,
-        areSimilar(letter, next.letter) ? MIN_CONFUSED_LENGTH : MIN_EDITED_LENGTH
+        similarLetters.includes(letter) ? MIN_CONFUSED_LENGTH : MIN_EDITED_LENGTH
       );
-    }
+    });
   }
 
   visitNode(root, start, 0);
   return matches;
 }
 
-/** The matcher tolerates OCR errors. It returns overlapping matches too, the best first. */
+/** The matcher returns overlapping matches too, the best first. `isFuzzy` allows one wrong letter. */
 export function createPhraseMatcher<Key>(
-  entries: Iterable<readonly [Key, PhraseList]>
+  entries: Iterable<readonly [Key, PhraseList]>,
+  { isFuzzy }: { isFuzzy: boolean }
 ): (text: string) => PhraseMatch<Key>[] {
   const root = buildTrie(entries);
   const getQuality = (match: PhraseMatch<Key>): number =>
@@ -131,7 +141,7 @@ export function createPhraseMatcher<Key>(
   return text => {
     const glyphs = splitGlyphs(text);
     return glyphs
-      .flatMap((_, start) => matchAt(root, glyphs, start))
+      .flatMap((_, start) => matchAt(root, glyphs, start, isFuzzy))
       .sort((first, second) => getQuality(second) - getQuality(first));
   };
 }

@@ -45,7 +45,19 @@ const DATE_REPAIRS: readonly Repair[] = [
   [/\((?:date|day|month|year)\)/gi, () => ''],
 ];
 
+/** Gives the start of a range such as `6 - 9 PM` its period, in place of the end. */
+function keepRangeStart(range: string): string {
+  const [start = '', end = ''] = range.split(/ ?[-–] ?/);
+  return start + (parseInt(start) % 12 <= parseInt(end) % 12 ? 'pm' : 'am');
+}
+
+const TIME_REPAIRS: readonly Repair[] = [
+  [/(?<![\d:/-])(?:1[0-2]|[1-9])(?::\d\d)? ?[-–] ?\d\d?(?::\d\d)? ?pm/gi, keepRangeStart],
+];
+
 const AMOUNT_REPAIRS: readonly Repair[] = [
+  // `9.00 - 18.00`, which are opening hours
+  [/(?<![\d.,])[012]?\d\.[03]0( ?)[-–]\1[012]?\d\.[03]0(?!\d)/g, () => ''],
   // `1O.5O`, `45.OOO`
   [
     /(?<!\d)(?:\d[\dOoIlSB]*|(?<![A-Za-z]{3}|\bN)[Oo]\d*)(?:[.,][\dOoQIlSB]{2}[\dOo]?)+(?![A-Za-ce-z\d])/g,
@@ -81,6 +93,10 @@ function applyRepairs(text: string, repairs: readonly Repair[]): string {
 
 export function repairDates(text: string): string {
   return applyRepairs(text, DATE_REPAIRS);
+}
+
+export function repairTimes(text: string): string {
+  return applyRepairs(text, TIME_REPAIRS);
 }
 
 export function repairAmounts(text: string): string {

@@ -21,7 +21,8 @@ const MIN_LANGUAGE_SHARE = 0.4;
 const matchSenses = createPhraseMatcher(
   Object.entries(VOCABULARIES).flatMap(([language, vocabulary]) =>
     Object.entries(vocabulary).map(([tag, list]) => [{ language, tag } as Sense, list] as const)
-  )
+  ),
+  { isFuzzy: true }
 );
 
 /** Short phrases occur by chance. A Han character says as much as three letters. */

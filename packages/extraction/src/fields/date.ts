@@ -54,7 +54,7 @@ const WEIGHTS = {
   isImplausiblyFar: -4,
   ocrDoubt: -2,
 };
-const MAX_DATE_COUNT = 400;
+const MAX_DATE_COUNT = 200;
 const MAX_PLAUSIBLE_DAY_COUNT = 20 * 365;
 const CONFIDENCE = { minScore: 7, minMargin: 1 };
 const MIN_OCR_CONFIDENCE = 0.7;

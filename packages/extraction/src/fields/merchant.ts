@@ -26,6 +26,7 @@ const POSITION_WEIGHTS = {
   relativeHeight: 1.5,
   isAboveAddress: 1.5,
   isBeforeRegistrationNumber: 1.5,
+  isStreet: -4,
   hasValue: -4,
   isBelowHeader: -3,
 };
@@ -49,6 +50,7 @@ const MAX_RELATIVE_HEIGHT = 2;
 const MIN_WORD_LENGTH = 4;
 const MAX_NAME_WORD_COUNT = 7;
 const FULL_COVERAGE = 0.9;
+const HEADER_ROW_COUNT = 20;
 const MAX_ROW_COUNT = 150;
 const MIN_SCORE = 1.5;
 const CONFIDENCE = { minScore: 5.5, minMargin: 1.5 };
@@ -56,6 +58,7 @@ const CONFIDENCE = { minScore: 5.5, minMargin: 1.5 };
 const DOMAIN_PATTERN = /(?<=www\.)[a-z\d-]{3,40}(?=\.)|(?<![\w@-])[a-z\d-]{3,40}(?=\.com?\b)/gi;
 const STREET_NUMBER_OR_POSTAL_CODE =
   /^\W*(?:no\W*)?\d+[a-z]?[,/]|(?<![\d(#-])\d{4,5}(?![\d)-])|,.*,/i;
+const STREET_ABOVE_POSTAL_CODE = /\p{L}[., ]+\d{1,3}[a-z]?\n(?:[A-Z]-)?\d{4,5} \p{L}+$/u;
 const REGISTRATION_NUMBER = /^\W*[A-Z]{0,3}\d{5,12}(?: ?- ?[A-Z]|\))/;
 
 function isAddress({ row, span, text }: Name): boolean {
@@ -106,8 +109,11 @@ function scorePosition(
   prices: readonly Price[]
 ): number {
   const textRowsAbove = rows
-    .slice(0, row.index)
-    .filter(({ text }) => countLetters(text) >= MIN_WORD_LENGTH);
+    .slice(0, Math.min(row.index, HEADER_ROW_COUNT))
+    .filter(
+      above =>
+        countLetters(above.text) >= MIN_WORD_LENGTH && !hasTag(above, ['receiptTitle', 'greeting'])
+    );
   const rowsBelow = rows.slice(row.index + 1, row.index + 3);
   const hasValue =
     row.dates.length > 0 || row.times.length > 0 || prices.some(price => price.row === row);
@@ -118,6 +124,7 @@ function scorePosition(
     isBeforeRegistrationNumber: REGISTRATION_NUMBER.test(
       row.text.slice(span.end) + (rowsBelow[0]?.text ?? '')
     ),
+    isStreet: STREET_ABOVE_POSTAL_CODE.test(`${row.text}\n${rowsBelow[0]?.text ?? ''}`),
     hasValue: source === 'cell' && hasValue,
     isBelowHeader:
       source === 'cell' && row.index >= ((prices[1] ?? prices[0])?.row.index ?? Infinity),
@@ -168,7 +175,7 @@ export function extractMerchant(
   const sources: [Source, Name[]][] = [
     ['label', findLabelledNames(rows, ['seller'])],
     ['cell', rows.flatMap(readCellNames)],
-    ['domain', rows.flatMap(findDomainNames)],
+    ['domain', rows.filter(({ words }) => words.length <= 2).flatMap(findDomainNames)],
   ];
   const candidates = sources.flatMap(([source, names]) =>
     names.map(name => ({

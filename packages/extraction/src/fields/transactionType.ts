@@ -33,7 +33,10 @@ export function extractTransactionType(
   isScreenshot: boolean
 ): DraftField<TransactionType> {
   const refundRow = rows.find(row => isRefundHeading(row, total?.row, isScreenshot));
-  const receivedRow = rows.find(row => isScreenshot && hasTag(row, ['received']));
+  // Further down, an app announces the rewards that the user received.
+  const receivedRow = rows.find(
+    row => isScreenshot && row.index <= (total?.row.index ?? 0) + 1 && hasTag(row, ['received'])
+  );
   const score = scoreFeatures(WEIGHTS, {
     isReceipt: !isScreenshot,
     hasRefundHeading: refundRow !== undefined,

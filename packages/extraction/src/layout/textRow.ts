@@ -46,6 +46,14 @@ export function joinLines(lines: readonly OcrLine[]): TextRow {
   return { ...row, text: row.text.trimEnd() };
 }
 
+export function truncateRow({ text, words, cells }: TextRow, length: number): TextRow {
+  return {
+    text: text.slice(0, length),
+    words: words.filter(({ start }) => start < length),
+    cells: cells.filter(({ start }) => start < length),
+  };
+}
+
 export function getRowSpan(row: TextRow): TextSpan {
   return { start: 0, end: row.text.length };
 }

@@ -1,24 +1,11 @@
 import type { Box, CurrencyCode, DraftField, ScanContext } from '@homnay/contracts';
-import {
-  areSpansOverlapping,
-  findCurrencyMarkers,
-  getCurrencyExponent,
-  isWholeUnitCurrency,
-  type CurrencyMarker,
-} from '@homnay/core';
+import { areSpansOverlapping, findCurrencyMarkers, type CurrencyMarker } from '@homnay/core';
 
 import { hasTag, type Document, type Row } from '../document';
 import { getBoxes, getText } from '../layout';
-import {
-  buildField,
-  getMedian,
-  isDecisive,
-  scoreFeatures,
-  sortByScore,
-  type Scored,
-} from '../ranking';
-import { REGION_PROFILES } from '../vocabulary';
-import { detectNotation, getNotation } from './notation';
+import { buildField, isDecisive, scoreFeatures, sortByScore, type Scored } from '../ranking';
+import { REGION_PROFILES, SECOND_CURRENCIES } from '../vocabulary';
+import { createMismatchMeasure } from './notation';
 import type { ScoredRegion } from './regions';
 
 interface Marker extends Scored {
@@ -32,13 +19,12 @@ const WEIGHTS = {
   regionScore: 1,
   isBaseCurrency: 2,
   isHomeCurrency: 1,
-  contradictsNotation: -6,
+  notationMismatch: -6,
 };
 const MARKER_WEIGHTS = { isBesideAmount: 4, isOnTotalRow: 3, isInHeading: 2 };
 const REPEATED_MARKER_SCORE = 0.5;
 const MAX_REPEATED_MARKER_COUNT = 4;
-/** Some tills print `135,000.00` even in a currency without cents. */
-const MIN_WHOLE_UNIT_PRICE = 1000;
+const SECOND_CURRENCY_PENALTY = 2;
 const CONFIDENCE = { minScore: 3, minMargin: 2 };
 
 function scoreMarker(row: Row, marker: CurrencyMarker): number {
@@ -59,13 +45,15 @@ function scoreMarker(row: Row, marker: CurrencyMarker): number {
 }
 
 function findMarkers({ rows }: Document): Marker[] {
-  const markers = rows.flatMap(row =>
-    findCurrencyMarkers(row.text).map(marker => ({
-      currencies: marker.currencies,
-      boxes: getBoxes(row, marker),
-      score: scoreMarker(row, marker),
-    }))
-  );
+  const markers = rows
+    .filter(row => !hasTag(row, ['informational']))
+    .flatMap(row =>
+      findCurrencyMarkers(row.text).map(marker => ({
+        currencies: marker.currencies,
+        boxes: getBoxes(row, marker),
+        score: scoreMarker(row, marker),
+      }))
+    );
   return sortByScore(markers.filter(({ score }) => score > 0));
 }
 
@@ -75,11 +63,12 @@ function scoreMarkers([best, ...others]: readonly Marker[]): number {
   );
 }
 
-function getMedianDecimalValue({ rows }: Document): number {
-  const numbers = rows
-    .flatMap(row => row.numbers.slice(-1))
-    .filter(({ literal }) => getNotation(literal) === 'cents');
-  return getMedian(numbers.map(({ readings }) => Number(readings[0])).filter(value => value > 0));
+function scoreOrigin(currency: CurrencyCode, regions: readonly ScoredRegion[]): number {
+  const scores = regions.map(({ region, score }) => {
+    if (SECOND_CURRENCIES[region] === currency) return score - SECOND_CURRENCY_PENALTY;
+    return REGION_PROFILES[region][0] === currency ? score : 0;
+  });
+  return Math.max(0, ...scores);
 }
 
 /** Weighs signs and codes, the receipt's origin, its number format and the user's own currency. */
@@ -89,9 +78,8 @@ export function inferCurrency(
   context: ScanContext
 ): DraftField<CurrencyCode> {
   const markers = findMarkers(document);
-  const notation = detectNotation(document);
-  const hasSmallPrices =
-    notation === 'cents' && getMedianDecimalValue(document) < MIN_WHOLE_UNIT_PRICE;
+  const measureMismatch = createMismatchMeasure(document);
+  const home = regions.find(({ region }) => region === context.region);
   const currencies = new Set([
     context.baseCurrency,
     ...regions.map(({ region }) => REGION_PROFILES[region][0]),
@@ -100,17 +88,13 @@ export function inferCurrency(
 
   const candidates = [...currencies].map(currency => {
     const ownMarkers = markers.filter(marker => marker.currencies.includes(currency));
-    const ownRegions = regions.filter(({ region }) => REGION_PROFILES[region][0] === currency);
-    const hasTwoDecimals = !isWholeUnitCurrency(currency) && getCurrencyExponent(currency) === 2;
     const score = scoreFeatures(WEIGHTS, {
       markerScore: scoreMarkers(ownMarkers),
       isLikeliestForMarker: ownMarkers.some(marker => marker.currencies[0] === currency),
-      regionScore: Math.max(0, ...ownRegions.map(region => region.score)),
+      regionScore: scoreOrigin(currency, regions),
       isBaseCurrency: currency === context.baseCurrency,
-      isHomeCurrency: ownRegions.some(({ region }) => region === context.region),
-      contradictsNotation:
-        (hasSmallPrices && isWholeUnitCurrency(currency)) ||
-        (notation === 'thousands' && hasTwoDecimals ? 0.5 : 0),
+      isHomeCurrency: home !== undefined && REGION_PROFILES[home.region][0] === currency,
+      notationMismatch: measureMismatch(currency),
     });
     return { value: currency, boxes: ownMarkers[0]?.boxes ?? [], score };
   });

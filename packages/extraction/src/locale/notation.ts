@@ -1,5 +1,9 @@
+import type { CurrencyCode } from '@homnay/contracts';
+import { getCurrencyExponent, isWholeUnitCurrency } from '@homnay/core';
+
 import { hasTag, type Document, type Row } from '../document';
-import { sortByScore } from '../ranking';
+import { getMedian, sortByScore } from '../ranking';
+import { THOUSANDS_CURRENCIES } from '../vocabulary';
 
 const NOTATIONS = ['cents', 'thousands', 'plain'] as const;
 
@@ -14,9 +18,9 @@ export function getNotation(literal: string): Notation {
 /** Any number can be plain, and litres have three decimals, so rows that name a sum count most. */
 function countVotes(row: Row, notation: Notation): number {
   const number = row.numbers.at(-1);
-  if (!number || getNotation(number.literal) !== notation) return 0;
-  const isSum =
-    hasTag(row, ['amountDue', 'total', 'subtotal', 'cash']) && !hasTag(row, ['quantity']);
+  if (!number || getNotation(number.literal) !== notation || hasTag(row, ['informational']))
+    return 0;
+  const isSum = hasTag(row, ['amountDue', 'total', 'subtotal']) && !hasTag(row, ['quantity']);
   if (notation === 'plain') return isSum && number.literal.length > 1 ? 2 : 0;
   return isSum ? 3 : 1;
 }
@@ -27,4 +31,22 @@ export function detectNotation({ rows }: Document): Notation {
     score: rows.reduce((sum, row) => sum + countVotes(row, notation), 0),
   }));
   return sortByScore(candidates).find(({ score }) => score > 0)?.notation ?? 'plain';
+}
+
+/** The result measures, in [0, 1], how unlikely the document's prices are in a currency. */
+export function createMismatchMeasure(document: Document): (currency: CurrencyCode) => number {
+  const notation = detectNotation(document);
+  const values = document.rows
+    .filter(row => countVotes(row, notation) > 0)
+    .map(row => Number(row.numbers.at(-1)?.readings[0]))
+    .filter(value => value > 0);
+  // Some tills print `135,000.00` even in a currency without cents.
+  const hasSmallPrices = values.length > 0 && getMedian(values) < 1000;
+
+  return currency => {
+    if (notation === 'cents') return Number(hasSmallPrices && isWholeUnitCurrency(currency));
+    if (notation === 'plain')
+      return Number(hasSmallPrices && THOUSANDS_CURRENCIES.includes(currency));
+    return isWholeUnitCurrency(currency) || getCurrencyExponent(currency) === 3 ? 0 : 0.5;
+  };
 }

@@ -34,11 +34,9 @@ const REGIONS = Object.keys(REGION_PROFILES) as Region[];
 
 /** The finder lists a region once for each of its distinct phrases in a document. */
 function createRegionFinder(phrases: Record<string, PhraseList>): (document: Document) => string[] {
-  const matchPhrases = createPhraseMatcher(Object.entries(phrases));
+  const matchPhrases = createPhraseMatcher(Object.entries(phrases), { isFuzzy: false });
   return ({ rows }) => {
-    const matches = rows.flatMap(row =>
-      removeOverlaps(matchPhrases(row.text).filter(({ isExact }) => isExact))
-    );
+    const matches = rows.flatMap(row => removeOverlaps(matchPhrases(row.text)));
     return [...new Map(matches.map(({ skeleton, keys }) => [skeleton, keys])).values()].flat();
   };
 }

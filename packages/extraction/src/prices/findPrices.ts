@@ -27,7 +27,7 @@ interface Format {
 }
 
 /** Bounds the running time. The last prices are kept, since the total is among them. */
-const MAX_PRICE_COUNT = 1200;
+const MAX_PRICE_COUNT = 900;
 const MAX_PLAIN_DIGIT_COUNT = 7;
 /** How far a number can be from a label such as `Tel:` and still be its value. */
 const MAX_IDENTIFIER_GAP = 3;

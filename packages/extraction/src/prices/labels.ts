@@ -2,6 +2,7 @@ import { areSpansOverlapping, findCurrencyMarkers, type TextSpan } from '@homnay
 
 import { countLetters, eraseSpans, getTerms, hasTag, type Row } from '../document';
 import { getRowSpan, getText } from '../layout';
+import type { Tag } from '../vocabulary';
 import { resolveRole, type Role } from './roles';
 
 export interface Label {
@@ -12,7 +13,9 @@ export interface Label {
 
 const NO_LABEL: Label = { role: null, isRoleCertain: false };
 const MIN_CERTAIN_COVERAGE = 0.55;
+const MAX_VALUE_WORD_COUNT = 4;
 const MAX_SUGGESTION_ROW_COUNT = 5;
+const MIN_SUGGESTION_COLUMN_COUNT = 3;
 const EARLIER_FIELDS = /^.*: ?[\d.,]+ ?%?(?= \p{L}{3})/u;
 const TIP_PERCENTAGE = /\b(?:1[058]|2[0258]|30)(?:\.0+)? ?%/;
 
@@ -43,21 +46,25 @@ export function readLabel(row: Row, span: TextSpan = getRowSpan(row)): Label {
   return { role, isRoleCertain: coverage >= MIN_CERTAIN_COVERAGE };
 }
 
-/** Rows of suggested tips hold percentages and would-be totals, none of which was paid. */
-function isTipSuggestion(rows: readonly Row[], row: Row): boolean {
-  if (!TIP_PERCENTAGE.test(row.text) || hasTag(row, ['tax', 'discount'])) return false;
-  const isInList = [rows[row.index - 1], rows[row.index + 1]].some(
-    neighbor =>
-      neighbor && TIP_PERCENTAGE.test(neighbor.text) && !hasTag(neighbor, ['tax', 'discount'])
-  );
-  return rows
-    .slice(Math.max(0, row.index - MAX_SUGGESTION_ROW_COUNT), row.index + 1)
-    .some(above => hasTag(above, isInList ? ['suggestion', 'tip'] : ['suggestion']));
+function hasTipPercentage(row: Row | undefined): boolean {
+  return row !== undefined && TIP_PERCENTAGE.test(row.text) && !hasTag(row, ['tax', 'discount']);
 }
 
-function readLabelAbove(rows: readonly Row[], row: Row): Label {
+/** Rows of suggested tips hold percentages and would-be totals, none of which was paid. */
+function isTipSuggestion(rows: readonly Row[], row: Row): boolean {
+  const recentRows = rows.slice(Math.max(0, row.index - MAX_SUGGESTION_ROW_COUNT), row.index + 1);
+  const isBelow = (tag: Tag): boolean => recentRows.some(recent => hasTag(recent, [tag]));
+  const isInList = hasTipPercentage(rows[row.index - 1]) || hasTipPercentage(rows[row.index + 1]);
+  const isInTable =
+    row.numbers.length >= MIN_SUGGESTION_COLUMN_COUNT && recentRows.some(hasTipPercentage);
+  if (!hasTipPercentage(row)) return isInTable && isBelow('suggestion');
+  return isBelow('suggestion') || (isInList && isBelow('tip'));
+}
+
+function readLabelAbove(rows: readonly Row[], row: Row, leadingSpan: TextSpan): Label {
   const rowAbove = rows[row.index - 1];
-  const isAlone = countOtherLetters(row, getRowSpan(row), row.numbers) <= 1;
+  const isAlone =
+    row.words.length <= MAX_VALUE_WORD_COUNT && countOtherLetters(row, leadingSpan, []) <= 1;
   return isAlone && rowAbove?.numbers.length === 0 && !hasTag(rowAbove, ['itemHeading'])
     ? readLabel(rowAbove)
     : NO_LABEL;
@@ -85,7 +92,9 @@ export function findLabel(
   const lastCell = row.cells.find(cell => lastTerm && areSpansOverlapping(cell, lastTerm));
   const otherLabels = [
     readLabel(row, { ...span, start: Math.max(start, lastCell?.start ?? 0) }),
-    ...(isOnlyAmount && label.role === null ? [readLabel(row), readLabelAbove(rows, row)] : []),
+    ...(isOnlyAmount && label.role === null
+      ? [readLabel(row), readLabelAbove(rows, row, leadingSpan)]
+      : []),
   ];
   return otherLabels.find(({ isRoleCertain }) => isRoleCertain) ?? label;
 }

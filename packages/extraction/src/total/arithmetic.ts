@@ -21,10 +21,11 @@ export interface Settlement {
   tenderedValue: number;
   changeValue: number;
   value: number;
+  isPrinted: boolean;
 }
 
 const BASE_ROLES: readonly Role[] = [...TOTAL_ROLES, 'subtotal', 'amount', 'paid'];
-const MAX_BASE_COUNT = 20;
+const MAX_BASE_COUNT = 12;
 const MAX_ADJUSTMENT_COUNT = 6;
 const MAX_ADJUSTMENT_DISTANCE = 8;
 
@@ -82,6 +83,7 @@ function isRound(value: number): boolean {
 
 export function findSettlements(column: readonly Price[]): Settlement[] {
   const nonZeroColumn = column.filter(price => price.value > 0 || price.role === 'change');
+  const printedValues = new Set(column.map(({ value }) => value));
   return nonZeroColumn.flatMap((change, index) => {
     const [tendered, ...earlier] = nonZeroColumn.slice(Math.max(0, index - 3), index).reverse();
     if (!tendered) return [];
@@ -95,11 +97,13 @@ export function findSettlements(column: readonly Price[]): Settlement[] {
 
     const payments = [tendered, ...earlier].filter(price => hasRole(price, PAYMENT_ROLES));
     const splitPaymentValue = sumValues([...new Set(payments.map(({ value }) => value))]);
-    const isSplit = column.some(({ value }) => value === splitPaymentValue - change.value);
+    const isSplit = printedValues.has(splitPaymentValue - change.value);
     const tenderedValue =
       isSplit && payments.length > 1 ? splitPaymentValue : (payments[0] ?? tendered).value;
     const value = tenderedValue - change.value;
-    return value > 0 ? [{ tenderedValue, changeValue: change.value, value }] : [];
+    return value > 0
+      ? [{ tenderedValue, changeValue: change.value, value, isPrinted: printedValues.has(value) }]
+      : [];
   });
 }
 

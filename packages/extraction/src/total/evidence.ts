@@ -65,7 +65,7 @@ export function collectEvidence(input: TotalInput): Evidence {
   const printedTotals = column
     .filter(price => hasRole(price, TOTAL_ROLES))
     .slice(0, MAX_SUMMARY_ROW_COUNT);
-  const settlements = findSettlements(column);
+  const settlements = findSettlements(column).slice(-MAX_SUMMARY_ROW_COUNT);
   const knownValues = new Set([...prices, ...settlements].map(({ value }) => value));
   const isRelevant = ({ value, adjustments }: AdjustedSum): boolean =>
     knownValues.has(value) ||

@@ -34,7 +34,8 @@ const ROLE_SCORES: Record<Role, number> = {
   subtotal: 1,
   cash: 1,
   quantity: -1,
-  rounding: -1,
+  // Some tills label the rounded total this way.
+  rounding: 0.5,
   fee: -1,
   tip: -2,
   tax: -2,
@@ -70,6 +71,7 @@ const CONTEXT_WEIGHTS = {
   isAdjustedFurther: -6,
   isAboveFinalTotal: -2,
   isOverpayment: -4,
+  contradictsChange: -2,
   isUnprinted: -1,
 };
 
@@ -172,6 +174,7 @@ function scoreContext(
   const cashValues = new Set(
     cashSettlements.flatMap(({ tenderedValue, changeValue }) => [tenderedValue, changeValue])
   );
+  const printedSettlements = cashSettlements.filter(({ isPrinted }) => isPrinted);
   const labelledPrices = ownPrices.filter(({ role, isLastInRow }) => role !== null && isLastInRow);
   const isGreater = (amount: number): boolean => amount > value && !cashValues.has(amount);
   return scoreFeatures(CONTEXT_WEIGHTS, {
@@ -188,6 +191,9 @@ function scoreContext(
       labelledPrices.length > 0 &&
       labelledPrices.every(price => isAboveFinalTotal(price, evidence)),
     isOverpayment: cashSettlements.some(({ tenderedValue }) => tenderedValue === value),
+    contradictsChange:
+      printedSettlements.length > 0 &&
+      printedSettlements.every(settlement => settlement.value !== value),
     isUnprinted: ownPrices.length === 0,
   });
 }

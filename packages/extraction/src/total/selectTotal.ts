@@ -2,7 +2,14 @@ import type { Candidate, DraftField } from '@homnay/contracts';
 
 import { hasTag } from '../document';
 import { getConfidence, getRowSpan } from '../layout';
-import { hasRole, PAYMENT_ROLES, toCandidate, TOTAL_ROLES, type Role } from '../prices';
+import {
+  hasCertainRole,
+  hasRole,
+  PAYMENT_ROLES,
+  toCandidate,
+  TOTAL_ROLES,
+  type Role,
+} from '../prices';
 import { buildField, isDecisive, listAlternatives } from '../ranking';
 import type { TotalInput } from './evidence';
 import { rankTotals, type TotalCandidate } from './rankTotals';
@@ -31,9 +38,10 @@ const UNCONFIRMED_CONFIDENCE = { minScore: 3.2, minMargin: 3 };
 const MIN_LEGIBLE_OCR_CONFIDENCE = 0.85;
 
 /** OCR returns nothing or noise for a label in a script that it cannot read. */
-function hasIllegibleLabel({ price }: TotalCandidate, { items }: TotalInput): boolean {
+function hasIllegibleLabel({ price }: TotalCandidate, { items, prices }: TotalInput): boolean {
   if (price?.role !== null) return false;
-  const label = items.find(item => item.price.row === price.row)?.name ?? price.row.text;
+  const item = prices.length > 1 ? items.find(other => other.price.row === price.row) : undefined;
+  const label = item?.name ?? price.row.text.slice(0, price.number.start);
   return (
     !/\p{Script=Latin}{2}/u.test(label) ||
     getConfidence(price.row, getRowSpan(price.row)) < MIN_LEGIBLE_OCR_CONFIDENCE
@@ -75,11 +83,17 @@ function isConfident(ranked: readonly TotalCandidate[], { prices, items }: Total
 }
 
 function isSupported(best: TotalCandidate, input: TotalInput): boolean {
+  const isLabelled =
+    best.price !== undefined && hasCertainRole(best.price, [...TOTAL_ROLES, 'amount', 'paid']);
   const isOnlyValue = input.prices.every(
     ({ value, role }) => [0, best.value].includes(value) || role === 'informational'
   );
   return (
-    best.score >= MIN_SCORE || isOnlyValue || input.isScreenshot || hasIllegibleLabel(best, input)
+    best.score >= MIN_SCORE ||
+    isLabelled ||
+    isOnlyValue ||
+    input.isScreenshot ||
+    hasIllegibleLabel(best, input)
   );
 }
 

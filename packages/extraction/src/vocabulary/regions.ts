@@ -85,6 +85,19 @@ export const REGION_PROFILES = {
 
 export type Region = keyof typeof REGION_PROFILES;
 
+/** Former and unofficial currencies. */
+export const SECOND_CURRENCIES: Partial<Record<Region, CurrencyCode>> = { HR: 'HRK', KH: 'USD' };
+
+/** Currencies in which nothing costs less than a thousand. */
+export const THOUSANDS_CURRENCIES: readonly CurrencyCode[] = [
+  'COP',
+  'IDR',
+  'KHR',
+  'KRW',
+  'LAK',
+  'VND',
+];
+
 /** Places, taxes, registers and payment systems that are particular to a region. */
 export const REGION_NAMES: Record<Region, PhraseList> = {
   US: `sales tax, state tax, usa, new york, los angeles, san francisco, chicago, seattle, boston,

@@ -50,6 +50,7 @@ type DocumentTag =
   | 'paymentScreen'
   | 'sent'
   | 'received'
+  | 'failure'
   | 'refund'
   | 'event'
   | 'eventTitle' // The event's title follows.

@@ -120,5 +120,5 @@ export const WHOLE_UNIT_CURRENCIES = new Set(
 /** Currencies whose users mostly write a decimal comma. */
 export const DECIMAL_COMMA_CURRENCIES = new Set(
   splitPhrases(`ARS, AZN, BAM, BGN, BOB, BRL, BYN, CRC, CZK, DKK, DZD, EUR, GEL, HRK, MAD, MDL, MKD,
-    NOK, PLN, RON, RSD, RUB, SEK, TRY, UAH, UYU, VES`)
+    NOK, PLN, RON, RSD, RUB, SEK, TND, TRY, UAH, UYU, VES`)
 );
