@@ -1,7 +1,7 @@
 import type { CurrencyCode } from '@homnay/contracts';
 import { parseAmountInput, type ParseResult } from '@homnay/core';
 import type { TFunction } from 'i18next';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 /** Minor units, or the message for the field. */
 export type AmountResult = ParseResult<number, string>;
@@ -28,7 +28,6 @@ export function parseBalanceField(
 }
 
 /** Fails a form schema's transform with `message` beside the field `name`. */
-export function rejectField(context: z.RefinementCtx, name: string, message: string): never {
+export function rejectField(context: z.RefinementCtx, name: string, message: string): void {
   context.addIssue({ code: 'custom', path: [name], message });
-  return z.NEVER;
 }

@@ -39,8 +39,10 @@ export function createWalletFormSchema(
     .extend({ name: createNameSchema(t, nameRules), openingBalance: z.string() })
     .transform(({ openingBalance, ...values }, context) => {
       const balance = parseBalanceField(t, openingBalance, values.currency);
-      if (!balance.isValid) return rejectField(context, 'openingBalance', balance.error);
-      return { ...values, openingBalanceMinor: balance.value };
+      if (balance.isValid) return { ...values, openingBalanceMinor: balance.value };
+      rejectField(context, 'openingBalance', balance.error);
+      // eslint-disable-next-line @typescript-eslint/no-unsafe-never -- Zod discards the result after an issue.
+      return z.NEVER;
     });
 }
 
@@ -63,8 +65,8 @@ export function createBudgetFormSchema(
       const limit = parseAmountField(t, limitText, currency);
       if (!limit.isValid) rejectField(context, 'limit', limit.error);
       if (!categoryId) rejectField(context, 'categoryId', t('common.validation.required'));
-      return limit.isValid && categoryId
-        ? { categoryId, limitMinor: limit.value, currency }
-        : z.NEVER;
+      if (limit.isValid && categoryId) return { categoryId, limitMinor: limit.value, currency };
+      // eslint-disable-next-line @typescript-eslint/no-unsafe-never -- Zod discards the result after an issue.
+      return z.NEVER;
     });
 }

@@ -66,9 +66,15 @@ export function createRateSchema(
     .object({ mode: z.enum(RATE_MODES), rate: z.string(), charged: z.string() })
     .transform(({ mode, ...texts }, context) => {
       const rate = (mode === 'rate' ? parseRate : parseCharge)(t, texts[mode], conversion);
-      if (!rate.isValid) return rejectField(context, mode, rate.error);
-      const quote = { currency, baseCurrency, rateToBase: rate.value, isRateEstimated: false };
-      if (isConvertible(amountMinor ?? 0, quote)) return quote;
-      return rejectField(context, mode, t('finance.rate.errors.tooLarge'));
+      const quote = rate.isValid && {
+        currency,
+        baseCurrency,
+        rateToBase: rate.value,
+        isRateEstimated: false,
+      };
+      if (quote && isConvertible(amountMinor ?? 0, quote)) return quote;
+      rejectField(context, mode, rate.isValid ? t('finance.rate.errors.tooLarge') : rate.error);
+      // eslint-disable-next-line @typescript-eslint/no-unsafe-never -- Zod discards the result after an issue.
+      return z.NEVER;
     });
 }

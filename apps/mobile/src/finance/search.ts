@@ -27,8 +27,10 @@ interface SearchTerm {
 
 async function parseTerms(db: DatabaseReader, t: TFunction, text: string): Promise<SearchTerm[]> {
   const categories = await listCategories(db);
-  const words = new Set(foldText(text).match(/\S+/g));
-  return [...words].slice(0, MAX_TERM_COUNT).map(word => ({
+  const words = [...new Set(foldText(text).match(/\S+/g))];
+  // The longest word is likely the rarest, and SQLite stops at a row's first failed condition.
+  words.sort((left, right) => right.length - left.length);
+  return words.slice(0, MAX_TERM_COUNT).map(word => ({
     word,
     categoryIds: categories
       .filter(category => foldText(getCategoryName(t, category)).includes(word))

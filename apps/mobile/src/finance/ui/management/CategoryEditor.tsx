@@ -8,7 +8,6 @@ import { EditorScreen, FormTextField, useField, useValidatedForm } from '../../.
 import { useSession } from '../../../state';
 import { getCategoryName } from '../../categories';
 import { createCategoryFormSchema, type CategoryFormValues } from '../../managementForms';
-import { deleteParentRecord } from '../../removal';
 import { useCategoryOptions } from '../fields';
 import { useWriteMutation } from '../useWriteMutation';
 import { IconPicker } from './IconPicker';
@@ -70,9 +69,7 @@ export function CategoryEditor({
             record={{ entity: 'category', id: category.id }}
             name={currentName}
             options={options}
-            onRemove={(record, targetId) =>
-              mutate(() => deleteParentRecord(store, record, targetId))
-            }
+            onRemove={mutate}
           />
         )
       }

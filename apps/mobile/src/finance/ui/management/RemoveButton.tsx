@@ -5,21 +5,23 @@ import { useTranslation } from 'react-i18next';
 
 import { useDisclosure } from '../../../components';
 import { DeleteButton } from '../../../forms';
-import { useStoreQuery } from '../../../state';
-import { countTransactions, type ParentRecord } from '../../removal';
+import { useSession, useStoreQuery } from '../../../state';
+import { countTransactions, deleteParentRecord, type ParentRecord } from '../../removal';
+import type { Write } from '../useWriteMutation';
 
 interface RemoveButtonProps {
   record: ParentRecord;
   name: string;
   /** The active records of the same kind. */
   options: Option<string>[];
-  /** `targetId` receives the transactions, and is null when there are none. */
-  onRemove: (record: ParentRecord, targetId: string | null) => void;
+  /** Must run `write`, which performs the removal. */
+  onRemove: (write: Write) => void;
 }
 
 /** Deletes a wallet or a category, after asking where its transactions go. */
 export function RemoveButton({ record, name, options, onRemove }: RemoveButtonProps): ReactNode {
   const { t } = useTranslation();
+  const { store } = useSession();
   const showToast = useToast();
   const dialog = useDisclosure();
   const sheet = useDisclosure();
@@ -27,6 +29,10 @@ export function RemoveButton({ record, name, options, onRemove }: RemoveButtonPr
     countTransactions(db, record)
   );
   const targets = options.filter(option => option.value !== record.id);
+
+  function removeRecord(targetId: string | null): void {
+    onRemove(() => deleteParentRecord(store, record, targetId));
+  }
 
   function requestMove(): void {
     if (targets.length > 0) dialog.open();
@@ -39,7 +45,7 @@ export function RemoveButton({ record, name, options, onRemove }: RemoveButtonPr
       <DeleteButton
         title={t('finance.removal.deleteTitle', { name })}
         message={t('finance.removal.deleteMessage')}
-        onConfirm={() => onRemove(record, null)}
+        onConfirm={() => removeRecord(null)}
       />
     );
   }
@@ -58,7 +64,7 @@ export function RemoveButton({ record, name, options, onRemove }: RemoveButtonPr
         {...sheet.overlayProps}
         title={t('finance.removal.targetTitle')}
         options={targets}
-        onSelect={targetId => onRemove(record, targetId)}
+        onSelect={removeRecord}
       />
     </>
   );

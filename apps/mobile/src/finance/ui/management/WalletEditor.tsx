@@ -15,7 +15,6 @@ import {
 import { useProfile } from '../../../profile';
 import { useSession } from '../../../state';
 import { createWalletFormSchema } from '../../managementForms';
-import { deleteParentRecord } from '../../removal';
 import { buildEmptyWallet } from '../../resolveWallet';
 import { FormAmountField, useWalletOptions } from '../fields';
 import { useWriteMutation } from '../useWriteMutation';
@@ -61,9 +60,7 @@ export function WalletEditor({ title, walletId, wallets }: WalletEditorProps): R
             record={{ entity: 'wallet', id }}
             name={wallet.name}
             options={options}
-            onRemove={(record, targetId) =>
-              mutate(() => deleteParentRecord(store, record, targetId))
-            }
+            onRemove={mutate}
           />
         )
       }
