@@ -8,7 +8,7 @@ import { confirmDraft, type ConfirmOutcome } from './saveDraft';
 import { discardScan, findFirstScan, findScan, updateScan, type ScanSession } from './scans';
 
 /** `scan.outcomes.<outcome>` is the reply for every outcome but `updated`. */
-export type DraftUpdateOutcome = ConfirmOutcome | 'updated' | 'discarded';
+type DraftUpdateOutcome = ConfirmOutcome | 'updated' | 'discarded';
 
 function toOpenDraft(draft: DraftView): OpenDraft {
   if (draft.kind === 'event') return { kind: 'event' };
@@ -63,7 +63,10 @@ export async function applyDraftUpdate(
   const edits = { ...scan.edits, ...toScanEdits(update.edits, currency) };
   await updateScan(transaction, scan, { edits });
   if (update.command === null) return 'updated';
-  if (update.command === 'discard') return discardScan(transaction, scan).then(() => 'discarded');
+  if (update.command === 'discard') {
+    await discardScan(transaction, scan);
+    return 'discarded';
+  }
   // The card has shown the duplicate of the draft as it was before these edits.
   return confirmDraft(
     transaction,

@@ -28,6 +28,10 @@ export async function findDuplicateTransaction(
   return amountMatch ?? null;
 }
 
+export function canAttachReceipt({ receiptUrl, source }: Transaction): boolean {
+  return receiptUrl === null && source !== 'ocr';
+}
+
 export async function findDuplicateEvent(
   db: DatabaseReader,
   { start, title }: EventValues

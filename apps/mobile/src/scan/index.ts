@@ -1,2 +1,2 @@
-export { applyDraftUpdate, findOpenDraft, type DraftUpdateOutcome } from './corrections';
+export { applyDraftUpdate, findOpenDraft } from './corrections';
 export { useScanQueue } from './useScanQueue';

@@ -6,6 +6,7 @@ import { buildEvent } from '../calendar';
 import { buildUpsert, findRecord } from '../database';
 import { buildTransaction, resolveWallet } from '../finance';
 import { getFullText } from './draft';
+import { canAttachReceipt } from './duplicates';
 import {
   readDraft,
   type DraftBlocker,
@@ -116,7 +117,8 @@ export async function confirmDraft(
 /** Adds the photo, items and text to the draft's duplicate. Every value that the user typed stays. */
 export async function attachToDuplicate(transaction: ScanTransaction, scan: Scan): Promise<void> {
   const draft = await readDraft(transaction.db, scan);
-  if (draft?.kind !== 'transaction' || draft.duplicate?.receiptUrl !== null) return;
+  if (draft?.kind !== 'transaction' || !draft.duplicate || !canAttachReceipt(draft.duplicate))
+    return;
   await transaction.writeRecords([
     buildUpsert('transaction', { ...draft.duplicate, ...getReceiptFields(draft) }),
   ]);

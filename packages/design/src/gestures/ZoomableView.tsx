@@ -7,8 +7,8 @@ import {
   usePinchGesture,
   useSimultaneousGestures,
 } from 'react-native-gesture-handler';
-import { Column, IconButton } from '../primitives';
-import { radii, sizes, spacing } from '../tokens';
+import { IconButton, Row } from '../primitives';
+import { radii, spacing } from '../tokens';
 import { useTheme } from '../useTheme';
 import { useDragGesture } from './useDragGesture';
 import {
@@ -24,8 +24,7 @@ import {
 } from './zoomGeometry';
 
 const BUTTON_ZOOM_FACTOR = 2;
-/** Keeps a focused region clear of the zoom buttons. */
-const FOCUS_MARGIN = sizes.control + spacing.sm;
+const FOCUS_MARGIN = spacing.xl;
 const IDENTITY_TRANSFORM: Transform = { scale: MIN_SCALE, x: 0, y: 0 };
 
 interface ZoomableViewProps {
@@ -106,7 +105,7 @@ export function ZoomableView({
           </View>
         </GestureDetector>
       </GestureHandlerRootView>
-      <Column gap="xs" style={styles.buttons}>
+      <Row gap="xs" style={styles.buttons}>
         <IconButton
           variant="secondary"
           tone="text"
@@ -123,7 +122,7 @@ export function ZoomableView({
           disabled={scale <= MIN_SCALE}
           onPress={() => zoomContent(1 / BUTTON_ZOOM_FACTOR)}
         />
-      </Column>
+      </Row>
     </View>
   );
 }
@@ -131,5 +130,6 @@ export function ZoomableView({
 const styles = StyleSheet.create({
   viewport: { borderRadius: radii.card, overflow: 'hidden' },
   gestureArea: { alignItems: 'center', flex: 1, justifyContent: 'center' },
-  buttons: { bottom: spacing.sm, position: 'absolute', right: spacing.sm },
+  // Documents print their amounts on the right.
+  buttons: { bottom: spacing.xs, left: spacing.xs, position: 'absolute' },
 });

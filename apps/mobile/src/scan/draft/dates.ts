@@ -9,23 +9,28 @@ const MAX_RECEIPT_AGE_DAYS = 30;
 
 type DateNotice = 'missing' | 'uncertain' | 'old' | 'future' | 'pastEvent';
 
-export function getDateNotice(
-  { kind, date }: EventValues | TransactionValues,
-  today: CalendarDate
-): DateNotice | null {
-  if (date.isUncertain) return date.boxes.length === 0 ? 'missing' : 'uncertain';
+type DraftValues = EventValues | TransactionValues;
+
+function getAgeNotice({ kind, date }: DraftValues, today: CalendarDate): DateNotice | null {
   const ageDays = countDaysBetween(date.value, today);
   if (kind === 'event') return ageDays > 0 ? 'pastEvent' : null;
   if (ageDays < 0) return 'future';
   return ageDays > MAX_RECEIPT_AGE_DAYS ? 'old' : null;
 }
 
-/** Adds the likeliest days of a transaction whose date is absent or implausible. */
-export function addDateSuggestions(
-  values: EventValues | TransactionValues,
-  today: CalendarDate
-): Field<CalendarDate> {
-  if (values.kind === 'event') return values.date;
-  const isMissing = getDateNotice(values, today) === 'missing';
-  return addSuggestions(values.date, isMissing ? [today, addCalendarDays(today, -1)] : [today]);
+function getReadingNotice({ date }: DraftValues): DateNotice | null {
+  if (!date.isUncertain) return null;
+  return date.boxes.length === 0 ? 'missing' : 'uncertain';
+}
+
+export function listDateNotices(values: DraftValues, today: CalendarDate): DateNotice[] {
+  return [getReadingNotice(values), getAgeNotice(values, today)].filter(notice => notice !== null);
+}
+
+/** Keeps other readings only for an uncertain date, and adds the likeliest days of a transaction. */
+export function addDateSuggestions(values: DraftValues, today: CalendarDate): Field<CalendarDate> {
+  const date = values.date.isUncertain ? values.date : { ...values.date, suggestions: [] };
+  const recentDays =
+    getReadingNotice(values) === 'missing' ? [today, addCalendarDays(today, -1)] : [today];
+  return addSuggestions(date, values.kind === 'event' ? [] : recentDays);
 }

@@ -9,7 +9,7 @@ import { findTimes, joinDateTime } from '@homnay/core';
 
 import type { ScanEdits } from '../../database';
 import { resolveField, type Field } from './field';
-import { listTitleCandidates } from './text';
+import { resolveName } from './text';
 
 export interface EventValues {
   kind: 'event';
@@ -34,7 +34,7 @@ export function resolveEventValues(reading: EventDraft, edits: ScanEdits): Event
   return {
     kind: 'event',
     reading,
-    title: resolveField(reading.title, edits.title, listTitleCandidates(reading)),
+    title: resolveName(reading, reading.title, edits.title),
     date,
     time,
     start: joinDateTime(date.value, time.value ?? '00:00'),

@@ -1,5 +1,5 @@
 export { toScanEdits } from './amounts';
-export { addDateSuggestions, getDateNotice } from './dates';
+export { addDateSuggestions, listDateNotices } from './dates';
 export { resolveEventValues, type EventValues } from './eventValues';
 export { listFieldValues, type Field } from './field';
 export { sumAmounts } from './items';

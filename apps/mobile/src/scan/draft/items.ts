@@ -5,9 +5,13 @@ import { rescaleAmount } from './amounts';
 
 const ADJUSTMENT_KINDS = ['discount', 'tax', 'tip'] as const;
 
+/** In minor units: none, 5 or 10 cents, a whole unit, and the smallest banknotes of the dong. */
+const ROUNDING_STEPS = [1, 5, 10, 100, 500, 1000];
+const MAX_ROUNDING_SHARE = 0.005;
+
 /** A printed amount between the items and the total. */
 export interface Adjustment {
-  kind: (typeof ADJUSTMENT_KINDS)[number] | 'includedTax';
+  kind: (typeof ADJUSTMENT_KINDS)[number] | 'includedTax' | 'rounding';
   /** Negative for a discount. */
   amountMinor: number;
 }
@@ -54,22 +58,36 @@ export function listAdjustments(reading: TransactionDraft, currency: CurrencyCod
   });
 }
 
-/** The tax counts as included in the prices when that brings the sum closer to `totalMinor`. */
+function isEqualAfterRounding(sumMinor: number, totalMinor: number): boolean {
+  const differenceMinor = Math.abs(totalMinor - sumMinor);
+  if (differenceMinor > totalMinor * MAX_ROUNDING_SHARE) return false;
+  return ROUNDING_STEPS.some(step => totalMinor % step === 0 && differenceMinor < step);
+}
+
+function buildBreakdown(itemSumMinor: number, adjustments: Adjustment[]): Breakdown {
+  const addedAmounts = adjustments.filter(({ kind }) => kind !== 'includedTax');
+  return { itemSumMinor, adjustments, sumMinor: itemSumMinor + sumAmounts(addedAmounts) };
+}
+
+function markTaxIncluded(adjustment: Adjustment): Adjustment {
+  return adjustment.kind === 'tax' ? { ...adjustment, kind: 'includedTax' } : adjustment;
+}
+
+/** Assumes cash rounding, or a tax that the prices include, only if that gives `totalMinor`. */
 export function calculateBreakdown(
   items: LineItem[],
   adjustments: Adjustment[],
   totalMinor: number | null
 ): Breakdown {
   const itemSumMinor = sumAmounts(items);
-  const sumMinor = itemSumMinor + sumAmounts(adjustments);
-  const taxMinor = sumAmounts(adjustments.filter(({ kind }) => kind === 'tax'));
-  const isTaxIncluded = totalMinor !== null && sumMinor - totalMinor > taxMinor / 2;
-  if (!isTaxIncluded) return { itemSumMinor, adjustments, sumMinor };
-  return {
-    itemSumMinor,
-    adjustments: adjustments.map(adjustment =>
-      adjustment.kind === 'tax' ? { ...adjustment, kind: 'includedTax' } : adjustment
-    ),
-    sumMinor: sumMinor - taxMinor,
-  };
+  const withAddedTax = buildBreakdown(itemSumMinor, adjustments);
+  if (totalMinor === null) return withAddedTax;
+
+  const withIncludedTax = buildBreakdown(itemSumMinor, adjustments.map(markTaxIncluded));
+  const match = [withAddedTax, withIncludedTax].find(({ sumMinor }) =>
+    isEqualAfterRounding(sumMinor, totalMinor)
+  );
+  if (!match || match.sumMinor === totalMinor) return match ?? withAddedTax;
+  const rounding: Adjustment = { kind: 'rounding', amountMinor: totalMinor - match.sumMinor };
+  return buildBreakdown(itemSumMinor, [...match.adjustments, rounding]);
 }

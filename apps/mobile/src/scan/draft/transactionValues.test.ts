@@ -13,7 +13,7 @@ import {
   buildTestReading,
 } from '../../../../../test/support/scan';
 import type { ScanEdits } from '../../database';
-import { addDateSuggestions, getDateNotice } from './dates';
+import { addDateSuggestions, listDateNotices } from './dates';
 import { resolveTransactionValues, type MerchantPreference } from './transactionValues';
 
 const categories = TRANSACTION_TYPES.flatMap(kind =>
@@ -137,6 +137,8 @@ describe('breakdown', () => {
       1900,
       ['discount', 'tip'],
     ],
+    ['cash rounding', 1945, { tax: buildTestField(144) }, 1945, ['tax', 'rounding']],
+    ['a misread digit', 1946, { tax: buildTestField(144) }, 1944, ['tax']],
     ['a missing item', 2500, { tax: buildTestField(144) }, 1944, ['tax']],
   ])('sums items with %s', (_title, totalMinor, adjustments, expectedSumMinor, expectedKinds) => {
     const { breakdown, parts } = resolveValues({
@@ -154,13 +156,13 @@ describe('date', () => {
   const today = '2027-03-10';
 
   it.each([
-    ['2027-03-10', null],
-    ['2027-02-08', null],
-    ['2027-02-07', 'old'],
-    ['2027-03-11', 'future'],
-  ])('gives %s the notice %s', (date, expectedNotice) => {
-    expect(getDateNotice(resolveValues({ date: buildTestField(date) }), today)).toBe(
-      expectedNotice
+    ['2027-03-10', []],
+    ['2027-02-08', []],
+    ['2027-02-07', ['old']],
+    ['2027-03-11', ['future']],
+  ])('gives %s the notices %j', (date, expectedNotices) => {
+    expect(listDateNotices(resolveValues({ date: buildTestField(date) }), today)).toEqual(
+      expectedNotices
     );
   });
 
@@ -168,7 +170,7 @@ describe('date', () => {
     const values = resolveValues({
       date: buildTestField(today, { isConfident: false, boxes: [] }),
     });
-    expect(getDateNotice(values, today)).toBe('missing');
+    expect(listDateNotices(values, today)).toEqual(['missing']);
     expect(addDateSuggestions(values, today).suggestions).toEqual([today, '2027-03-09']);
   });
 });

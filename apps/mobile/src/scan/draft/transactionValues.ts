@@ -13,7 +13,7 @@ import { resolveTotal } from './amounts';
 import { addSuggestions, resolveField, type Field } from './field';
 import { calculateBreakdown, listAdjustments, resolveItems, type Breakdown } from './items';
 import { splitTotal, type SplitPart } from './split';
-import { listTitleCandidates } from './text';
+import { resolveName } from './text';
 
 /** How the user saved the merchant's previous receipt. */
 export interface MerchantPreference extends Pick<Transaction, 'merchant'> {
@@ -60,7 +60,7 @@ function resolveMerchant(
         isConfident: merchant.isConfident || preferredName === merchant.value,
       }
     : merchant;
-  return resolveField(field, edits.merchant, listTitleCandidates(reading));
+  return resolveName(reading, field, edits.merchant);
 }
 
 /** An edit takes precedence over the merchant preference, and that over the reading. */

@@ -80,7 +80,7 @@ export const scan = {
   dateNotices: {
     missing: 'No date was found. When was it?',
     uncertain: 'The date is not clear',
-    old: 'This is an old date. It will count in {{month}}.',
+    old: 'Old date: it counts in {{month}}',
     future: 'This date is in the future',
     pastEvent: 'This date has already passed',
   },
@@ -104,7 +104,7 @@ export const scan = {
   },
   items: {
     match: 'The items add up',
-    mismatch: 'The items come to {{amount}}, not to the total',
+    mismatch: 'The items come to {{amount}} instead',
     empty: 'No items were found. Add some if you want to split the total.',
     add: 'Add an item',
     edit: 'Edit item',
@@ -113,6 +113,7 @@ export const scan = {
     discount: 'Discount',
     tax: 'Tax',
     includedTax: 'Tax, included in the prices',
+    rounding: 'Rounding',
     tip: 'Tip and fees',
   },
   split: {

@@ -81,7 +81,7 @@ export const scan: Translation<typeof source> = {
   dateNotices: {
     missing: 'Không thấy ngày. Đó là ngày nào?',
     uncertain: 'Ngày chưa rõ',
-    old: 'Ngày này đã lâu. Sẽ được tính vào: {{month}}.',
+    old: 'Ngày cũ, tính vào {{month}}',
     future: 'Ngày này chưa đến',
     pastEvent: 'Ngày này đã qua',
   },
@@ -105,7 +105,7 @@ export const scan: Translation<typeof source> = {
   },
   items: {
     match: 'Các món khớp với tổng tiền',
-    mismatch: 'Các món cộng lại là {{amount}}, khác tổng tiền',
+    mismatch: 'Lệch với tổng các món: {{amount}}',
     empty: 'Không tìm thấy món nào. Hãy thêm món nếu bạn muốn tách tổng tiền.',
     add: 'Thêm món',
     edit: 'Sửa món',
@@ -114,6 +114,7 @@ export const scan: Translation<typeof source> = {
     discount: 'Giảm giá',
     tax: 'Thuế',
     includedTax: 'Thuế, đã gồm trong giá',
+    rounding: 'Làm tròn',
     tip: 'Tiền tip và phí',
   },
   split: {
@@ -122,7 +123,7 @@ export const scan: Translation<typeof source> = {
     title: 'Tách hóa đơn',
     hint: 'Chọn các món, rồi gán danh mục hoặc loại ra. Thuế, tiền tip và giảm giá được chia theo tỷ lệ.',
     assign: 'Gán danh mục',
-    exclude: 'Không phải của tôi',
+    exclude: 'Của người khác',
     parts: 'Các phần',
   },
   text: {

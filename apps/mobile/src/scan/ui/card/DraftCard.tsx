@@ -59,6 +59,6 @@ export function DraftCard({ draft }: { draft: DraftView }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: spacing.xs },
+  card: { paddingTop: spacing.sm },
   name: { flex: 1, justifyContent: 'center' },
 });

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useFinanceLabels } from '../../../finance/ui';
 import { useFormatters } from '../../../i18n';
 import { useRootNavigation } from '../../../routes';
+import { canAttachReceipt } from '../../duplicates';
 import type { DraftView } from '../../readDraft';
 import { attachToDuplicate } from '../../saveDraft';
 import type { Scan } from '../../scans';
@@ -31,7 +32,7 @@ function TransactionWarning({ scan, match }: { scan: Scan; match: Transaction })
         message={message}
         action={{ label: t('scan.duplicates.view'), onPress: openMatch }}
       />
-      {match.receiptUrl === null && (
+      {canAttachReceipt(match) && (
         <Button
           icon={Paperclip}
           label={t('scan.duplicates.attach')}

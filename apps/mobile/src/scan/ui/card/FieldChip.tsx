@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatDay } from '../../../i18n';
 import { useToday } from '../../../state';
-import { getDateNotice } from '../../draft';
+import { listDateNotices } from '../../draft';
 import type { DraftView } from '../../readDraft';
 import type { FieldName, OpenEditor } from '../editors';
 
@@ -37,7 +37,7 @@ export function DateChip({
   openEditor: OpenEditor;
 }): ReactElement | null {
   const formatDay = useFormatDay();
-  if (getDateNotice(draft, useToday())) return null;
+  if (listDateNotices(draft, useToday()).length > 0) return null;
   return (
     <FieldChip
       name="date"

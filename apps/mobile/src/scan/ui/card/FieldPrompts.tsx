@@ -1,15 +1,16 @@
-import { Chip, Column, StatusLine } from '@homnay/design';
+import { Chip, Column, Row, spacing, StatusLine } from '@homnay/design';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../../i18n';
 import { useToday } from '../../../state';
-import { getDateNotice } from '../../draft';
+import { listDateNotices } from '../../draft';
 import type { DraftView } from '../../readDraft';
 import { ChoiceChips, useFieldControls, type FieldControl, type OpenEditor } from '../editors';
 import { useScanCommands } from '../useScanCommands';
 
-const MAX_SUGGESTION_COUNT = 3;
+const MAX_SUGGESTION_COUNT = 4;
 
 interface FieldPromptsProps {
   draft: DraftView;
@@ -21,33 +22,55 @@ export function FieldPrompts({ draft, openEditor }: FieldPromptsProps): ReactNod
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { applyEdits } = useScanCommands(draft.scan);
-  const dateNotice = getDateNotice(draft, useToday());
+  const dateNotices = listDateNotices(draft, useToday());
 
-  function getMessage({ name, isUncertain, text }: FieldControl): string | null {
+  function listMessages({ name, isUncertain, text }: FieldControl): string[] {
     if (name === 'date') {
-      return (
-        dateNotice &&
-        t(`scan.dateNotices.${dateNotice}`, { month: formatDate(draft.date.value, 'monthYear') })
-      );
+      const month = formatDate(draft.date.value, 'monthYear');
+      return dateNotices.map(notice => t(`scan.dateNotices.${notice}`, { month }));
     }
-    if (text === null) return name === 'total' ? t('scan.prompts.missingTotal') : null;
-    return isUncertain ? t(`scan.prompts.${name}`) : null;
+    if (text === null) return name === 'total' ? [t('scan.prompts.missingTotal')] : [];
+    return isUncertain ? [t(`scan.prompts.${name}`)] : [];
   }
 
   return useFieldControls(draft).map(control => {
     const { name, suggestions, text } = control;
-    const message = getMessage(control);
-    if (message === null) return null;
+    const messages = listMessages(control);
+    if (messages.length === 0) return null;
     return (
       <Column key={name} role="group" aria-label={t(`scan.fields.${name}`)}>
-        <StatusLine tone="warning" message={message} />
-        <ChoiceChips choices={suggestions.slice(0, MAX_SUGGESTION_COUNT)} onSelect={applyEdits}>
-          <Chip
-            label={t(text === null ? 'scan.placeholders.total' : 'scan.prompts.other')}
-            onPress={() => openEditor(name)}
-          />
-        </ChoiceChips>
+        {messages.map(message => (
+          <StatusLine key={message} tone="warning" message={message} />
+        ))}
+        <Row gap="sm">
+          {/* One line per prompt keeps the amount and Confirm together on a small screen. */}
+          {suggestions.length > 0 && (
+            <ScrollView
+              horizontal
+              keyboardShouldPersistTaps="handled"
+              showsHorizontalScrollIndicator={false}
+              style={styles.suggestions}
+              contentContainerStyle={styles.chips}
+            >
+              <ChoiceChips
+                choices={suggestions.slice(0, MAX_SUGGESTION_COUNT)}
+                onSelect={applyEdits}
+              />
+            </ScrollView>
+          )}
+          <Column>
+            <Chip
+              label={t(text === null ? 'scan.placeholders.total' : 'scan.prompts.other')}
+              onPress={() => openEditor(name)}
+            />
+          </Column>
+        </Row>
       </Column>
     );
   });
 }
+
+const styles = StyleSheet.create({
+  suggestions: { flexGrow: 0 },
+  chips: { gap: spacing.sm },
+});

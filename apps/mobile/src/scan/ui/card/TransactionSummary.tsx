@@ -48,6 +48,7 @@ export function TransactionSummary({ draft, openEditor }: TransactionSummaryProp
       <TotalButton draft={draft} openEditor={openEditor} />
       <BreakdownStatus draft={draft} />
       {note !== '' && <StatusLine icon={StickyNote} message={note} />}
+      <DraftRateField draft={draft} />
       {isSplit && <SplitSummary draft={draft} />}
       <ChipRow>
         {isSplit ? (
@@ -72,7 +73,6 @@ export function TransactionSummary({ draft, openEditor }: TransactionSummaryProp
         />
         <DateChip draft={draft} openEditor={openEditor} />
       </ChipRow>
-      <DraftRateField draft={draft} />
     </Column>
   );
 }

@@ -8,8 +8,6 @@ import type { Choice } from './useFieldControls';
 interface ChoiceChipsProps {
   choices: Choice[];
   onSelect: (edits: ScanEdits) => void;
-  /** Further chips. */
-  children?: ReactNode;
 }
 
 /** A chip's touch target is taller than the chip, so the rows need no gap. */
@@ -21,15 +19,10 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-export function ChoiceChips({ choices, onSelect, children }: ChoiceChipsProps): ReactElement {
-  return (
-    <ChipRow>
-      {choices.map(({ label, isSelected, edits }) => (
-        <Chip key={label} label={label} selected={isSelected} onPress={() => onSelect(edits)} />
-      ))}
-      {children}
-    </ChipRow>
-  );
+export function ChoiceChips({ choices, onSelect }: ChoiceChipsProps): ReactNode {
+  return choices.map(({ label, isSelected, edits }) => (
+    <Chip key={label} label={label} selected={isSelected} onPress={() => onSelect(edits)} />
+  ));
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 export { ChipRow, ChoiceChips } from './ChoiceChips';
-export type { FieldName } from './FieldEditor';
+export type { FieldName } from './editorProps';
 export { ItemSheet } from './ItemSheet';
 export { useFieldControls, type FieldControl } from './useFieldControls';
 export { useFieldEditor, type OpenEditor } from './useFieldEditor';

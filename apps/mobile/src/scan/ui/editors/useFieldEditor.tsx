@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
 import type { DraftView } from '../../readDraft';
-import { FieldEditor, type FieldName } from './FieldEditor';
+import type { FieldName } from './editorProps';
+import { FieldEditor } from './FieldEditor';
 
 export type OpenEditor = (name: FieldName) => void;
 

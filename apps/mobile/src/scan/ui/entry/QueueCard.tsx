@@ -5,14 +5,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../../profile';
-import { ConsentSwitch } from '../../../profile/ui';
 import { useRootNavigation } from '../../../routes';
 import { useIsOnline, useStoreQuery } from '../../../state';
 import { findNextScan, getQueueBlocker } from '../../queue';
 import { cancelScan, type Scan } from '../../scans';
 import { useScanCommands } from '../useScanCommands';
 
-/** Shows that a photo is being read, or what it waits for. */
+/** Shows that a photo is being read, or what it waits for. The chat itself asks for consent. */
 export function QueueCard({ scan }: { scan: Scan }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
@@ -29,7 +28,6 @@ export function QueueCard({ scan }: { scan: Scan }): ReactElement {
         </Column>
         <Button variant="ghost" label={t('common.cancel')} onPress={() => runCommand(cancelScan)} />
       </Row>
-      {blocker === 'consent' && <ConsentSwitch consent="ai" />}
       {blocker === 'credits' && (
         <Button label={t('scan.queue.getCredits')} onPress={() => navigation.navigate('Paywall')} />
       )}

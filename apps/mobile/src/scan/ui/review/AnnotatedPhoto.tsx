@@ -16,7 +16,7 @@ import {
 import type { DraftView } from '../../readDraft';
 import type { FieldControl } from '../editors';
 
-const HIGHLIGHT_PADDING = { x: 0.2, y: 0.05 };
+const HIGHLIGHT_PADDING = { x: 0.15, y: 0 };
 const OUTER_TARGET_PADDING = { x: 2, y: 1 };
 
 interface AnnotatedPhotoProps {
@@ -71,7 +71,7 @@ export function AnnotatedPhoto({
     return [
       getFrameStyle(getBoxFrame(box, image, HIGHLIGHT_PADDING)),
       styles[kind],
-      { backgroundColor: fill, borderColor: border },
+      { backgroundColor: fill, outlineColor: border },
     ];
   }
 
@@ -121,8 +121,9 @@ export function AnnotatedPhoto({
 }
 
 const styles = StyleSheet.create({
-  viewport: { flex: 1 },
-  candidate: { borderRadius: 3, borderWidth: 1 },
-  selected: { borderRadius: 3, borderWidth: 2, pointerEvents: 'none' },
-  uncertain: { borderRadius: 3, borderStyle: 'dashed', borderWidth: 2, pointerEvents: 'none' },
+  viewport: { flex: 1.1 },
+  // An outline lies outside its box, where a border would cover small print.
+  candidate: { borderRadius: 2, outlineStyle: 'solid', outlineWidth: 1 },
+  selected: { borderRadius: 2, outlineStyle: 'solid', outlineWidth: 2, pointerEvents: 'none' },
+  uncertain: { borderRadius: 2, outlineStyle: 'dashed', outlineWidth: 2, pointerEvents: 'none' },
 });

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFinanceLabels } from '../../../finance/ui';
 import { useToday } from '../../../state';
-import { getDateNotice } from '../../draft';
+import { listDateNotices } from '../../draft';
 import type { DraftView } from '../../readDraft';
 import { BreakdownStatus, DraftRateField } from '../card';
 import { useFieldEditor, type FieldControl, type FieldName } from '../editors';
@@ -31,7 +31,7 @@ export function DetailsTab({
   const { getCategoryName } = useFinanceLabels();
   const { applyEdits } = useScanCommands(draft.scan);
   const { openEditor, editor } = useFieldEditor(draft);
-  const hasDateNotice = getDateNotice(draft, useToday()) !== null;
+  const hasDateNotice = listDateNotices(draft, useToday()).length > 0;
 
   function renderRow(name: FieldName, text: string | null, control?: FieldControl): ReactElement {
     const title = t(`scan.fields.${name}`);
