@@ -170,9 +170,5 @@ export default defineConfig(
       '@typescript-eslint/explicit-function-return-type': 'off',
       '@typescript-eslint/no-empty-function': 'off',
     },
-  },
-  {
-    files: ['apps/mobile/*.config.js'],
-    languageOptions: { sourceType: 'commonjs', globals: { __dirname: 'readonly' } },
   }
 );

@@ -84,6 +84,7 @@ export function createDevice(apiBaseUrl: string): Device {
       apiBaseUrl,
       appInfo: { platform: 'web', version },
       clock,
+      getMonotonicMs: () => performance.now(),
       generateId: () => crypto.randomUUID(),
       getDeviceLocale,
       lifecycle,

@@ -22,6 +22,8 @@ export interface Services {
   appInfo: { platform: string; version: string };
   fetch: (url: string, init: RequestInit) => Promise<Response>;
   clock: Clock;
+  /** Milliseconds from an arbitrary origin. Setting the device's clock does not affect it. */
+  getMonotonicMs: () => number;
   /** Returns a UUID. */
   generateId: () => string;
   getDeviceLocale: () => DeviceLocale;

@@ -4,6 +4,7 @@ import { useSessionManager } from '../auth';
 import { LoadError } from '../components';
 import { SessionProvider, useObservable } from '../state';
 import { SyncProvider } from '../sync';
+import { LockGate } from './LockGate';
 import { OnboardingGate } from './OnboardingGate';
 import { RootNavigator } from './RootNavigator';
 import { SignInNavigator } from './SignInNavigator';
@@ -25,9 +26,11 @@ export function AppNavigator(): ReactNode {
       return (
         <SessionProvider session={authState.session}>
           <SyncProvider>
-            <OnboardingGate>
-              <RootNavigator />
-            </OnboardingGate>
+            <LockGate>
+              <OnboardingGate>
+                <RootNavigator />
+              </OnboardingGate>
+            </LockGate>
           </SyncProvider>
         </SessionProvider>
       );

@@ -9,6 +9,7 @@ import {
 import { Animated, Modal, Pressable, StyleSheet } from 'react-native';
 import { useTheme } from '../useTheme';
 import { useTimingAnimation } from '../useTimingAnimation';
+import { Covered } from './Cover';
 
 export interface OverlayProps {
   visible: boolean;
@@ -49,7 +50,7 @@ export function Overlay({
       onRequestClose={onClose}
     >
       <Scrim onPress={onClose} onUnmount={notifyDismissed} />
-      {children}
+      <Covered>{children}</Covered>
     </Modal>
   );
 }

@@ -1,7 +1,7 @@
-import { radii, Screen, spacing, Touchable, ZoomableView } from '@homnay/design';
+import { Overlay, radii, Screen, spacing, Touchable, ZoomableView } from '@homnay/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Photo } from './Photo';
 
@@ -20,14 +20,7 @@ export function PhotoThumbnail({ mediaUrl, size = 96 }: PhotoThumbnailProps): Re
       <Touchable aria-label={t('common.photos.view')} onPress={() => setIsViewerOpen(true)}>
         <Photo mediaUrl={mediaUrl} style={[styles.thumbnail, { height: size, width: size }]} />
       </Touchable>
-      <Modal
-        visible={isViewerOpen}
-        aria-label={t('common.photos.title')}
-        animationType="fade"
-        statusBarTranslucent
-        navigationBarTranslucent
-        onRequestClose={closeViewer}
-      >
+      <Overlay visible={isViewerOpen} title={t('common.photos.title')} onClose={closeViewer}>
         <Screen
           title={t('common.photos.title')}
           back={{ label: t('common.close'), onPress: closeViewer }}
@@ -41,7 +34,7 @@ export function PhotoThumbnail({ mediaUrl, size = 96 }: PhotoThumbnailProps): Re
             <Photo mediaUrl={mediaUrl} resizeMode="contain" style={StyleSheet.absoluteFill} />
           </ZoomableView>
         </Screen>
-      </Modal>
+      </Overlay>
     </>
   );
 }

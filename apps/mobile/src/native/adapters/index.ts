@@ -17,6 +17,9 @@ import { sqlite } from './sqlite';
 import { keychain, preferences } from './storage';
 import { getDeviceLocale, observeConnection, observeDeepLinks, observeLifecycle } from './system';
 
+// React Native defines this global, and its type declarations omit it.
+declare const performance: { now: () => number };
+
 interface BuildSettings {
   apiBaseUrl: string;
   version: string;
@@ -30,6 +33,7 @@ export function createNativeServices({ apiBaseUrl, version }: BuildSettings): Se
     appInfo: { platform: Platform.OS, version },
     fetch: (url, init) => fetch(url, init),
     clock: { now: () => new Date() },
+    getMonotonicMs: () => performance.now(),
     generateId: () => generateUuid(),
     getDeviceLocale,
     isOnline: observeConnection(),

@@ -1,0 +1,2 @@
+export { createAppLock } from './appLock';
+export { AppLockContext, useAppLock, useUnlockPrompt, type UnlockPrompt } from './lockHooks';

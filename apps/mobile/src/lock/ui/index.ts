@@ -1,0 +1,1 @@
+export { AppLockSwitch } from './AppLockSwitch';
