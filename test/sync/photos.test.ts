@@ -87,7 +87,7 @@ it('reports a file that the server refuses and uploads the others', async () => 
 
   const queuedTransactionCount = 2;
   expect(await readSyncBacklog(phone.store.db)).toMatchObject({
-    pendingCount: queuedTransactionCount,
+    unsyncedCount: queuedTransactionCount + 1,
     rejectedMediaUrls: [refusedUrl],
   });
 });

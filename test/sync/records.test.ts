@@ -100,7 +100,7 @@ it('keeps a rejected item and sends the items behind it', async () => {
   await synchronizeRecords(phone);
 
   expect(await readSyncBacklog(phone.store.db)).toMatchObject({
-    pendingCount: 0,
+    unsyncedCount: 1,
     rejectedChanges: [invalidChange],
   });
   expect(await pullTransactions()).toEqual([transaction]);

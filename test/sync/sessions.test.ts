@@ -64,7 +64,7 @@ it('keeps unsynced data after a token expires, and hides it from another account
   await manager.endSession(otherSession, 'signedOut');
 
   const restoredSession = await signIn(email);
-  expect(await readSyncBacklog(restoredSession.store.db)).toMatchObject({ pendingCount: 1 });
+  expect(await readSyncBacklog(restoredSession.store.db)).toMatchObject({ unsyncedCount: 1 });
 });
 
 it('wipes a phone whose account was deleted on another phone', async () => {

@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { createSessionManager, SessionManagerContext } from './auth';
+import { CrashBoundary } from './diagnostics/ui';
 import { I18nProvider } from './i18n';
 import type { Services } from './native';
 import { AppNavigator } from './navigation';
@@ -29,7 +30,9 @@ export function App({ services }: AppProps): ReactElement {
               <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
               <I18nProvider>
                 <ToastProvider>
-                  <AppNavigator />
+                  <CrashBoundary>
+                    <AppNavigator />
+                  </CrashBoundary>
                 </ToastProvider>
               </I18nProvider>
             </SafeAreaProvider>

@@ -32,3 +32,14 @@ export async function listTimeline(
     .sort((left, right) => right.createdAt - left.createdAt)
     .slice(0, entryCount);
 }
+
+/** Counts the unanswered messages and unsaved scans, which exist only on this phone. */
+export async function countUnfinishedEntries(db: DatabaseReader): Promise<number> {
+  const entries = await db
+    .selectFrom('scan')
+    .select('id')
+    .where('status', 'in', ['queued', 'failed', 'scanned'])
+    .unionAll(db.selectFrom('outgoingMessage').select('id'))
+    .execute();
+  return entries.length;
+}

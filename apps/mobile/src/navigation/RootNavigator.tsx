@@ -11,6 +11,7 @@ import { LoveCounterScreen } from '../screens/LoveCounterScreen';
 import { LoveCounterSetupScreen } from '../screens/LoveCounterSetupScreen';
 import { MemoryEditorScreen } from '../screens/MemoryEditorScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
+import { ProfileEditorScreen } from '../screens/ProfileEditorScreen';
 import { ScanReviewScreen } from '../screens/ScanReviewScreen';
 import { ScanSplitScreen } from '../screens/ScanSplitScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
@@ -44,6 +45,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="MemoryEditor" component={MemoryEditorScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
       </Stack.Navigator>
     </ThemedNavigationContainer>
   );

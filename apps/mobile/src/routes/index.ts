@@ -40,6 +40,7 @@ export type RootParamList = {
   MemoryEditor: { memoryId: string } | undefined;
   Paywall: undefined;
   Settings: undefined;
+  ProfileEditor: undefined;
 };
 
 export type SignInParamList = {

@@ -5,8 +5,8 @@ import { listPendingUploads } from '../media';
 
 /** What exists only on this phone. */
 export interface SyncBacklog {
-  /** Changes and photos that wait to be sent. */
-  pendingCount: number;
+  /** Changes and photos, rejected ones included. */
+  unsyncedCount: number;
   rejectedChanges: Change[];
   rejectedMediaUrls: string[];
 }
@@ -15,7 +15,6 @@ export async function readSyncBacklog(db: DatabaseReader): Promise<SyncBacklog> 
   const queue = db.selectFrom('pendingSync');
   const { changeCount } = await queue
     .select(eb => eb.fn.countAll<number>().as('changeCount'))
-    .where('rejection', 'is', null)
     .executeTakeFirstOrThrow();
   const rejectedItems = await queue
     .select('payloadJson')
@@ -24,7 +23,7 @@ export async function readSyncBacklog(db: DatabaseReader): Promise<SyncBacklog> 
   const uploads = await listPendingUploads(db);
   const rejectedUploads = uploads.filter(upload => upload.rejection !== null);
   return {
-    pendingCount: changeCount + uploads.length - rejectedUploads.length,
+    unsyncedCount: changeCount + uploads.length,
     rejectedChanges: rejectedItems.map(item => item.payloadJson),
     rejectedMediaUrls: rejectedUploads.map(upload => upload.mediaUrl),
   };

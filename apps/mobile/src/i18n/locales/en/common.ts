@@ -20,6 +20,8 @@ export const common = {
   previousMonth: 'Previous month',
   tabs: { Home: 'Home', Money: 'Money', Chat: 'Chat', Water: 'Water', Calendar: 'Calendar' },
   errors: {
+    crashTitle: 'Something went wrong',
+    crashMessage: 'What you saved is safe. Try again to reopen Homnay.',
     loadTitle: 'This could not be loaded',
     loadMessage: 'Nothing is lost. Please try again.',
     recordDeleted: 'This has been deleted',

@@ -23,6 +23,8 @@ export const common: Translation<typeof source> = {
   previousMonth: 'Tháng trước',
   tabs: { Home: 'Trang chủ', Money: 'Thu chi', Chat: 'Trợ lý', Water: 'Nước', Calendar: 'Lịch' },
   errors: {
+    crashTitle: 'Đã có lỗi xảy ra',
+    crashMessage: 'Những gì bạn đã lưu vẫn an toàn. Hãy thử mở lại Homnay.',
     loadTitle: 'Không tải được nội dung này',
     loadMessage: 'Dữ liệu của bạn vẫn còn nguyên. Hãy thử lại.',
     recordDeleted: 'Mục này đã bị xóa',

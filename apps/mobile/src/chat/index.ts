@@ -1,0 +1,1 @@
+export { countUnfinishedEntries } from './timeline';
