@@ -4,6 +4,7 @@ import functools
 import itertools
 import random
 import string
+import unicodedata
 
 import wordfreq
 
@@ -12,9 +13,19 @@ from alphabet import ALPHABET, CURRENCY_SIGNS, decompose_character
 LANGUAGE_WEIGHTS = {"vi": 46, "en": 22, "de": 5, "fr": 4, "es": 3, "pt": 3, "pl": 3, "cs": 3, "tr": 3}
 LANGUAGE_WEIGHTS |= dict.fromkeys(["it", "sv", "da", "fi", "hu", "ro", "nl", "id"], 1)
 CURRENCY_CODES = ["VND", "VNĐ", "đ", "đ", "d", "EUR", "USD", "GBP", "CHF", "RM", "Rp", "zł", "Kč", "kr"]
+VIETNAMESE_RECEIPT_TERMS = (
+    "tổng cộng,tổng tiền,thành tiền,tiền mặt,tiền thừa,tiền thối,thanh toán,hóa đơn,phiếu tính tiền,"
+    "chiết khấu,giảm giá,thuế,phí dịch vụ,số lượng,đơn giá,khách đưa,trả lại,chuyển khoản,số dư,"
+    "người nhận,nội dung,mã giao dịch,thẻ,điểm,đổi trả,sản phẩm,địa chỉ,điện thoại,quầy,thu ngân,"
+    "cửa hàng,siêu thị,cổ phần,quận,phường,ngày,tháng,năm,giờ,đồng,nghìn,triệu,cảm ơn,quý khách"
+).split(",")
 VOCABULARY_SIZE = 6000
 # Flattens word frequencies so that rare letters appear.
 FREQUENCY_EXPONENT = 0.5
+
+
+def count_stacked_marks(word: str) -> int:
+    return max(len(unicodedata.normalize("NFD", character)) for character in word) - 1
 
 
 @functools.cache
@@ -27,13 +38,13 @@ def load_vocabulary(language: str) -> tuple[list[str], list[float]]:
         if set(word) <= characters and word[0].isalpha()
     ]
     frequencies = wordfreq.get_frequency_dict(language)
-    weights = (
-        frequencies[word] ** FREQUENCY_EXPONENT * (1 if word.isascii() else 3) for word in words
-    )
+    weights = (frequencies[word] ** FREQUENCY_EXPONENT * 3 ** count_stacked_marks(word) for word in words)
     return words, list(itertools.accumulate(weights))
 
 
 def generate_word(language: str) -> str:
+    if language == "vi" and random.random() < 0.08:
+        return random.choice(VIETNAMESE_RECEIPT_TERMS)
     words, weights = load_vocabulary(language)
     word = random.choices(words, cum_weights=weights)[0]
     # wordfreq folds case, which removes every ß.

@@ -40,17 +40,18 @@ function traceComponent(
   }
 
   let probabilitySum = 0;
+  let isOnePixelThick = true;
   for (const index of pixelIndexes) {
     const x = index % width;
     const y = (index - x) / width;
     const neighborCount =
       visitPixel(x - 1, y) + visitPixel(x + 1, y) + visitPixel(x, y - 1) + visitPixel(x, y + 1);
     if (neighborCount < 4) outline.push([x + 0.5, y + 0.5]);
+    if (neighborCount > 2) isOnePixelThick = false;
     probabilitySum += data[index] ?? 0;
   }
 
   const pixelCount = pixelIndexes.length;
-  const isText =
-    pixelCount >= MIN_PIXEL_COUNT && probabilitySum / pixelCount >= MIN_MEAN_PROBABILITY;
-  return isText ? outline : null;
+  if (isOnePixelThick || pixelCount < MIN_PIXEL_COUNT) return null;
+  return probabilitySum / pixelCount >= MIN_MEAN_PROBABILITY ? outline : null;
 }
