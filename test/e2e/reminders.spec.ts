@@ -53,3 +53,13 @@ test('explains a denied permission, and schedules once it is granted', async ({ 
   await expect(settingsLink).toBeHidden();
   await expect.poll(() => findPendingId(phone, 'Time for some water')).not.toBe('');
 });
+
+test('reschedules in the new language', async ({ signIn }) => {
+  const phone = await signIn();
+  await phone.page.getByRole('button', { name: 'Settings' }).click();
+  await phone.page.getByRole('button', { name: 'Language' }).click();
+  await phone.page.getByRole('radio', { name: 'Tiếng Việt' }).click();
+
+  await expect.poll(() => findPendingId(phone, 'Đến giờ uống nước rồi')).not.toBe('');
+  expect(await findPendingId(phone, 'Time for some water')).toBe('');
+});
