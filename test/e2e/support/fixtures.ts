@@ -84,7 +84,8 @@ export const test = baseTest.extend<Fixtures>({
           today: toCalendarDate(new Date(options.now ?? Date.now())),
         });
       }
-      return openHome(await launchPhone(page, email, options), token);
+      const launchOptions = { language: options.profile?.language, ...options };
+      return openHome(await launchPhone(page, email, launchOptions), token);
     }),
 
   signInOnSecondPhone: async ({ browser, backend, consoleErrors }, use) => {

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import type { Language } from '@homnay/contracts';
 import type { Page } from '@playwright/test';
 
 import type { AuthenticationResult, LifecycleState } from '../../../apps/mobile/src/native';
@@ -9,6 +10,8 @@ import { SETTINGS_STORAGE_KEY, type DeviceSettings } from '../../../dev/browser/
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
 export interface LaunchOptions {
+  /** The app's language, as if the user had chosen it on this phone. */
+  language?: Language;
   settings?: Partial<DeviceSettings>;
   /** The phone's local time at launch, such as `2027-01-31T09:00`. The clock keeps running. */
   now?: string;
@@ -80,14 +83,17 @@ function createPhone(page: Page, email: string) {
   };
 }
 
-export async function launchPhone(page: Page, email: string, { settings, now }: LaunchOptions) {
+export async function launchPhone(page: Page, email: string, options: LaunchOptions) {
+  const { language, settings, now } = options;
   const clockOffsetMs = now ? new Date(now).getTime() - Date.now() : 0;
-  await page.addInitScript(
-    ([key, value]) => {
-      if (location.protocol === 'http:') localStorage[key] ??= value;
-    },
-    [SETTINGS_STORAGE_KEY, JSON.stringify({ clockOffsetMs, ...settings })] as const
-  );
+  const initialStorage = {
+    [SETTINGS_STORAGE_KEY]: JSON.stringify({ clockOffsetMs, ...settings }),
+    ...(language && { 'preferences:language': language }),
+  };
+  await page.addInitScript(items => {
+    if (location.protocol !== 'http:') return;
+    for (const [key, value] of Object.entries(items)) localStorage[key] ??= value;
+  }, initialStorage);
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
   await page.goto('/');
