@@ -21,16 +21,21 @@ function runMetro(platform: string, bundlePath: string): void {
     dev: 'false',
     minify: 'false',
     'entry-file': 'index.js',
+    'assets-dest': `${bundlePath}.assets`,
     'bundle-output': bundlePath,
     'sourcemap-output': `${bundlePath}.map`,
   };
   const flags = Object.entries(options).flatMap(([name, value]) => [`--${name}`, value]);
-  execFileSync(process.execPath, [join(NODE_MODULES, 'react-native/cli.js'), 'bundle', ...flags], {
-    cwd: APP_DIRECTORY,
-    stdio: ['ignore', 'ignore', 'inherit'],
-    // These bundles are only checked: Gradle and Xcode build the ones that ship.
-    env: { HOMNAY_API_URL: 'https://homnay.invalid', ...process.env },
-  });
+  execFileSync(
+    process.execPath,
+    [join(NODE_MODULES, 'react-native/cli.js'), 'bundle', '--reset-cache', ...flags],
+    {
+      cwd: APP_DIRECTORY,
+      stdio: ['ignore', 'ignore', 'inherit'],
+      // These bundles are only checked: Gradle and Xcode build the ones that ship.
+      env: { HOMNAY_API_URL: 'https://homnay.invalid', ...process.env },
+    }
+  );
 }
 
 function assertProductionSources(sourceMapPath: string): void {
