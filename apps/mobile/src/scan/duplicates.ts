@@ -17,11 +17,16 @@ export async function findDuplicateTransaction(
   const amountMatch = await transactions
     .where('date', '=', date.value)
     .where('currency', '=', currency.value)
-    .where(({ eb, fn, selectFrom }) => {
-      const splitTotal = selectFrom('transaction as part')
+    .where(builder => {
+      const splitTotal = builder
+        .selectFrom('transaction as part')
         .select(part => part.fn.sum<number>('part.amountMinor').as('totalMinor'))
         .whereRef('part.splitId', '=', 'transaction.splitId');
-      return eb(fn.coalesce(splitTotal, 'transaction.amountMinor'), 'in', amountsMinor);
+      return builder(
+        builder.fn.coalesce(splitTotal, 'transaction.amountMinor'),
+        'in',
+        amountsMinor
+      );
     })
     .orderBy('receiptUrl')
     .executeTakeFirst();

@@ -1,12 +1,12 @@
-import { Column, Text } from '@homnay/design';
+import { Column, FittedText, Text, Touchable } from '@homnay/design';
 import { Clock } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../../i18n';
+import { useFormatDay, useFormatters } from '../../../i18n';
 import type { EventDraftView } from '../../readDraft';
 import { ChipRow, type OpenEditor } from '../editors';
-import { DateChip, FieldChip } from './FieldChip';
+import { FieldChip } from './FieldChip';
 
 interface EventSummaryProps {
   draft: EventDraftView;
@@ -15,16 +15,19 @@ interface EventSummaryProps {
 
 export function EventSummary({ draft, openEditor }: EventSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatTime } = useFormatters();
+  const { formatTime } = useFormatters();
+  const formatDay = useFormatDay();
+  const day = formatDay(draft.date.value);
   const time = draft.time.value;
   return (
     <Column gap="xs">
-      <Text variant="heading">{formatDate(draft.date.value, 'full')}</Text>
+      <Touchable aria-label={`${t('scan.fields.date')}, ${day}`} onPress={() => openEditor('date')}>
+        <FittedText>{day}</FittedText>
+      </Touchable>
       <Text variant="caption" tone="muted">
         {t('scan.draft.eventHint')}
       </Text>
       <ChipRow>
-        <DateChip draft={draft} openEditor={openEditor} />
         <FieldChip
           name="time"
           icon={Clock}

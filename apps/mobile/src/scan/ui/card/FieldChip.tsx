@@ -1,12 +1,8 @@
 import { Chip } from '@homnay/design';
-import { Calendar, type LucideIcon } from 'lucide-react-native';
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatDay } from '../../../i18n';
-import { useToday } from '../../../state';
-import { listDateNotices } from '../../draft';
-import type { DraftView } from '../../readDraft';
 import type { FieldName, OpenEditor } from '../editors';
 
 interface FieldChipProps {
@@ -24,26 +20,6 @@ export function FieldChip({ name, icon, text, openEditor }: FieldChipProps): Rea
       label={text}
       aria-label={`${t(`scan.fields.${name}`)}, ${text}`}
       onPress={() => openEditor(name)}
-    />
-  );
-}
-
-/** Renders nothing while a prompt shows the date. */
-export function DateChip({
-  draft,
-  openEditor,
-}: {
-  draft: DraftView;
-  openEditor: OpenEditor;
-}): ReactElement | null {
-  const formatDay = useFormatDay();
-  if (listDateNotices(draft, useToday()).length > 0) return null;
-  return (
-    <FieldChip
-      name="date"
-      icon={Calendar}
-      text={formatDay(draft.date.value)}
-      openEditor={openEditor}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { Chip, Column, Row, spacing, StatusLine } from '@homnay/design';
+import { Chip, Column, spacing, StatusLine } from '@homnay/design';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -10,7 +10,7 @@ import type { DraftView } from '../../readDraft';
 import { ChoiceChips, useFieldControls, type FieldControl, type OpenEditor } from '../editors';
 import { useScanCommands } from '../useScanCommands';
 
-const MAX_SUGGESTION_COUNT = 4;
+const MAX_SUGGESTION_COUNT = 3;
 
 interface FieldPromptsProps {
   draft: DraftView;
@@ -42,35 +42,27 @@ export function FieldPrompts({ draft, openEditor }: FieldPromptsProps): ReactNod
         {messages.map(message => (
           <StatusLine key={message} tone="warning" message={message} />
         ))}
-        <Row gap="sm">
-          {/* One line per prompt keeps the amount and Confirm together on a small screen. */}
-          {suggestions.length > 0 && (
-            <ScrollView
-              horizontal
-              keyboardShouldPersistTaps="handled"
-              showsHorizontalScrollIndicator={false}
-              style={styles.suggestions}
-              contentContainerStyle={styles.chips}
-            >
-              <ChoiceChips
-                choices={suggestions.slice(0, MAX_SUGGESTION_COUNT)}
-                onSelect={applyEdits}
-              />
-            </ScrollView>
-          )}
-          <Column>
-            <Chip
-              label={t(text === null ? 'scan.placeholders.total' : 'scan.prompts.other')}
-              onPress={() => openEditor(name)}
-            />
-          </Column>
-        </Row>
+        {/* One line per prompt keeps the amount and Confirm together on a small screen. */}
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          style={styles.scroller}
+          contentContainerStyle={styles.chips}
+        >
+          <ChoiceChips choices={suggestions.slice(0, MAX_SUGGESTION_COUNT)} onSelect={applyEdits} />
+          <Chip
+            label={t(text === null ? 'scan.placeholders.total' : 'scan.prompts.other')}
+            onPress={() => openEditor(name)}
+          />
+        </ScrollView>
       </Column>
     );
   });
 }
 
 const styles = StyleSheet.create({
-  suggestions: { flexGrow: 0 },
-  chips: { gap: spacing.sm },
+  // Cancels the card's padding, so that chips scroll to its edges.
+  scroller: { marginHorizontal: -spacing.lg },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -1,16 +1,18 @@
 import { Chip, Column, FittedText, StatusLine, Touchable } from '@homnay/design';
-import { Split, StickyNote, Wallet } from 'lucide-react-native';
+import { Calendar, Split, StickyNote, Wallet } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFinanceLabels } from '../../../finance/ui';
-import { useFormatters } from '../../../i18n';
+import { useFormatDay, useFormatters } from '../../../i18n';
 import { useRootNavigation } from '../../../routes';
+import { useToday } from '../../../state';
+import { listDateNotices } from '../../draft';
 import type { TransactionDraftView } from '../../readDraft';
 import { ChipRow, type OpenEditor } from '../editors';
 import { BreakdownStatus } from './BreakdownStatus';
 import { DraftRateField } from './DraftRateField';
-import { DateChip, FieldChip } from './FieldChip';
+import { FieldChip } from './FieldChip';
 import { SplitSummary } from './SplitSummary';
 
 interface TransactionSummaryProps {
@@ -42,6 +44,8 @@ export function TransactionSummary({ draft, openEditor }: TransactionSummaryProp
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { getCategoryIcon, getCategoryName } = useFinanceLabels();
+  const formatDay = useFormatDay();
+  const hasDatePrompt = listDateNotices(draft, useToday()).length > 0;
   const { categoryId, isSplit, note, scan, wallet } = draft;
   return (
     <Column gap="xs">
@@ -71,7 +75,14 @@ export function TransactionSummary({ draft, openEditor }: TransactionSummaryProp
           text={wallet?.name ?? t('finance.wallets.cash')}
           openEditor={openEditor}
         />
-        <DateChip draft={draft} openEditor={openEditor} />
+        {!hasDatePrompt && (
+          <FieldChip
+            name="date"
+            icon={Calendar}
+            text={formatDay(draft.date.value)}
+            openEditor={openEditor}
+          />
+        )}
       </ChipRow>
     </Column>
   );
