@@ -80,7 +80,13 @@ function scoreReceipt(analysis: Analysis): number {
   const hasTotal = prices.some(price => hasCertainRole(price, TOTAL_ROLES));
   const tillRoleCount = countTillRoles(prices);
   const isSettled = hasTotal || tillRoleCount > 0;
-  const wordCount = countWords(analysis, ['receiptTitle', 'reference', 'itemHeading', 'quantity']);
+  const wordCount = countWords(analysis, [
+    'receiptTitle',
+    'reference',
+    'dining',
+    'itemHeading',
+    'quantity',
+  ]);
   const isFromTill =
     isSettled ||
     wordCount + findPrintedDates(analysis).length > 0 ||

@@ -77,7 +77,7 @@ const FORMATS = [
   createFormat(`${YEAR}${GAP}${MONTH}${GAP}${NUMBER}`, ['ymd']),
   ...['/', '-', '[.] ?'].map(separator =>
     createFormat(
-      String.raw`(?<!\d-)${NUMBER}${separator}${NUMBER}${separator}(\d\d)(?!${separator}\d+(?![\d:]))`,
+      String.raw`(?<!\d-)${NUMBER}${separator}${NUMBER}${separator}(\d\d|(?<= )\d)(?!${separator}\d+(?![\d:]))`,
       ['dmy', 'mdy', 'ymd']
     )
   ),

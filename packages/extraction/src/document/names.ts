@@ -17,11 +17,21 @@ const MIN_FREE_LABEL_LENGTH = 6;
 
 const LEADING_DECORATION = /^[^\p{L}\d]*/u;
 // A registration number, a store number or a phone number, and whatever follows it.
-const TRAILING_NUMBER = /(?:[([（][^()]*\d{4}|#\s?\d| \d{5}| \(?\d{3}[).-] ?\d{3}).*$/u;
+const TRAILING_NUMBER = /(?:[([（][^()]*\d{3}|#\s?\d| \d{5}| \(?\d{3}[).-] ?\d{3}).*$/u;
 const TRAILING_DECORATION = /[^\p{L}\d).!]*$/u;
 
+/** Inside a word, as in `F00DS` or `Gri11`, OCR means letters by 0 and 1. */
+function restoreLetters(text: string): string {
+  return text
+    .replace(/(?<=\p{Lu})0+(?=\p{Lu})|(?<=^| )0(?=\p{L}{2})/gu, digits => 'O'.repeat(digits.length))
+    .replace(/(?<=\p{L})0+(?=\p{Ll})/gu, digits => 'o'.repeat(digits.length))
+    .replace(/(?<=\p{L})1+(?=\p{Ll})|(?<=\p{Ll}{2})11(?!\d)/gu, digits =>
+      'l'.repeat(digits.length)
+    );
+}
+
 /** Trims decoration and numbers from `span`. The result is empty if no name remains. */
-export function readName(row: Row, span: TextSpan = getRowSpan(row)): Name[] {
+export function readName(row: Row, span = getRowSpan(row)): Name[] {
   const rawText = getText(row, span);
   const offset = LEADING_DECORATION.exec(rawText)?.[0].length ?? 0;
   const { length } = rawText
@@ -29,13 +39,17 @@ export function readName(row: Row, span: TextSpan = getRowSpan(row)): Name[] {
     .replace(TRAILING_NUMBER, '')
     .replace(TRAILING_DECORATION, '');
   const nameSpan = { start: span.start + offset, end: span.start + offset + length };
-  const text = getTitle(row, nameSpan);
+  const text = restoreLetters(getTitle(row, nameSpan));
   return countLetters(text) >= MIN_LETTER_COUNT ? [{ row, span: nameSpan, text }] : [];
 }
 
-/** Reads each cell of `row` as a name. */
+/** Reads `row` as one name, or each cell as a name if the row also holds other fields. */
 export function readCellNames(row: Row): Name[] {
-  return row.cells.flatMap(cell => readName(row, cell));
+  const hasFields =
+    row.text.includes(':') ||
+    row.dates.length > 0 ||
+    hasTag(row, ['reference', 'dining', 'receiptTitle', 'contact', 'date']);
+  return hasFields ? row.cells.flatMap(cell => readName(row, cell)) : readName(row);
 }
 
 /** Returns the span from `start` to the next amount, date or time, or to the end of the row. */

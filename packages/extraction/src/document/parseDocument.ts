@@ -3,6 +3,7 @@ import { findAmounts, findDates, findTimes, getMatchSpan, type TextSpan } from '
 
 import { getTextHeight, groupLines, joinLines, truncateRow, type TextRow } from '../layout';
 import { getMedian, sumValues } from '../ranking';
+import type { Tag } from '../vocabulary';
 import { maskCardNumbers } from './cardNumbers';
 import { eraseSpans, repairAmounts, repairDates, repairTimes } from './repairs';
 import type { Document, Row } from './row';
@@ -12,6 +13,8 @@ import { findTerms, type Term } from './terms';
 const MAX_LINE_COUNT = 2000;
 const MAX_ROW_LENGTH = 200;
 const MAX_DOCUMENT_LENGTH = 16_000;
+
+const SUM_TAGS: readonly Tag[] = ['amountDue', 'total', 'subtotal', 'cash', 'change'];
 
 // In an item row, `2 150.00` is a quantity and a price, unless the next price is grouped alike.
 const SPACE_AFTER_QUANTITY = /(?<=(?<![\d.,])\d\d?) (?=\d{3}(?:\.\d\d|,\d\d \d+,))/g;
@@ -33,7 +36,9 @@ function parseValues(
   const dates = findDates(repairDates(row.text), today);
   const times = findTimes(repairTimes(eraseSpans(row.text, dates)));
   const erasedSpans = [...dates, ...times, ...findNumberBreaks(row, terms)];
-  return { dates, times, numbers: findAmounts(repairAmounts(eraseSpans(row.text, erasedSpans))) };
+  const isSumRow = terms.at(-1)?.tags.some(tag => SUM_TAGS.includes(tag)) ?? false;
+  const numbers = findAmounts(repairAmounts(eraseSpans(row.text, erasedSpans), isSumRow));
+  return { dates, times, numbers };
 }
 
 /** Orders `lines` into printed rows, and masks the card numbers in them. */

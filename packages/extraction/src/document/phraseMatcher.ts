@@ -27,8 +27,8 @@ const MIN_EDITED_LENGTH = 7;
 /** A phrase of this length may have one letter replaced by a similar one. */
 const MIN_CONFUSED_LENGTH = 5;
 
-const LOOKALIKES: Partial<Record<string, string>> = { 0: 'o', l: 'i', ß: 'b' };
-const SIMILAR_LETTERS = ['hmn', 'fit', 'aceos', 'be', 'cg', 'uv', '1i', '5s', '6o'];
+const LOOKALIKES: Partial<Record<string, string>> = { 0: 'o', 6: 'o', l: 'i', ß: 'b' };
+const SIMILAR_LETTERS = ['hmn', 'fit', 'aceos', '8be', 'cg', 'uv', '1i', '5s'];
 const WORD_PATTERN = /\p{Script=Han}|\p{Lu}?\p{Ll}+|\p{Lu}+(?!\p{Ll})|\d+|\p{L}/gu;
 
 function readLetter(character: string): string {

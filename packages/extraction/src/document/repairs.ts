@@ -10,6 +10,7 @@ const DIGIT_LOOKALIKES: Partial<Record<string, string>> = {
   O: '0',
   o: '0',
   Q: '0',
+  C: '0',
   I: '1',
   l: '1',
   S: '5',
@@ -36,11 +37,18 @@ const DATE_REPAIRS: readonly Repair[] = [
   // `12/03/202614:22`, `14:2212/03/2026`
   [/(?<=\D(?:20)?\d\d)\/?\d\d?:\d\d|\d\d?:\d\d(?=\d\d?[./-]\d)/g, () => ''],
   // `Sep07′18`, `Jun26.15`
-  [/(?<=[A-Z][a-z]{2} ?\d\d)[.′`"] ?(?=\d\d)/g, () => "'"],
-  // `0ct`
-  [/\b0(?=ct|kt)/gi, () => 'O'],
-  // `12,03.2026`
-  [/(?<!\d)\d\d[.,]\d\d[.,]20\d\d/g, match => match.replaceAll(',', '.')],
+  [/(?<=[A-Z][a-z]{2} ?\d\d)[^\w\s,:/-] ?(?=\d\d(?!\.\d))/g, () => "'"],
+  // `0ct`, `N0V`
+  [/\b0(?=ct|kt)|(?<=N)0(?=V)/gi, () => 'O'],
+  // `12,03.2026`, `12 03 2026`, `12:03.26`
+  [
+    /(?<![\d:])\d\d(?:[.,: ]\d\d[.,: /]20|[,:]\d\d\.|\.\d\d[,:])\d\d(?![\d.,])/g,
+    match => match.replace(/\D/g, '.'),
+  ],
+  // `12703/2026`, where a slash was read as a digit
+  [/(?<=(?<!\d)\d\d)[17](?=\d\d\/20\d\d)|(?<=(?<!\d)\d\d\/\d\d)[17](?=20\d\d(?!\d))/g, () => '/'],
+  // `19536012/03/2026`
+  [/\d{2,}(?=\d\d\/\d\d\/20\d\d)/g, () => ''],
   // `03 tháng (month) 08`
   [/\((?:date|day|month|year)\)/gi, () => ''],
 ];
@@ -60,12 +68,17 @@ const AMOUNT_REPAIRS: readonly Repair[] = [
   [/(?<![\d.,])[012]?\d\.[03]0( ?)[-–]\1[012]?\d\.[03]0(?!\d)/g, () => ''],
   // `1O.5O`, `45.OOO`
   [
-    /(?<!\d)(?:\d[\dOoIlSB]*|(?<![A-Za-z]{3}|\bN)[Oo]\d*)(?:[.,][\dOoQIlSB]{2}[\dOo]?)+(?![A-Za-ce-z\d])/g,
+    /(?<!\d)(?:\d[\dOoIlSB]*|(?<![A-Za-z]{3}|\bN)[Oo]\d*)(?:[.,][\dOoQCIlSB]{2}[\dOo]?)+(?![A-Za-ce-z\d])/g,
     replaceLookalikes,
   ],
   // `12. 50`, `12 ,50`
   [
     /(?<![\d.,])\d+(?:[.,]\d{3})*(?:(?:[.,] | [.,] ?)\d{2,3})+(?![\d%]|[.,-]\d| \p{L}{4})/gu,
+    removeSpaces,
+  ],
+  // `$1 2.50`, `1 10,000 VND`
+  [
+    /(?<=^[+-]?\p{Sc}|[: ][+-]?\p{Sc}|^[+-])\d\d? \d\d?(?:[.,]\d+)+$|(?<=^[+-]?)\d\d? \d\d?(?:[.,]\d{3})+(?=\D{1,4}$)/gu,
     removeSpaces,
   ],
   // `12..50`, `12·50`, `12€50`, `$12 50`
@@ -83,6 +96,9 @@ const AMOUNT_REPAIRS: readonly Repair[] = [
   [/(?<=^|[:\s])[+-] (?=\p{Sc}?\d)/gu, match => ` ${match.trim()}`],
 ];
 
+// In a row that names a sum, `7-00` and `45 00` can be nothing but an amount.
+const SUM_REPAIRS: readonly Repair[] = [[/(?<=[ :]\d+)[ -](?=\d\d$)/g, () => '.']];
+
 function applyRepairs(text: string, repairs: readonly Repair[]): string {
   return repairs.reduce(
     (repaired, [pattern, replace]) =>
@@ -99,8 +115,8 @@ export function repairTimes(text: string): string {
   return applyRepairs(text, TIME_REPAIRS);
 }
 
-export function repairAmounts(text: string): string {
-  return applyRepairs(text, AMOUNT_REPAIRS);
+export function repairAmounts(text: string, isSumRow: boolean): string {
+  return applyRepairs(text, isSumRow ? [...SUM_REPAIRS, ...AMOUNT_REPAIRS] : AMOUNT_REPAIRS);
 }
 
 /** Overwrites `spans` with a character that no parser reads across. */

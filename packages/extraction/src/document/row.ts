@@ -36,11 +36,7 @@ export function getTerms(row: Row, span: TextSpan): Term[] {
 }
 
 /** Returns the first term in `span` that has one of `tags`. */
-export function findTerm(
-  row: Row,
-  tags: readonly Tag[],
-  span: TextSpan = getRowSpan(row)
-): Term | undefined {
+export function findTerm(row: Row, tags: readonly Tag[], span = getRowSpan(row)): Term | undefined {
   return getTerms(row, span).find(term => term.tags.some(tag => tags.includes(tag)));
 }
 
@@ -53,7 +49,7 @@ export function countTaggedRows(rows: readonly Row[], tags: readonly Tag[]): num
 }
 
 /** Returns the share of the letters in `span` that belong to terms, or 0 without letters. */
-export function measureTermCoverage(row: Row, span: TextSpan = getRowSpan(row)): number {
+export function measureTermCoverage(row: Row, span = getRowSpan(row)): number {
   const termLetterCount = sumValues(
     getTerms(row, span).map(term => countLetters(getText(row, term)))
   );

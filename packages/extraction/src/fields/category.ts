@@ -1,7 +1,10 @@
 import type { CategoryKey, TransactionType } from '@homnay/contracts';
 import { suggestCategoryKey } from '@homnay/core';
 
-import { hasTag, type Row } from '../document';
+import { hasTag, measureTermCoverage, type Row } from '../document';
+
+/** `Table 4` is a sign of a restaurant, and `Table lamp` is not. */
+const MIN_DINING_COVERAGE = 0.7;
 
 /** The merchant's name decides before the rest of the text, since a supermarket also sells coffee. */
 export function extractCategoryKey(
@@ -13,9 +16,12 @@ export function extractCategoryKey(
     .filter(row => !hasTag(row, ['address', 'contact', 'greeting', 'seller', 'neutral']))
     .map(row => row.text)
     .join('\n');
+  const isRestaurant =
+    transactionType === 'expense' &&
+    rows.some(row => hasTag(row, ['dining']) && measureTermCoverage(row) >= MIN_DINING_COVERAGE);
   return (
     suggestCategoryKey(merchant ?? '', transactionType) ??
-    suggestCategoryKey(bodyText, transactionType) ??
+    (isRestaurant ? 'food' : suggestCategoryKey(bodyText, transactionType)) ??
     'other'
   );
 }

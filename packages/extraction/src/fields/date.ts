@@ -9,7 +9,7 @@ import {
 
 import type { Analysis } from '../analysis';
 import { findTerm, hasTag, type Row } from '../document';
-import { getBoxes, getConfidence, getText } from '../layout';
+import { getBoxes, getDigitConfidence, getText } from '../layout';
 import {
   buildField,
   isDecisive,
@@ -46,6 +46,7 @@ const WEIGHTS = {
   hasYear: 3,
   hasDateLabel: 2,
   hasOtherLabel: -4,
+  isInSentence: -1,
   hasTime: 1.5,
   isRepeated: 1,
   isInLocalOrder: 2,
@@ -106,6 +107,7 @@ function rankReadings(
         tense === 'past' ? ['date'] : ['date', 'start']
       ),
       hasOtherLabel,
+      isInSentence: /(?:\p{L}+ ){4}$/u.test(row.text.slice(0, source.start)),
       hasTime: row.times.length > 0,
       isRepeated: printedDates.some(
         other => other !== source && other.readings.some(({ date }) => date === reading.date)
@@ -114,7 +116,7 @@ function rankReadings(
       isUnusualYearFirst: reading !== localReading && reading.order === 'ymd',
       isInTense: isInTense(value, today, tense),
       isImplausiblyFar: Math.abs(countDaysBetween(value, today)) > MAX_PLAUSIBLE_DAY_COUNT,
-      ocrDoubt: 1 - getConfidence(row, source),
+      ocrDoubt: 1 - getDigitConfidence(row, source),
     });
     return { value, boxes: getBoxes(row, source), score, source };
   });
@@ -133,10 +135,12 @@ function isConfident(
       (reading.order !== 'ymd' || reading === source.localReading) &&
       isInTense(reading.date, today, tense)
   );
+  const isYearSettled = source.hasYear || tense === 'future';
   const isOrderSettled = locale.isDateOrderCertain || possibleReadings.length <= 1;
   return (
+    isYearSettled &&
     isOrderSettled &&
-    getConfidence(source.row, source) >= MIN_OCR_CONFIDENCE &&
+    getDigitConfidence(source.row, source) >= MIN_OCR_CONFIDENCE &&
     isDecisive(ranked, CONFIDENCE)
   );
 }

@@ -1,4 +1,4 @@
-import { LIMITS, type Candidate, type DraftField } from '@homnay/contracts';
+import { LIMITS, type DraftField } from '@homnay/contracts';
 
 import {
   countLetters,
@@ -15,7 +15,13 @@ import {
 } from '../document';
 import { getConfidence, getTextHeight } from '../layout';
 import type { Price } from '../prices';
-import { buildField, isDecisive, rankCandidates, scoreFeatures } from '../ranking';
+import {
+  buildField,
+  isDecisive,
+  rankCandidates,
+  scoreFeatures,
+  type ScoredCandidate,
+} from '../ranking';
 
 /** A logo is often illegible, while the name also follows `Welcome to` or `www.`. */
 const SOURCE_SCORES = { label: 4, domain: 2, cell: 0 };
@@ -23,12 +29,13 @@ type Source = keyof typeof SOURCE_SCORES;
 
 const POSITION_WEIGHTS = {
   topness: 3,
-  relativeHeight: 1.5,
+  relativeHeight: 1.6,
   isAboveAddress: 1.5,
   isBeforeRegistrationNumber: 1.5,
   isStreet: -4,
   hasValue: -4,
-  isBelowHeader: -3,
+  isBelowDetails: -1,
+  isBelowHeader: -2.5,
 };
 const WORDING_WEIGHTS = {
   hasLegalForm: 3,
@@ -41,9 +48,10 @@ const WORDING_WEIGHTS = {
   isSentence: -2,
   isBracketed: -1.5,
   digitShare: -5,
-  ocrDoubt: -5,
+  ocrDoubt: -3,
 };
 const REPETITION_WEIGHTS = { isRepeated: 1.5, matchesDomain: 2 };
+const CONTINUATION_SCORE = 2;
 
 const TOPNESS_DECAY = 0.75;
 const MAX_RELATIVE_HEIGHT = 2;
@@ -52,7 +60,7 @@ const MAX_NAME_WORD_COUNT = 7;
 const FULL_COVERAGE = 0.9;
 const HEADER_ROW_COUNT = 20;
 const MAX_ROW_COUNT = 150;
-const MIN_SCORE = 1.5;
+const MIN_SCORE = 2;
 const CONFIDENCE = { minScore: 5.5, minMargin: 1.5 };
 
 const DOMAIN_PATTERN = /(?<=www\.)[a-z\d-]{3,40}(?=\.)|(?<![\w@-])[a-z\d-]{3,40}(?=\.com?\b)/gi;
@@ -72,7 +80,7 @@ function isBoilerplate({ row, span, text }: Name): boolean {
   const isBusiness = hasTag(row, ['legalForm', 'businessType'], span);
   return (
     !isBusiness &&
-    hasTag(row, ['greeting', 'receiptTitle', 'reference', 'itemHeading', 'date'], span)
+    hasTag(row, ['greeting', 'receiptTitle', 'reference', 'dining', 'itemHeading', 'date'], span)
   );
 }
 
@@ -115,19 +123,26 @@ function scorePosition(
         countLetters(above.text) >= MIN_WORD_LENGTH && !hasTag(above, ['receiptTitle', 'greeting'])
     );
   const rowsBelow = rows.slice(row.index + 1, row.index + 3);
+  // The first price can be a misread number in the header.
+  const firstItemIndex = (prices[1] ?? prices[0])?.row.index ?? Infinity;
   const hasValue =
     row.dates.length > 0 || row.times.length > 0 || prices.some(price => price.row === row);
   return scoreFeatures(POSITION_WEIGHTS, {
     topness: TOPNESS_DECAY ** textRowsAbove.length,
-    relativeHeight: Math.min(MAX_RELATIVE_HEIGHT, getTextHeight(row, span) / textHeight),
+    // Handwriting and pictures are tall too, and OCR is unsure of them.
+    relativeHeight:
+      Math.min(MAX_RELATIVE_HEIGHT, getTextHeight(row, span) / textHeight) *
+      getConfidence(row, span),
     isAboveAddress: rowsBelow.flatMap(below => readName(below)).some(isAddress),
     isBeforeRegistrationNumber: REGISTRATION_NUMBER.test(
       row.text.slice(span.end) + (rowsBelow[0]?.text ?? '')
     ),
     isStreet: STREET_ABOVE_POSTAL_CODE.test(`${row.text}\n${rowsBelow[0]?.text ?? ''}`),
     hasValue: source === 'cell' && hasValue,
-    isBelowHeader:
-      source === 'cell' && row.index >= ((prices[1] ?? prices[0])?.row.index ?? Infinity),
+    isBelowDetails:
+      source === 'cell' &&
+      textRowsAbove.some(above => above.dates.length > 0 || hasTag(above, ['dining'])),
+    isBelowHeader: source === 'cell' && row.index >= firstItemIndex,
   });
 }
 
@@ -150,19 +165,28 @@ function createRepetitionScorer(rows: readonly Row[]): (name: Name) => number {
   };
 }
 
-/** Appends the next row where the name wraps: after `&`, or before a lone `Ltd` or `Cafe`. */
-function completeName(name: Name, rows: readonly Row[]): Candidate<string> {
-  const candidate = toNameCandidate(name);
-  const [next] = rows.slice(name.row.index + 1, name.row.index + 2).flatMap(row => readName(row));
-  if (!next) return candidate;
-  const isEnding =
-    measureTermCoverage(next.row, next.span) > FULL_COVERAGE &&
-    next.row.terms.every(term => hasTag(next.row, ['legalForm', 'businessType'], term));
-  const hasAmpersand = name.row.text.endsWith('&') || next.row.text.startsWith('&');
-  const value = [name.text, next.text].join(hasAmpersand ? ' & ' : ' ');
-  return (isEnding || hasAmpersand) && value.length <= LIMITS.titleLength
-    ? { value, boxes: [...candidate.boxes, ...toNameCandidate(next).boxes] }
-    : candidate;
+/** Finds the rest of a name that wraps: after `&`, or as a lone `Ltd` or `Cafe`. */
+function findContinuation({ row }: Name, rows: readonly Row[]): Name | undefined {
+  const [next] = rows.slice(row.index + 1, row.index + 2).flatMap(below => readName(below));
+  if (!next) return undefined;
+  if (row.text.endsWith('&') || next.row.text.startsWith('&'))
+    return { ...next, text: `& ${next.text}` };
+  const isEnding = next.row.terms.every(term =>
+    hasTag(next.row, ['legalForm', 'businessType'], term)
+  );
+  return isEnding && measureTermCoverage(next.row, next.span) > FULL_COVERAGE ? next : undefined;
+}
+
+function completeName(name: Name, score: number, rows: readonly Row[]): ScoredCandidate<string> {
+  const { value, boxes } = toNameCandidate(name);
+  const continuation = findContinuation(name, rows);
+  if (!continuation || value.length + continuation.text.length >= LIMITS.titleLength)
+    return { value, boxes, score };
+  return {
+    value: `${value} ${continuation.text}`,
+    boxes: [...boxes, ...toNameCandidate(continuation).boxes],
+    score: score + CONTINUATION_SCORE,
+  };
 }
 
 /** Finds the name of the business that issued a receipt. */
@@ -178,14 +202,14 @@ export function extractMerchant(
     ['domain', rows.filter(({ words }) => words.length <= 2).flatMap(findDomainNames)],
   ];
   const candidates = sources.flatMap(([source, names]) =>
-    names.map(name => ({
-      ...completeName(name, rows),
-      score:
+    names.map(name => {
+      const score =
         SOURCE_SCORES[source] +
         scorePosition(name, source, document, prices) +
         scoreWording(name) +
-        (source === 'domain' ? 0 : scoreRepetition(name)),
-    }))
+        (source === 'domain' ? 0 : scoreRepetition(name));
+      return completeName(name, score, rows);
+    })
   );
   const ranked = rankCandidates(candidates).filter(({ score }) => score >= MIN_SCORE);
   return buildField(ranked, isDecisive(ranked, CONFIDENCE), null);

@@ -25,14 +25,14 @@ const WEAK_ROLES: readonly Role[] = ['amount', 'balance', 'quantity', 'rounding'
 const MAX_TRAILING_LETTER_COUNT = 5;
 
 /** False for a price inside a sentence, or in brackets after a name. */
-function isInPriceColumn({ row, number, isLastInRow, value }: Price): boolean {
+function isInPriceColumn({ row, number, isLastInRow, lacksDecimals, value }: Price): boolean {
   const isOwnCell = row.cells.some(
     ({ start, end }) => start >= number.start - 1 && end <= number.end + 1
   );
   const trailingText = row.text.slice(number.end);
   const endsRow =
     countLetters(trailingText) <= MAX_TRAILING_LETTER_COUNT && !trailingText.includes(')');
-  return isLastInRow && value > 0 && (isOwnCell || endsRow);
+  return isLastInRow && value > 0 && (isOwnCell || (endsRow && !lacksDecimals));
 }
 
 /** Fares and fees are what a taxi or a car park sells. */

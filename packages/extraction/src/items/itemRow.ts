@@ -87,7 +87,7 @@ export function parseItemRow(price: Price, unitPrices: readonly Price[]): ItemRo
   const { row, number } = price;
   const nameEnd = (unitPrices[0] ?? price).number.start;
   const name = findItemName(row, nameEnd);
-  const operatorPattern = name ? /@ *$/ : /[x×*@] *$/i;
+  const operatorPattern = name ? /@ *$/ : /(?:(?<!\p{L})x|[×*@]) *$/iu;
   return {
     price,
     name,

@@ -41,7 +41,8 @@ export function mergeUnitPriceRows(itemRows: readonly ItemRow[]): ItemRow[] {
 function readNameRow(row: Row): ItemName | null {
   const isHeading =
     row.cells.length > MAX_NAME_CELL_COUNT ||
-    (hasTag(row, ['itemHeading', 'quantity', 'amount', 'reference', 'receiptTitle']) &&
+    (row.cells.length > 1 && (hasTag(row, ['itemHeading']) || row.text.startsWith('('))) ||
+    (hasTag(row, ['itemHeading', 'quantity', 'amount', 'reference', 'dining', 'receiptTitle']) &&
       measureTermCoverage(row) > MAX_NAME_TERM_COVERAGE);
   return isHeading || row.dates.some(date => date.hasYear) ? null : findItemName(row);
 }

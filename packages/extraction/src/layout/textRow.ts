@@ -1,7 +1,7 @@
 import { createTextSchema, LIMITS, type Box, type OcrLine } from '@homnay/contracts';
 import { areSpansOverlapping, type TextSpan } from '@homnay/core';
 
-import { getMedian } from '../ranking';
+import { getMedian, sumValues } from '../ranking';
 import { joinBoxes, measureGap, measureHeight, roundBox, sliceBox } from './geometry';
 
 interface Word extends TextSpan {
@@ -81,7 +81,7 @@ function sliceWord({ box, start, end }: Word, span: TextSpan): Box {
 }
 
 /** Returns a box around the characters of `span` for each cell that it touches. */
-export function getBoxes(row: TextRow, span: TextSpan = getRowSpan(row)): Box[] {
+export function getBoxes(row: TextRow, span = getRowSpan(row)): Box[] {
   const words = getWords(row, span);
   return row.cells
     .map(cell => words.filter(word => areSpansOverlapping(word, cell)))
@@ -89,11 +89,22 @@ export function getBoxes(row: TextRow, span: TextSpan = getRowSpan(row)): Box[] 
     .map(cellWords => roundBox(cellWords.map(word => sliceWord(word, span)).reduce(joinBoxes)));
 }
 
-/** Returns the OCR confidence of the least certain word in `span`. */
-export function getConfidence(row: TextRow, span: TextSpan): number {
-  return getWords(row, span).reduce((lowest, word) => Math.min(lowest, word.confidence), 1);
+/** Returns the mean OCR confidence of the characters of the words in `span`. */
+export function getConfidence(row: TextRow, span = getRowSpan(row)): number {
+  const words = getWords(row, span);
+  const length = sumValues(words.map(({ start, end }) => end - start));
+  return (
+    sumValues(words.map(({ start, end, confidence }) => (end - start) * confidence)) /
+    Math.max(1, length)
+  );
 }
 
-export function getTextHeight(row: TextRow, span: TextSpan = getRowSpan(row)): number {
+/** One wrong digit spoils a value, so this is the confidence of the least certain number. */
+export function getDigitConfidence(row: TextRow, span: TextSpan): number {
+  const numbers = getWords(row, span).filter(word => /\d/.test(getText(row, word)));
+  return Math.min(1, ...numbers.map(({ confidence }) => confidence));
+}
+
+export function getTextHeight(row: TextRow, span = getRowSpan(row)): number {
   return getMedian(getWords(row, span).map(word => measureHeight(word.box)));
 }

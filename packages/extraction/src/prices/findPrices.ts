@@ -1,25 +1,13 @@
-import type { Candidate, CurrencyCode } from '@homnay/contracts';
+import type { CurrencyCode } from '@homnay/contracts';
 import { resolveAmount, type AmountMatch } from '@homnay/core';
 
 import { getTerms, hasTag, type Document, type Row } from '../document';
-import { getBoxes } from '../layout';
 import { detectNotation, getNotation, type Notation } from '../locale';
 import { UNIT_PATTERN } from '../vocabulary';
-import { findLabel, hasCertainRole, readLabel, type Label } from './labels';
+import { correctGrouping, correctTaxTotals, restoreDecimalPoints } from './corrections';
+import { findLabel, hasCertainRole, readLabel } from './labels';
+import type { Price } from './price';
 import type { Role } from './roles';
-
-/** An amount of money in the image. */
-export interface Price extends Label {
-  row: Row;
-  number: AmountMatch;
-  /** Unsigned minor units. */
-  value: number;
-  isNegative: boolean;
-  /** True for the rightmost price of a row. */
-  isLastInRow: boolean;
-  /** True for a whole number on a receipt whose other prices have decimals. */
-  lacksDecimals: boolean;
-}
 
 interface Format {
   currency: CurrencyCode;
@@ -31,20 +19,14 @@ const MAX_PRICE_COUNT = 900;
 const MAX_PLAIN_DIGIT_COUNT = 7;
 /** How far a number can be from a label such as `Tel:` and still be its value. */
 const MAX_IDENTIFIER_GAP = 3;
-/** How many times the largest price with decimals a whole number can plausibly be. */
-const MAX_WHOLE_NUMBER_RATIO = 12;
 const WHOLE_NUMBER_ROLES: readonly Role[] = ['amountDue', 'total', 'subtotal', 'cash', 'change'];
-
-export function toCandidate({ row, number, value }: Price): Candidate<number> {
-  return { value, boxes: getBoxes(row, number) };
-}
 
 /** True for a phone, table, order or card number. */
 function isIdentifier(row: Row, number: AmountMatch, maxGap: number): boolean {
   if (/(?:#|[*xX•]{2}) ?$/.test(row.text.slice(0, number.start))) return true;
   const term = getTerms(row, { start: 0, end: number.start }).at(-1);
   if (!term || number.start - term.end > maxGap) return false;
-  return hasTag(row, ['contact', 'reference', 'address', 'receiptTitle', 'bank'], term);
+  return hasTag(row, ['contact', 'reference', 'dining', 'address', 'receiptTitle', 'bank'], term);
 }
 
 /** The less a number looks like the receipt's prices, the more its context has to say so. */
@@ -76,7 +58,7 @@ function isMoney(row: Row, number: AmountMatch, { currency, notation }: Format):
 
 function findRowPrices(rows: readonly Row[], row: Row, format: Format): Price[] {
   const amounts = row.numbers.flatMap(number => {
-    const amount = resolveAmount(number, format.currency);
+    const amount = resolveAmount(correctGrouping(number, format.currency), format.currency);
     return amount.isValid && isMoney(row, number, format) ? [{ number, value: amount.value }] : [];
   });
   return amounts.map(({ number, value }, index) => {
@@ -99,26 +81,10 @@ function findRowPrices(rows: readonly Row[], row: Row, format: Format): Price[] 
   });
 }
 
-/** OCR can miss a faint decimal point: among prices such as 6.85, `1315` is 13.15. */
-function restoreDecimalPoints(prices: readonly Price[]): Price[] {
-  const maxValue = Math.max(
-    ...prices.filter(price => !price.lacksDecimals).map(({ value }) => value)
-  );
-  return prices.map(price =>
-    price.lacksDecimals &&
-    price.number.literal.length > 2 &&
-    maxValue > 0 &&
-    price.value > maxValue * MAX_WHOLE_NUMBER_RATIO
-      ? { ...price, value: Number(price.number.literal) }
-      : price
-  );
-}
-
 /** Finds the amounts of money in reading order, each with the role that its label gives it. */
 export function findPrices(document: Document, currency: CurrencyCode): Price[] {
   const { rows } = document;
   const format = { currency, notation: detectNotation(document) };
-  return restoreDecimalPoints(
-    rows.flatMap(row => findRowPrices(rows, row, format)).slice(-MAX_PRICE_COUNT)
-  );
+  const prices = rows.flatMap(row => findRowPrices(rows, row, format)).slice(-MAX_PRICE_COUNT);
+  return correctTaxTotals(restoreDecimalPoints(prices));
 }

@@ -17,6 +17,7 @@ const MAX_VALUE_WORD_COUNT = 4;
 const MAX_SUGGESTION_ROW_COUNT = 5;
 const MIN_SUGGESTION_COLUMN_COUNT = 3;
 const EARLIER_FIELDS = /^.*: ?[\d.,]+ ?%?(?= \p{L}{3})/u;
+const MULTIPLICATION = /^\d.* [x×] ?$/i;
 const TIP_PERCENTAGE = /\b(?:1[058]|2[0258]|30)(?:\.0+)? ?%/;
 
 export function hasRole(label: Label, roles: readonly Role[]): boolean {
@@ -33,7 +34,7 @@ function countOtherLetters(row: Row, span: TextSpan, excludedSpans: readonly Tex
   return countLetters(eraseSpans(text, findCurrencyMarkers(text)));
 }
 
-export function readLabel(row: Row, span: TextSpan = getRowSpan(row)): Label {
+export function readLabel(row: Row, span = getRowSpan(row)): Label {
   const terms = getTerms(row, span).filter(
     ({ tags }) => !tags.includes('businessType') || tags.length > 1
   );
@@ -61,11 +62,18 @@ function isTipSuggestion(rows: readonly Row[], row: Row): boolean {
   return isBelow('suggestion') || (isInList && isBelow('tip'));
 }
 
+function isColumnHeading(row: Row): boolean {
+  return (
+    hasTag(row, ['itemHeading']) ||
+    row.cells.filter(cell => getTerms(row, cell).length > 0).length > 1
+  );
+}
+
 function readLabelAbove(rows: readonly Row[], row: Row, leadingSpan: TextSpan): Label {
   const rowAbove = rows[row.index - 1];
   const isAlone =
     row.words.length <= MAX_VALUE_WORD_COUNT && countOtherLetters(row, leadingSpan, []) <= 1;
-  return isAlone && rowAbove?.numbers.length === 0 && !hasTag(rowAbove, ['itemHeading'])
+  return isAlone && rowAbove?.numbers.length === 0 && !isColumnHeading(rowAbove)
     ? readLabel(rowAbove)
     : NO_LABEL;
 }
@@ -82,6 +90,7 @@ export function findLabel(
   isOnlyAmount: boolean
 ): Label {
   if (isTipSuggestion(rows, row)) return { role: 'informational', isRoleCertain: true };
+  if (MULTIPLICATION.test(getText(row, leadingSpan))) return NO_LABEL;
   const start =
     leadingSpan.start + (EARLIER_FIELDS.exec(getText(row, leadingSpan))?.[0].length ?? 0);
   const span = { start, end: leadingSpan.end };

@@ -1,6 +1,7 @@
 import type { Item } from '../items';
 import {
   ADJUSTMENT_ROLES,
+  hasCertainRole,
   hasRole,
   PAYMENT_ROLES,
   TOTAL_ROLES,
@@ -81,41 +82,53 @@ function isRound(value: number): boolean {
   return /^\d{1,2}00+$/.test(String(value));
 }
 
+/** Without a label, change is what remains of a round amount after the amount above that. */
+function isChange(price: Price, [tendered, total]: readonly Price[]): boolean {
+  if (!tendered) return false;
+  if (price.role === null)
+    return isRound(tendered.value) && total?.value === tendered.value - price.value;
+  return price.role === 'change' || (price.role === 'balance' && tendered.role === 'cash');
+}
+
 export function findSettlements(column: readonly Price[]): Settlement[] {
   const nonZeroColumn = column.filter(price => price.value > 0 || price.role === 'change');
   const printedValues = new Set(column.map(({ value }) => value));
   return nonZeroColumn.flatMap((change, index) => {
-    const [tendered, ...earlier] = nonZeroColumn.slice(Math.max(0, index - 3), index).reverse();
-    if (!tendered) return [];
-    const isLabelled =
-      change.role === 'change' || (change.role === 'balance' && tendered.role === 'cash');
-    const isImplied =
-      change.role === null &&
-      isRound(tendered.value) &&
-      earlier[0]?.value === tendered.value - change.value;
-    if (!isLabelled && !isImplied) return [];
+    const pricesAbove = nonZeroColumn
+      .slice(Math.max(0, index - MAX_PAYMENT_ROW_COUNT), index)
+      .reverse();
+    if (!isChange(change, pricesAbove)) return [];
 
-    const payments = [tendered, ...earlier].filter(price => hasRole(price, PAYMENT_ROLES));
-    const splitPaymentValue = sumValues([...new Set(payments.map(({ value }) => value))]);
-    const isSplit = printedValues.has(splitPaymentValue - change.value);
-    const tenderedValue =
-      isSplit && payments.length > 1 ? splitPaymentValue : (payments[0] ?? tendered).value;
-    const value = tenderedValue - change.value;
-    return value > 0
-      ? [{ tenderedValue, changeValue: change.value, value, isPrinted: printedValues.has(value) }]
-      : [];
+    // The change comes from the last payment, or from several that together pay the total.
+    const payments = pricesAbove.filter(price => hasRole(price, PAYMENT_ROLES));
+    const paymentValues = (payments.length > 0 ? payments : pricesAbove.slice(0, 1)).map(
+      ({ value }) => value
+    );
+    const settlements = [...paymentValues.slice(0, 1), sumValues([...new Set(paymentValues)])]
+      .filter(tenderedValue => tenderedValue > change.value)
+      .map(tenderedValue => {
+        const value = tenderedValue - change.value;
+        return {
+          tenderedValue,
+          changeValue: change.value,
+          value,
+          isPrinted: printedValues.has(value),
+        };
+      });
+    return settlements.find(({ isPrinted }) => isPrinted) ?? settlements.slice(0, 1);
   });
 }
 
 /** Finds the prices that equal the sum of the two or more rows directly above them. */
 export function findColumnSums(column: readonly Price[]): Price[] {
-  const runningSums = [0];
-  return column
-    .filter(({ value }) => value > 0)
-    .filter(price => {
-      const sumAbove = runningSums.at(-1) ?? 0;
-      const isSum = runningSums.slice(0, -2).includes(sumAbove - price.value);
-      runningSums.push(sumAbove + (listSignedValues(price)[0] ?? 0));
-      return isSum;
-    });
+  const sums: Price[] = [];
+  let runningSums = [0];
+  for (const price of column.filter(({ value }) => value > 0)) {
+    const sumAbove = runningSums.at(-1) ?? 0;
+    if (runningSums.slice(0, -2).includes(sumAbove - price.value)) sums.push(price);
+    // A labelled sum can start a run, and is never added to the rows above it.
+    if (hasCertainRole(price, BASE_ROLES)) runningSums = [sumAbove];
+    runningSums.push(sumAbove + (listSignedValues(price)[0] ?? 0));
+  }
+  return sums;
 }

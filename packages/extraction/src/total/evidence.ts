@@ -67,9 +67,12 @@ export function collectEvidence(input: TotalInput): Evidence {
     .slice(0, MAX_SUMMARY_ROW_COUNT);
   const settlements = findSettlements(column).slice(-MAX_SUMMARY_ROW_COUNT);
   const knownValues = new Set([...prices, ...settlements].map(({ value }) => value));
+  const roundings = column.filter(({ role, value }) => role === 'rounding' && value > 0);
   const isRelevant = ({ value, adjustments }: AdjustedSum): boolean =>
     knownValues.has(value) ||
-    (adjustments.every(({ role }) => role !== null) && resemblesTotal(value, printedTotals));
+    (adjustments.every(({ role }) => role !== null) &&
+      roundings.every(rounding => adjustments.includes(rounding)) &&
+      resemblesTotal(value, printedTotals));
   const spelledNumbers = findSpelledNumbers(document.rows.map(row => row.text).join(' '));
   return {
     ...input,

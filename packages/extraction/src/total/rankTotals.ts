@@ -1,6 +1,6 @@
 import { LIMITS } from '@homnay/contracts';
 
-import { getConfidence, getTextHeight } from '../layout';
+import { getDigitConfidence, getTextHeight } from '../layout';
 import {
   ADJUSTMENT_ROLES,
   hasCertainRole,
@@ -50,6 +50,7 @@ const PRICE_WEIGHTS = {
   isLarge: 1,
   isScreenHeadline: 3,
   isFirstOnScreen: 1.5,
+  isOtherScreenField: -2,
   isOtherCurrency: -5,
   isInnerColumn: -2,
   lacksDecimals: -1.5,
@@ -96,12 +97,17 @@ function scorePrice(
     isLarge,
     isScreenHeadline: canBeHeadline && (isLarge || number.sign !== null),
     isFirstOnScreen: canBeHeadline && price === prices[0],
+    isOtherScreenField: isScreenshot && !isRoleCertain && row.cells.length > 1,
     isOtherCurrency: number.currencies.length > 0 && !number.currencies.includes(currency),
     isInnerColumn: prices.some(
-      other => other.row === row && other.number.start > number.start && other.role === null
+      other =>
+        other.row === row &&
+        other.number.start > number.start &&
+        other.role === null &&
+        other.value !== price.value
     ),
     lacksDecimals: price.lacksDecimals,
-    ocrDoubt: 1 - getConfidence(row, number),
+    ocrDoubt: 1 - getDigitConfidence(row, number),
   });
 }
 

@@ -1,7 +1,7 @@
 import type { Candidate, DraftField } from '@homnay/contracts';
 
 import { hasTag } from '../document';
-import { getConfidence, getRowSpan } from '../layout';
+import { getConfidence, getDigitConfidence } from '../layout';
 import {
   hasCertainRole,
   hasRole,
@@ -35,7 +35,8 @@ const MIN_SCORE = 2.2;
 const MIN_ALTERNATIVE_SCORE = -2;
 const CONFIRMED_CONFIDENCE = { minScore: 5, minMargin: 2.5 };
 const UNCONFIRMED_CONFIDENCE = { minScore: 3.2, minMargin: 3 };
-const MIN_LEGIBLE_OCR_CONFIDENCE = 0.85;
+const MIN_LEGIBLE_DIGIT_CONFIDENCE = 0.85;
+const MIN_LEGIBLE_ROW_CONFIDENCE = 0.75;
 
 /** OCR returns nothing or noise for a label in a script that it cannot read. */
 function hasIllegibleLabel({ price }: TotalCandidate, { items, prices }: TotalInput): boolean {
@@ -43,8 +44,7 @@ function hasIllegibleLabel({ price }: TotalCandidate, { items, prices }: TotalIn
   const item = prices.length > 1 ? items.find(other => other.price.row === price.row) : undefined;
   const label = item?.name ?? price.row.text.slice(0, price.number.start);
   return (
-    !/\p{Script=Latin}{2}/u.test(label) ||
-    getConfidence(price.row, getRowSpan(price.row)) < MIN_LEGIBLE_OCR_CONFIDENCE
+    !/\p{Script=Latin}{2}/u.test(label) || getConfidence(price.row) < MIN_LEGIBLE_ROW_CONFIDENCE
   );
 }
 
@@ -66,7 +66,7 @@ function detectCropping(best: TotalCandidate, input: TotalInput): boolean {
     .some(price => hasRole(price, CLOSING_ROLES) && (price.isRoleCertain || isConfirmed));
   const isSelfEvident = hasIllegibleLabel(best, input)
     ? best.score >= MIN_SCORE || prices.length === 1
-    : best.price?.role === null && best.confirmationCount > 1;
+    : best.price?.role === null && (best.confirmationCount > 1 || best.sum !== undefined);
   return !(isScreenshot || hasFooter || hasClosingRow || isSelfEvident);
 }
 
@@ -78,7 +78,8 @@ function isConfident(ranked: readonly TotalCandidate[], { prices, items }: Total
   const hasFailedCheck =
     items.length > 1 ||
     prices.some(price => price !== best.price && hasRole(price, CHECKING_ROLES));
-  const isLegible = getConfidence(best.price.row, best.price.number) >= MIN_LEGIBLE_OCR_CONFIDENCE;
+  const isLegible =
+    getDigitConfidence(best.price.row, best.price.number) >= MIN_LEGIBLE_DIGIT_CONFIDENCE;
   return !hasFailedCheck && isLegible && isDecisive(ranked, UNCONFIRMED_CONFIDENCE);
 }
 

@@ -40,7 +40,8 @@ type PartyTag =
   | 'bank'
   | 'address'
   | 'contact'
-  | 'reference' // Numbers of tills, tables, orders and tax registrations; staff names.
+  | 'reference' // Numbers of tills, orders and tax registrations; staff names.
+  | 'dining' // Like `reference`, where only a restaurant prints it.
   | 'greeting';
 
 /** Words that identify the kind of document. */

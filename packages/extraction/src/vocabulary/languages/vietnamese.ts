@@ -45,8 +45,10 @@ export const VIETNAMESE: Vocabulary = {
   address:
     'địa chỉ, đc, đường, phường, quận, huyện, tỉnh, tp, thành phố, tầng, địa điểm, chi nhánh',
   contact: 'điện thoại, đt, sđt, tổng đài, đặt bàn, liên hệ, wifi',
-  reference: `thu ngân, nhân viên, nv, quầy, bàn, số hđ, số phiếu, số khách, số thẻ, số xe, số tài,
-    mã, mã giao dịch, mã đơn hàng, mst, mã số thuế, ký hiệu, cột bơm, lô, ghế, trạng thái, hình thức`,
+  reference: `thu ngân, nhân viên, nv, quầy, bàn, số hđ, số phiếu, số thẻ, số xe, số tài, mã,
+    mã giao dịch, mã đơn hàng, mst, mã số thuế, ký hiệu, cột bơm, lô, ghế, trạng thái,
+    hình thức`,
+  dining: 'số khách, mang về, tại chỗ',
   greeting: 'cảm ơn, cám ơn, hẹn gặp lại, quý khách, vui lòng, kính chào, mở cửa, bản thể hiện',
 
   receiptTitle: `hóa đơn, hóa đơn thanh toán, hóa đơn bán hàng, hóa đơn bán lẻ, giá trị gia tăng,
@@ -70,7 +72,7 @@ export const VIETNAMESE: Vocabulary = {
 
   date: 'ngày, ngày bán, ngày lập, ngày đi, ngày giao dịch, thời gian, thời gian đặt hàng, giờ ra',
   otherDate: `hsd, nsx, hạn, hạn sử dụng, hạn thanh toán, hết hạn, đến ngày, từ ngày, dự kiến,
-    ngày sinh, ngày đến, hiệu lực, mở cửa`,
+    đến hết ngày, đổi hàng, đổi trả, bảo hành, ngày sinh, ngày đến, hiệu lực, mở cửa`,
   start: 'bắt đầu, thời gian, vào lúc, suất chiếu, suất, khởi hành, ngày hẹn, giờ hẹn, tái khám',
   yesterday: 'hôm qua',
 };

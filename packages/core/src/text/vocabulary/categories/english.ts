@@ -10,6 +10,7 @@ export const ENGLISH: CategoryKeywords = {
     seafood, fries, fried rice, fried chicken, hotpot, dim sum, cake, donut, bagel, croissant,
     ice cream, gratuity, waiter, server, guests`,
   groceries: `grocery, groceries, grocer, supermarket, hypermarket, market, minimart, mart, foods,
+    cash & carry, cash and carry,
     convenience store, butcher, produce, vegetable, veggies, fruit, banana, apples, tomatoes,
     potatoes, onion, meat, egg, milk, bread, rice, flour, sugar, butter, yogurt, cereal,
     cooking oil, detergent, toilet paper, toothpaste, shampoo, soap, diaper`,
