@@ -29,6 +29,7 @@ const BASE_ROLES: readonly Role[] = [...TOTAL_ROLES, 'subtotal', 'amount', 'paid
 const MAX_BASE_COUNT = 12;
 const MAX_ADJUSTMENT_COUNT = 6;
 const MAX_ADJUSTMENT_DISTANCE = 8;
+const MAX_PAYMENT_ROW_COUNT = 3;
 
 function listSignedValues({ role, value, isNegative }: Price): number[] {
   if (role === 'rounding') return [value, -value];
