@@ -1,3 +1,4 @@
+import type { Hono } from 'hono';
 import type { LevelWithSilent } from 'pino';
 
 import { createAssistant, type ModelConfig } from '@homnay/assistant';
@@ -13,6 +14,7 @@ import {
   SYSTEM_CLOCK,
   type RunningServer,
   type ServerOptions,
+  type Services,
 } from '@homnay/server';
 
 import { createSwitchableAnswerer } from './cannedAssistant';
@@ -57,24 +59,26 @@ export async function startDevServer(options: DevServerOptions = {}): Promise<De
   const closeDependencies = (): Promise<unknown> =>
     Promise.all([inbox.close(), recognizer.close()]);
 
+  function createDevApp(services: Services): Hono {
+    const app = createApp(services);
+    app.route('/dev', createDevRoutes(services, inbox, assistantModes));
+    return app;
+  }
+
   try {
-    const server = await startServer(
-      services =>
-        createApp(services).route('/dev', createDevRoutes(services, inbox, assistantModes)),
-      {
-        databaseUrl,
-        host: '127.0.0.1',
-        port,
-        clock,
-        logger: createLogger(logLevel),
-        mailer: createSmtpMailer(inbox.smtpUrl, 'Homnay <hello@homnay.test>'),
-        mediaStore: createDirectoryMediaStore(mediaDirectory),
-        normalizePhoto: recognizer.convertToJpeg,
-        answerChatTurn: createSwitchableAnswerer(answerChatTurn, assistantModes),
-        purchaseVerifier: createFakePurchaseVerifier(clock),
-        ...overrides,
-      }
-    );
+    const server = await startServer(createDevApp, {
+      databaseUrl,
+      host: '127.0.0.1',
+      port,
+      clock,
+      logger: createLogger(logLevel),
+      mailer: createSmtpMailer(inbox.smtpUrl, 'Homnay <hello@homnay.test>'),
+      mediaStore: createDirectoryMediaStore(mediaDirectory),
+      normalizePhoto: recognizer.convertToJpeg,
+      answerChatTurn: createSwitchableAnswerer(answerChatTurn, assistantModes),
+      purchaseVerifier: createFakePurchaseVerifier(clock),
+      ...overrides,
+    });
     return { ...server, inbox, close: () => server.close().finally(closeDependencies) };
   } catch (error) {
     await closeDependencies();

@@ -23,7 +23,8 @@ import {
 
 const server = await startServerForFile();
 const { database } = server.services;
-const environment = buildEnvironment(server);
+// At low priority a scan would wait for the test files that run in parallel.
+const environment = { ...buildEnvironment(server), OCR_LOW_PRIORITY: 'false' };
 const image = await renderReceipt(['CORNER SHOP', ['Milk', '$12.50'], ['TOTAL', '$12.50']]);
 
 beforeAll(buildBundle);

@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import sharp from 'sharp';
 
-import type { Change, ChatRequest, CrashReport, Payload } from '@homnay/contracts';
+import type { Change, ChatRequest, CrashReport, Transaction } from '@homnay/contracts';
 import type { ChatAnswer } from '@homnay/server';
+
+import { buildTestTransaction } from './records';
 
 export const CRASH_REPORT: CrashReport = {
   errorName: 'TypeError',
@@ -44,32 +46,10 @@ export function buildChatRequest(overrides: Partial<ChatRequest> = {}): ChatRequ
 }
 
 export function buildTransactionChange({
-  id = randomUUID(),
   updatedAt = 1000,
   ...overrides
-}: Partial<Payload<'transaction'> & Pick<Change, 'id' | 'updatedAt'>> = {}): Change {
-  const payload: Payload<'transaction'> = {
-    type: 'expense',
-    source: 'manual',
-    date: '2027-01-07',
-    createdAt: 1000,
-    walletId: 'cash',
-    categoryId: 'expense:food',
-    amountMinor: 65_000,
-    currency: 'VND',
-    baseCurrency: 'VND',
-    rateToBase: '1',
-    isRateEstimated: false,
-    note: 'Phở bò',
-    merchant: 'Phở Hòa',
-    scannedMerchant: null,
-    splitId: null,
-    imageHash: null,
-    receiptUrl: null,
-    receiptText: null,
-    lineItems: [],
-    ...overrides,
-  };
+}: Partial<Transaction & Pick<Change, 'updatedAt'>> = {}): Change {
+  const { id, ...payload } = buildTestTransaction({ id: randomUUID(), ...overrides });
   return { entity: 'transaction', id, updatedAt, deletedAt: null, payload };
 }
 

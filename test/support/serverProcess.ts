@@ -20,7 +20,6 @@ export function buildEnvironment(server: TestServer) {
     PUBLIC_URL: 'https://homnay.test/',
     MEDIA_DIRECTORY: server.mediaDirectory,
     PORT: '0',
-    OCR_WORKER_COUNT: '1',
   };
 }
 
@@ -51,5 +50,5 @@ export async function startServerProcess(environment: NodeJS.ProcessEnv) {
     });
     exit.then(({ output }) => reject(new Error(`The server exited: ${output}`)));
   });
-  return { url, pid: child.pid, exit, kill };
+  return { url, exit, kill };
 }

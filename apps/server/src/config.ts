@@ -34,6 +34,7 @@ export const serverConfigSchema = databaseConfigSchema
       .default(3000),
     MEDIA_DIRECTORY: z.string().default('.data/media'),
     OCR_WORKER_COUNT: z.coerce.number('must be a positive integer').int().min(1).optional(),
+    OCR_LOW_PRIORITY: z.stringbool().default(true),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
     RATES_URL: createUrlSchema(/^https?$/, 'https://rates.example.com/usd.json').optional(),
     LLM_BASE_URL: createUrlSchema(/^https?$/, 'http://127.0.0.1:11434/v1').optional(),

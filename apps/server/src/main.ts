@@ -35,7 +35,10 @@ await runCommand(async () => {
   const logger = createLogger(config.LOG_LEVEL);
   const { LLM_BASE_URL: baseUrl, LLM_MODEL: name, LLM_API_KEY: apiKey } = config;
   const assistant = createAssistant(baseUrl && name ? { model: { baseUrl, name, apiKey } } : {});
-  const recognizer = createTextRecognizer({ workerCount: config.OCR_WORKER_COUNT });
+  const recognizer = createTextRecognizer({
+    workerCount: config.OCR_WORKER_COUNT,
+    hasLowPriority: config.OCR_LOW_PRIORITY,
+  });
 
   const server = await startServer(createApp, {
     databaseUrl: config.DATABASE_URL,

@@ -14,12 +14,18 @@ export function limitBody(
   maxBytes = DEFAULT_MAX_BODY_BYTES,
   errorCode: ErrorCode = 'payload_too_large'
 ): MiddlewareHandler {
-  return bodyLimit({
-    maxSize: maxBytes,
-    onError() {
-      throw new ApiError(errorCode, `The body must be at most ${maxBytes} bytes`);
-    },
-  });
+  function refuseBody(): never {
+    throw new ApiError(errorCode, `The body must be at most ${maxBytes} bytes`);
+  }
+  const limitChunkedBody = bodyLimit({ maxSize: maxBytes, onError: refuseBody });
+
+  // bodyLimit wraps every body in a web stream, which is slow and needless with a declared length.
+  return (context, next) => {
+    const declaredBytes = context.req.header('content-length');
+    if (declaredBytes === undefined) return limitChunkedBody(context, next);
+    if (Number(declaredBytes) > maxBytes) refuseBody();
+    return next();
+  };
 }
 
 /** Limits the size of each body on a route, and the total size of the uploads that it buffers. */
