@@ -1,6 +1,6 @@
 import { access, constants, mkdir } from 'node:fs/promises';
 
-import { createAssistant } from '@homnay/assistant';
+import { createAssistant, warmUpParser } from '@homnay/assistant';
 import { createTextRecognizer } from '@homnay/ocr';
 
 import { createApp } from './app';
@@ -35,6 +35,7 @@ await runCommand(async () => {
   const logger = createLogger(config.LOG_LEVEL);
   const { LLM_BASE_URL: baseUrl, LLM_MODEL: name, LLM_API_KEY: apiKey } = config;
   const assistant = createAssistant(baseUrl && name ? { model: { baseUrl, name, apiKey } } : {});
+  warmUpParser();
   const recognizer = createTextRecognizer({
     workerCount: config.OCR_WORKER_COUNT,
     hasLowPriority: config.OCR_LOW_PRIORITY,

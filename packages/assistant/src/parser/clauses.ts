@@ -3,15 +3,8 @@ import { getMatchSpan, type TextSpan } from '@homnay/core';
 import { MAX_ACTION_COUNT } from '../output';
 import { hasDrinkingVerb, outlinePurchase, type Purchase } from './intents';
 import type { ParserContext } from './interpretation';
-import {
-  PRICE_EVIDENCE,
-  extractTiming,
-  extractVolumeMl,
-  findCategoryKey,
-  findPrices,
-  hasDayOrTime,
-  hasMarkedPrice,
-} from './slots';
+import { splitList } from './lists';
+import { extractTiming, extractVolumeMl, hasDayOrTime } from './slots';
 import { findMatches, hasMatch, pattern, splitPhrase, type Phrase } from './text';
 import {
   ARITHMETIC_WORD,
@@ -21,6 +14,7 @@ import {
   EVENT_NOUN,
   EVENT_REQUEST,
   MEMORY_REQUEST,
+  MIXER,
   NEGATION,
   PAST_EVENT,
   QUESTION,
@@ -46,7 +40,7 @@ const MAX_PART_COUNT = 2 * MAX_ACTION_COUNT;
 
 const NUMBER = pattern`\d\w*(?:[.,]\d+){0,3}`;
 const REQUEST = pattern`${REMINDER_REQUEST}|${EVENT_REQUEST}|${MEMORY_REQUEST}`;
-const SERVING = pattern`(?:an?|\d|${CONTAINER}) (?:\w+ ){0,2}${DRINK}`;
+const SERVING = pattern`(?:an?|\d|${CONTAINER}) (?:\w+ ){0,2}${DRINK}|^(?!${MIXER})${DRINK}$`;
 
 function outlinePhrase(phrase: Phrase, context: ParserContext): Outline {
   const { timing, rest } = extractTiming(phrase, context);
@@ -139,31 +133,6 @@ function splitAtSeparators(message: Phrase, context: ParserContext): Phrase[] {
   return splitPhrase(message, boundaries);
 }
 
-/** Splits a list without separators, such as `xoi 15k tra da 5k` or `15k xôi 5k trà đá`. */
-function splitPriceList(clause: Phrase, context: ParserContext): Phrase[] {
-  const allPrices = findPrices(clause);
-  const markedPrices = allPrices.filter(({ evidence }) => evidence >= PRICE_EVIDENCE.format);
-  const prices = markedPrices.length > 1 || hasMarkedPrice(clause) ? markedPrices : allPrices;
-  if (prices.length < 2 || hasMatch(clause, REQUEST) || hasMatch(clause, QUESTION)) return [clause];
-
-  const isItem = (item: Phrase): boolean => {
-    const { hasPrice, hasNote } = outlinePurchase(item, context);
-    return (
-      hasPrice && hasNote && (prices === markedPrices || findCategoryKey(item, 'expense') !== null)
-    );
-  };
-  const splits = [
-    prices.slice(0, -1).map(({ end }) => end),
-    prices.slice(1).map(({ start }) => start - 1),
-  ].map(indexes =>
-    splitPhrase(
-      clause,
-      indexes.map(start => ({ start, end: start + 1 }))
-    )
-  );
-  return splits.find(items => items.every(isItem)) ?? [clause];
-}
-
 /** True for a message with more parts than the most actions of one reply could need. */
 export function isTooComplex(message: Phrase): boolean {
   return [CLAUSE_SEPARATOR, NUMBER].some(
@@ -174,5 +143,7 @@ export function isTooComplex(message: Phrase): boolean {
 export function splitClauses(message: Phrase, context: ParserContext): Phrase[] {
   // Amounts that depend on each other stay together, and so end in a question.
   if (hasMatch(message, ARITHMETIC_WORD)) return [message];
-  return splitAtSeparators(message, context).flatMap(clause => splitPriceList(clause, context));
+  return splitAtSeparators(message, context).flatMap(clause =>
+    hasMatch(clause, REQUEST) || hasMatch(clause, QUESTION) ? clause : splitList(clause, context)
+  );
 }

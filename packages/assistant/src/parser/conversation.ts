@@ -95,7 +95,7 @@ function replayLastTurn(history: History, context: ParserContext): Turn {
     return [];
 
   const conversation = createConversation(history.slice(0, -2), context);
-  const message = normalizeMessage(request.text);
+  const message = normalizeMessage(request.text, context.language);
   const turn = conversation.interpretAnswer(message) ?? conversation.interpretMessage(message);
   return selectReply(turn).messageKey === reply.template.messageKey ? turn : [];
 }

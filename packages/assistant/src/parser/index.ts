@@ -1,1 +1,2 @@
 export { parseCaption, parseMessage } from './parser';
+export { warmUpParser } from './warmUp';

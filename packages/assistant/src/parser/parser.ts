@@ -3,7 +3,6 @@ import {
   type AssistantOutput,
   type ChatContext,
   type ChatRequest,
-  type Language,
   type OpenDraft,
   type ScanDraft,
 } from '@homnay/contracts';
@@ -20,9 +19,9 @@ import {
   type ParserContext,
   type Turn,
 } from './interpretation';
-import { normalizeMessage } from './normalization';
-import { findMatches, hasMatch, pattern, type Phrase } from './text';
-import { AFFIRMATION, ENGLISH_WORD, REFUSAL } from './vocabulary';
+import { countUntranslatedWords, normalizeMessage } from './normalization';
+import { hasMatch, pattern, type Phrase } from './text';
+import { AFFIRMATION, REFUSAL, REMINDER_REQUEST } from './vocabulary';
 
 export interface ParseResult {
   output: AssistantOutput;
@@ -32,9 +31,8 @@ export interface ParseResult {
 
 const actionsSchema = actionSchema.array().max(MAX_ACTION_COUNT);
 
-const PARSED_LANGUAGES: readonly Language[] = ['en', 'vi'];
+const MAX_UNTRANSLATED_WORD_COUNTS = { note: 1, title: 2 };
 
-const WORD = pattern`(?!\d)\w+`;
 const YES_OR_NO = pattern`${AFFIRMATION}|${REFUSAL}`;
 const REPHRASE: ParseResult = { output: createOutput('askRephrase'), isUnderstood: false };
 
@@ -79,18 +77,17 @@ function canReferToDraft(message: Phrase, history: ChatRequest['history']): bool
   return isDraftLast || !consistsOf(message, YES_OR_NO);
 }
 
-/** `ayer no pagué el taxi 40` has a known word and a number, and yet is no expense of today. */
-function isInOtherLanguage(message: Phrase, { language }: ChatContext): boolean {
-  return (
-    !PARSED_LANGUAGES.includes(language) &&
-    findMatches(message, WORD).length > 1 &&
-    !hasMatch(message, ENGLISH_WORD)
-  );
+/** An untranslated word may be a negation or a date, so only a short note or title may have any. */
+function hasUntranslatedGrammar(message: Phrase, { text, context }: ChatRequest): boolean {
+  const maxCount = hasMatch(message, REMINDER_REQUEST)
+    ? MAX_UNTRANSLATED_WORD_COUNTS.title
+    : MAX_UNTRANSLATED_WORD_COUNTS.note;
+  return countUntranslatedWords(text, context.language) > maxCount;
 }
 
 export function parseMessage(request: ChatRequest): ParseResult {
   const context = createParserContext(request.context);
-  const message = normalizeMessage(request.text);
+  const message = normalizeMessage(request.text, context.language);
   if (isTooComplex(message)) return REPHRASE;
 
   const conversation = createConversation(request.history, context);
@@ -105,7 +102,7 @@ export function parseMessage(request: ChatRequest): ParseResult {
   if (draftUpdate)
     return { output: createOutput('draftUpdated', { draftUpdate }), isUnderstood: true };
 
-  return isInOtherLanguage(message, context)
+  return hasUntranslatedGrammar(message, request)
     ? REPHRASE
     : buildResult(conversation.interpretMessage(message));
 }
@@ -123,7 +120,11 @@ export function parseCaption({ text, context }: ChatRequest, draft: ScanDraft): 
   const edits =
     draft.kind === 'text' || text === ''
       ? {}
-      : interpretCaption(normalizeMessage(text), toOpenDraft(draft), createParserContext(context));
+      : interpretCaption(
+          normalizeMessage(text, context.language),
+          toOpenDraft(draft),
+          createParserContext(context)
+        );
   const draftUpdate = Object.keys(edits).length > 0 ? { edits, command: null } : null;
   return createOutput('imageScanned', { draftUpdate });
 }

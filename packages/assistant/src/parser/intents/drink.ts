@@ -39,6 +39,7 @@ type Drink = ActionOf<'add_drink'>;
 const MAX_SERVING_COUNT = 12;
 
 const SERVING_COUNT = pattern`(?<![\d.,])(?<count>\d\d?(?:\.\d+)?)(?= ?x ?§| (?:${DRINK_MODIFIER} |§ )?(?:${CONTAINER}|${DRINK})(?!\w))`;
+const HALF_SERVING = pattern`(?:half|0\.5) (?:of )?(?:my|the|an?)(?= §)`;
 const BARE_VOLUME = pattern`(?<![\d.,])[1-9]\d\d\d?(?![.,]\d)`;
 const BARE_NUMBER = pattern`\d+`;
 const TOTAL_WORD = pattern`total|altogether|tổng|tất cả`;
@@ -124,13 +125,14 @@ function completeServings(serving: Drink, count: number): Interpretation {
 }
 
 /** `remainder` is `clause` without its time, volume and count. */
-function isDrinkEntry(clause: Phrase, remainder: Phrase): boolean {
+function isDrinkEntry(clause: Phrase, remainder: Phrase, context: ClauseContext): boolean {
   const drinkType = findValue(clause, DRINKS);
   const hasVolume = extractVolumeMl(clause).value !== null;
   const hasVerb = hasDrinkingVerb(clause) || hasMatch(clause, DRINK_REQUEST);
   if (isOnlyAboutDrink(remainder)) {
     // `coffee` alone could as well be a purchase.
-    const isServing = drinkType !== null && hasMatch(clause, SERVING_WORD);
+    const followsDrink = context.earlierActions.at(-1)?.type === 'add_drink';
+    const isServing = drinkType !== null && (followsDrink || hasMatch(clause, SERVING_WORD));
     return hasVolume || hasVerb || isServing || drinkType === 'water';
   }
   if (hasVerb) return drinkType !== null || hasVolume;
@@ -141,8 +143,11 @@ function isDrinkEntry(clause: Phrase, remainder: Phrase): boolean {
 export function interpretDrink(clause: Phrase, context: ClauseContext): Interpretation | null {
   const { timing, rest } = extractTiming(clause, context);
   const volume = extractVolumeOrNumber(rest);
-  const count = extractValue(volume.rest, [[SERVING_COUNT, groups => Number(groups.count)]]);
-  if (hasMatch(clause, OTHER_LIQUID) || !isDrinkEntry(clause, count.rest)) return null;
+  const count = extractValue(volume.rest, [
+    [SERVING_COUNT, groups => Number(groups.count)],
+    [HALF_SERVING, () => 0.5],
+  ]);
+  if (hasMatch(clause, OTHER_LIQUID) || !isDrinkEntry(clause, count.rest, context)) return null;
 
   const loggedAt = findLoggedAt(timing, context);
   if (timing.repeat || timing.delayMin !== null || (loggedAt ?? '') > context.now) return null;

@@ -59,3 +59,10 @@ describe('events', () => {
     ]);
   });
 });
+
+it.each([
+  ['3h chiều nhắc tôi cuộc họp lúc 5h', { title: 'Cuộc họp lúc 5h', start: '2027-03-10T15:00' }],
+  ['mai nhắc tôi đặt vé cho thứ bảy', { title: 'Đặt vé cho thứ bảy', start: '2027-03-11T00:00' }],
+])('takes the time before the request in %j', async (text, reminder) => {
+  expect((await sendMessages(text)).actions).toMatchObject([reminder]);
+});

@@ -14,7 +14,7 @@ import {
   type Occurrence,
   type Timing,
 } from '../slots';
-import { hasMatch, removeMatches, type Phrase } from '../text';
+import { findMatches, hasMatch, removeMatches, slicePhrase, type Phrase } from '../text';
 import {
   ADDITION_REQUEST,
   ALARM,
@@ -43,8 +43,26 @@ const MAX_IMPLIED_TITLE_WORD_COUNT = 10;
 /** Words beside the time that an answer may have, as in `5pm works`. */
 const MAX_ANSWER_EXTRA_WORD_COUNT = 2;
 
+/** In `at 3pm remind me of the call at 5pm`, the time before the request is when it rings. */
+function extractEntryTiming(
+  clause: Phrase,
+  context: ClauseContext
+): { timing: Timing; rest: Phrase } {
+  const whole = extractTiming(clause, context);
+  const requestIndex = findMatches(clause, REMINDER_WORD)[0]?.index;
+  if (!requestIndex) return whole;
+
+  const subject = slicePhrase(clause, requestIndex);
+  const { times, days } = extractTiming(slicePhrase(clause, 0, requestIndex), context).timing;
+  const { timing: subjectTiming } = extractTiming(subject, context);
+  const isStatedTwice = ((times && subjectTiming.times) ?? (days && subjectTiming.days)) !== null;
+  return isStatedTwice
+    ? { timing: { ...whole.timing, ...omitNulls({ times, days }) }, rest: subject }
+    : whole;
+}
+
 function extractSlots(clause: Phrase, kind: EntryKind, context: ClauseContext): ScheduleSlots {
-  const { timing, rest } = extractTiming(clause, context);
+  const { timing, rest } = extractEntryTiming(clause, context);
   const requestWords = [
     SCHEDULING_PREFIX,
     ...(kind === 'event' ? [] : [REMINDER_WORD]),
@@ -105,7 +123,12 @@ function readAnswer(
 }
 
 function completeEntry(slots: ScheduleSlots, context: ClauseContext): Interpretation {
-  const occurrences = resolveOccurrences(applyDefaults(slots, context), context);
+  const timing = applyDefaults(slots, context);
+  const otherTimings = (timing.times?.otherStarts ?? []).map(start => ({
+    ...timing,
+    times: { start, end: [] },
+  }));
+  const occurrences = [timing, ...otherTimings].flatMap(each => resolveOccurrences(each, context));
   return occurrences.length > 0
     ? {
         kind: 'actions',

@@ -51,7 +51,7 @@ const NOTE_FILLER = pattern`${COURTESY}|${TRANSACTION_WORD}|${LEADING_FILLER}`;
 const CLOCK_TIME = pattern`\d\d?(?:[:.]\d\d)? ?[ap]m|\d\d?:\d\d|lúc \d\d? ?(?:giờ|h) ?(?:\d\d)?`;
 const NOT_FOR_NOTE = pattern`${DEFERRAL}.*|${TRAILING_REQUEST}|${UNIT_PRICE}`;
 const POSSESSIVE_DAY = pattern`for (?:this |next )?(?!yester)\w+days \w+`;
-const QUANTITY = pattern`[1-9]\d?`;
+const QUANTITY = pattern`(?<![\d.,])x?(?!1 )(?<count>\d{1,3}(?:[.,]\d\d?)?)(?:x|kg|l)?`;
 
 export function describeSubject(subject: Phrase): string {
   return describePhrase(subject, NOTE_FILLER);
@@ -60,8 +60,8 @@ export function describeSubject(subject: Phrase): string {
 /** `3 coffees at $4 each` costs $12. */
 function applyQuantity(price: Price | null, subject: Phrase): Price | null {
   if (!price?.amountMinor || !hasMatch(subject, UNIT_PRICE)) return price;
-  const quantity = Number(findMatches(subject, QUANTITY)[0]?.[0] ?? 1);
-  return { ...price, amountMinor: price.amountMinor * quantity };
+  const count = findMatches(subject, QUANTITY)[0]?.groups?.count ?? '1';
+  return { ...price, amountMinor: Math.round(price.amountMinor * Number(count.replace(',', '.'))) };
 }
 
 /** In `bought a cake for tomorrow's party`, the day describes the cake and not the payment. */

@@ -1,1 +1,1 @@
-export { normalizeMessage } from './normalize';
+export { countUntranslatedWords, normalizeMessage } from './normalize';

@@ -79,6 +79,7 @@ function moveToneMark(word: string): string {
 export const SPELLING_RULES: readonly Rule<string>[] = [
   [createPattern([...READINGS.keys()].join('|')), (_, words) => READINGS.get(words) ?? null],
   [pattern`(?<=\w)'ll`, () => ' will'],
+  [pattern`(?<=\w)'re`, () => ' are'],
   [pattern`[a-z]+'[a-z]+`, (_, word) => word.replace("'", '')],
   [
     pattern`[a-z]{0,3}(?:o(?:á|à|ả|ã|ạ|é|è|ẻ|ẹ)|(?<!q)u(?:ý|ỳ|ỷ|ỹ|ỵ))`,

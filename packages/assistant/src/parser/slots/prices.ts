@@ -14,13 +14,23 @@ import {
   IMPLIED_THOUSANDS_CURRENCIES,
   LABEL_PREFIX,
   NON_MONETARY_UNIT,
+  PLURAL_MASS_NOUN,
   PRICE_PREFIX,
   PRICE_SUFFIX,
+  QUANTITY_PREFIX,
   QUANTITY_SUFFIX,
 } from '../vocabulary';
 
 /** Why a number is taken for money, from the weakest reason to the strongest. */
-export const PRICE_EVIDENCE = { none: 0, size: 1, position: 2, format: 3, marker: 4 } as const;
+export const PRICE_EVIDENCE = {
+  none: 0,
+  /** A price only as an item of a list, as 4 is in `coffee 4 bagel 3.50`. */
+  listed: 1,
+  size: 2,
+  position: 3,
+  format: 4,
+  marker: 5,
+} as const;
 
 export interface PriceMatch extends AmountMatch {
   evidence: number;
@@ -39,16 +49,33 @@ export interface Price {
 const CONTEXT_LENGTH = 24;
 /** A smaller number before a noun counts it, as in `2 pizzas`. */
 const MIN_UNMARKED_PRICE = 5;
+const MAX_COUNT = 12;
 
 const NOT_MONEY_AFTER = pattern`^[ -]${NON_MONETARY_UNIT}`;
 const LABEL_BEFORE = pattern`(?:${LABEL_PREFIX} |#|x ?)$`;
+const QUANTITY_BEFORE = pattern`${QUANTITY_PREFIX} $`;
 const QUANTITY_AFTER = pattern`^[ -]${QUANTITY_SUFFIX}(?! (?:này|trước|\d))`;
 const PRICE_BEFORE = pattern`${PRICE_PREFIX} $`;
 const PRICE_AFTER = pattern`^(?: {0,2}(?:$|[^ a-z0-9\u00e0-\u1ef9])| ${PRICE_SUFFIX})`;
+const MASS_NOUN_AFTER = pattern`^ ${PLURAL_MASS_NOUN}`;
 const PLURAL_AFTER = /^ (?:\w+ )?[a-z]{2,}[^su ]s\b/;
 
 function getTypedText(phrase: Phrase, { start, end }: AmountMatch): string {
   return getSourceText(slicePhrase(phrase, start, end));
+}
+
+function weighBareNumber(value: number, before: Phrase, after: Phrase): number {
+  if (hasMatch(after, PRICE_AFTER)) return PRICE_EVIDENCE.position;
+  if (value <= 1 || (value <= MAX_COUNT && hasMatch(before, QUANTITY_BEFORE)))
+    return PRICE_EVIDENCE.none;
+
+  const precedesPlural = PLURAL_AFTER.test(after.text) && !hasMatch(after, MASS_NOUN_AFTER);
+  if (value < MIN_UNMARKED_PRICE)
+    return precedesPlural ? PRICE_EVIDENCE.none : PRICE_EVIDENCE.listed;
+  const isIntroduced = before.text === '' || hasMatch(before, PRICE_BEFORE);
+  return !precedesPlural || (isIntroduced && value > MAX_COUNT)
+    ? PRICE_EVIDENCE.size
+    : PRICE_EVIDENCE.listed;
 }
 
 function weighEvidence(phrase: Phrase, amount: AmountMatch): number {
@@ -66,22 +93,20 @@ function weighEvidence(phrase: Phrase, amount: AmountMatch): number {
   if (isQuantity && !hasMatch(after, PRICE_AFTER)) return PRICE_EVIDENCE.none;
   if (/[., ]\d|\d{5}/.test(amount.literal) || amount.sign) return PRICE_EVIDENCE.format;
   if (isLabel || (isSpelledDigit && phrase.text.length > 1)) return PRICE_EVIDENCE.none;
-  if (hasMatch(after, PRICE_AFTER)) return PRICE_EVIDENCE.position;
-
-  const value = Number(amount.literal);
-  const isIntroduced = amount.start === 0 || hasMatch(before, PRICE_BEFORE);
-  const isCount = PLURAL_AFTER.test(after.text) && !(isIntroduced && value > 12);
-  return isCount || value < MIN_UNMARKED_PRICE ? PRICE_EVIDENCE.none : PRICE_EVIDENCE.size;
+  return weighBareNumber(Number(amount.literal), before, after);
 }
 
-export function findPrices(phrase: Phrase): PriceMatch[] {
+export function findPrices(
+  phrase: Phrase,
+  minEvidence: number = PRICE_EVIDENCE.size
+): PriceMatch[] {
   return findAmounts(phrase.text)
     .map(amount => ({ ...amount, evidence: weighEvidence(phrase, amount) }))
-    .filter(({ evidence }) => evidence > PRICE_EVIDENCE.none);
+    .filter(({ evidence }) => evidence >= minEvidence);
 }
 
 export function hasMarkedPrice(phrase: Phrase): boolean {
-  return findPrices(phrase).some(({ evidence }) => evidence === PRICE_EVIDENCE.marker);
+  return findPrices(phrase, PRICE_EVIDENCE.marker).length > 0;
 }
 
 /** `$` and `dollars` mean the user's own dollar, if they have one. */
@@ -111,11 +136,11 @@ function readPrice(phrase: Phrase, match: PriceMatch, defaultCurrency: CurrencyC
   };
 }
 
-/** Extracts the likeliest price. One of several equally likely numbers needs confirmation. */
+/** Extracts the likeliest price. The first of equally likely numbers needs confirmation. */
 export function extractPrice(phrase: Phrase, defaultCurrency: CurrencyCode): Extraction<Price> {
-  const [match, runnerUp] = findPrices(phrase)
-    .reverse()
-    .sort((first, second) => second.evidence - first.evidence);
+  const [match, runnerUp] = findPrices(phrase).sort(
+    (first, second) => second.evidence - first.evidence
+  );
   if (!match) return { value: null, rest: phrase };
 
   const price = readPrice(phrase, match, defaultCurrency);

@@ -47,7 +47,7 @@ export interface Timing {
   dayPeriod: TimeOfDay | null;
   isDayPeriodStated: boolean;
   repeat: RepeatRule | null;
-  /** Several for `every Monday and Thursday`. */
+  /** Several for `Monday and Thursday`. */
   days: DateResolver[] | null;
   lastDay: DateResolver | null;
 }
@@ -70,6 +70,7 @@ const DAY_GROUPS = [
   [[1, 2, 3, 4, 5], WORKDAYS],
   [[6, 7], WEEKEND],
 ] as const;
+const DATE_PAIR = pattern`§ (?:and|và) (?:on )?(?:the )?§`;
 const DATE_RANGE = pattern`§ ?${RANGE_WORD} ?(?:the )?§`;
 
 function readMinutes({ count = '', unit, minutes = '0' }: Groups): number {
@@ -113,6 +114,7 @@ export function extractTiming(
   const day = extractDate(weekdays.rest, context);
   const lastDay = day.value ? extractDate(day.rest, context) : day;
   const isRange = hasMatch(lastDay.rest, DATE_RANGE);
+  const otherDays = lastDay.value && hasMatch(lastDay.rest, DATE_PAIR) ? [lastDay.value] : [];
 
   return {
     timing: {
@@ -123,10 +125,10 @@ export function extractTiming(
       dayPeriod: findValue(phrase, DAY_PERIODS),
       isDayPeriodStated: hasMatch(phrase, STATED_DAY_PERIOD),
       repeat: repeat.value,
-      days: weekdays.value ?? (day.value && [day.value]),
+      days: weekdays.value ?? (day.value && [day.value, ...otherDays]),
       lastDay: isRange ? lastDay.value : null,
     },
-    rest: removeMatches(isRange ? lastDay.rest : day.rest, ALL_DAY),
+    rest: removeMatches(isRange || otherDays.length > 0 ? lastDay.rest : day.rest, ALL_DAY),
   };
 }
 

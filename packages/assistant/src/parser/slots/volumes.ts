@@ -1,8 +1,9 @@
 import { RANGES } from '@homnay/contracts';
-import { parseDecimalInput } from '@homnay/core';
+import { getMatchSpan, parseDecimalInput, type TextSpan } from '@homnay/core';
 
 import {
   extractValue,
+  findMatches,
   lookUpWord,
   pattern,
   type Extraction,
@@ -22,6 +23,10 @@ function readVolumeMl({ quantity = '', unit, tenths = '0' }: Groups): number {
   const literal = unitMl === 1 ? quantity.replace(/^(\d)\.(\d\d)$/, '$1$2') : quantity;
   const parsed = parseDecimalInput(literal, { min: min / unitMl, max: max / unitMl });
   return parsed.isValid ? Math.round((Number(parsed.value) + Number(tenths) / 10) * unitMl) : NaN;
+}
+
+export function findVolumes(phrase: Phrase): TextSpan[] {
+  return findMatches(phrase, VOLUME).map(getMatchSpan);
 }
 
 export function extractVolumeMl(phrase: Phrase): Extraction<number> {

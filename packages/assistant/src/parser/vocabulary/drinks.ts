@@ -52,6 +52,9 @@ export const DRINKS: Lexicon<DrinkType> = [
 ];
 export const DRINK = mergeLexicon(DRINKS);
 
+/** Drinks that are part of another after `and`, as in `gin and tonic`. */
+export const MIXER = anyOf`milk, tonic, coke, soda, sữa`;
+
 export const DRINK_VERB = anyOf`drank, drunk(?! driv), (?<!(?:a|soft|sports|energy) )drink,
   drinking, chugged, downed, sipped, sipping, gulped, guzzled, knocked back, hydrated,
   (?<!đồ |thức |ăn )uống(?! thuốc| vitamin), nốc, nhâm nhi`;

@@ -52,7 +52,7 @@ const DETERMINER = anyOf`a, an, the, my, some, another`;
 export const LEADING_FILLER = anyOf`${PUNCTUATION}, ${PARTICLE}, ${APPROXIMATION}, ${PREPOSITION},
   ${DETERMINER}, ${SPEAKER}, me, that, thats, it, its, is, was, were, and, but, also, then, plus,
   so, ${INTERJECTION}, ok, okay, uh, yes, yeah, sorry, oops, i meant?, nhầm,
-  (?:i )?(?:have|need|got) to, (?:i|we) have, ive got, there is, theres, called, named, titled,
+  (?:i )?(?:have|need|got) to, (?:i|we) have, we are(?: having)?, ive got, there is, theres, called, named, titled,
   labell?ed, saying, regarding, make it, lets say, (?<=^ )${STATED_DAY_PERIOD}, i think, và, nhưng,
   còn, rằng, để, việc, cần, phải, sẽ, nhớ, có, vừa, mới, đã, thì, à, ừ`;
 

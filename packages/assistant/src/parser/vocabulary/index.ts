@@ -3,6 +3,7 @@ export * from './conversation';
 export * from './drafts';
 export * from './drinks';
 export * from './fillers';
+export * from './glossaries';
 export * from './money';
 export * from './mood';
 export * from './numbers';

@@ -1,7 +1,7 @@
 import type { PaymentMethod } from '@homnay/contracts';
 
 import { anyOf, pattern, type Lexicon } from '../text';
-import { CALENDAR_UNIT, CLOCK_UNIT } from './calendar';
+import { CALENDAR_UNIT, CLOCK_UNIT, WEEKDAY } from './calendar';
 import { CONTAINER, VOLUME_UNIT } from './drinks';
 import { LOG_VERB, REPORT_START, SPEAKER, VIETNAMESE_OBJECT } from './fillers';
 
@@ -15,15 +15,15 @@ export const EXPENSE_WORD = anyOf`spent(?! (?:\S+ )?(?:${CLOCK_UNIT}|${CALENDAR_
   picked up, grabbed, treated, withdrew, repaid, fined, expenses?, spending, payment, transaction,
   ${REPORT_START}(?:spend|pay|buy)(?=.*§), mua, chi tiêu, khoản chi, chi phí, giao dịch,
   thanh toán, đổ xăng, đi chợ, đóng (?:tiền|phí|học phí), trả (?:tiền|nợ|góp|lương),
-  bị (?:phạt|trừ), cho (?:\w+ )?(?:\w+ )?(?:vay|mượn), (?:hết|mất|tốn)(?= (?:\w+ )?§),
+  bị (?:\w+ )?(?:\w+ )?(?:phạt|trừ), cho (?:\w+ )?(?:\w+ )?(?:vay|mượn), (?:hết|mất|tốn)(?= (?:\w+ )?§),
   ${REPORT_START}(?:chi|tiêu|xài|trả|đóng|nộp|nạp|sắm|thuê|tặng|biếu|mừng|ủng hộ|bao|khao|đãi|rút|góp)`;
 
 const RELATIVE = anyOf`bố mẹ, 3 mẹ, ông bà, mẹ, má, bố, 3, cha, ông, bà, cô, chú, bác, dì, cậu, vợ,
   chồng, sếp, công ty, cty, khách(?: hàng)?, bạn, người yêu, ny,
-  (?:anh|chị|em) (?!vừa|mới|đã|có|phải)\w+(?= (?:trả|cho|gửi|chuyển))(?<!trả|gửi|chuyển|mua|tặng|đưa|chi),
+  (?:anh|chị|em|thằng) (?!vừa|này|nay|trước|\d|mới|đã|có|phải)\w+(?= (?:trả|cho|gửi|chuyển))(?<!trả|gửi|chuyển|mua|tặng|đưa|chi),
   đồng nghiệp`;
 
-export const INCOME_WORD = anyOf`received?, earned, earnings, income, salary, wages?, paycheck,
+export const INCOME_WORD = anyOf`received?, earned, earnings, income(?! tax), salary, wages?, paycheck,
   paycheque, payday, pay ?check, bonus, commission, dividends?, pension, stipend, allowance,
   payout, refund(?:ed)?, reimburse(?:d|ment), cash ?back, rebate, sold, won, inherited, profit,
   revenue, royalt(?:y|ies), freelanc(?:e|ing), (?:got|been|was|get) paid, came in, deposited,
@@ -32,7 +32,8 @@ export const INCOME_WORD = anyOf`received?, earned, earnings, income, salary, wa
   payment (?:from|received),
   (?:made|found|collected|got(?! \w+ed ))(?= (?:\w+ )?§)(?! \w+ §$| (?:an?|the) §(?! (?:tip|gift from))),
   in tips, (?:^|bank |savings )interest, ^tips, money from, interest (?:from|earned),
-  gift(?: §)? from, money back, returned, lương(?! thực), thưởng(?! thức), thu nhập, khoản thu,
+  gift(?: §)? from, money back, returned, lương(?! thực), thưởng(?! thức),
+  (?<!thuế )thu nhập, khoản thu,
   doanh thu, hoàn (?:tiền|lại|thuế|§), trợ cấp, phụ cấp, hoa hồng(?= (?:bán|tháng|môi giới)),
   tiền hoa hồng, học bổng, cổ tức, tiền (?:lãi|lời|về(?! quê| xe| máy)),
   lãi (?:ngân hàng|tiết kiệm), kiếm được, nhặt được, trúng (?:số|thưởng|xổ số|vé số), được(?= §),
@@ -44,7 +45,7 @@ export const INCOME_WORD = anyOf`received?, earned, earnings, income, salary, wa
 
 /** Words that a note leaves out, since the transaction's type says the same. */
 export const TRANSACTION_WORD = anyOf`${LOG_VERB}, spent, spend, paid, pay, bought, buy, purchased,
-  dropped, received, earned, got, had, (?:new )?(?:expense|income|transaction), (?:want|need) to,
+  dropped, received, earned, got, had, (?:new )?(?:expense|income(?! tax)|transaction), (?:want|need) to,
   chi tiêu, khoản (?:chi|thu), thu nhập, giao dịch, chi(?! phí), tiêu, xài, thu, nhận(?: được)?,
   hết, mất, tốn`;
 
@@ -60,10 +61,15 @@ export const STATEMENT_WORD = anyOf`is, are, have, has, costs, sells?, worth, pr
   (?:${REPORT_START}|(?:ví|khoản|chỉ|đang) )(?:còn|có|nợ|dư)(?: \w+)?(?= §), ngân sách, hạn mức,
   mục tiêu, số dư, (?:đắt|mắc|rẻ) (?:quá|thế|vậy|ghê), tiết kiệm được`;
 
-/** Relates two amounts in a way that takes arithmetic. */
+const AMOUNT = pattern`§|[$€£]?\d\S*`;
+
+/** Relates two amounts in a way that takes arithmetic or a choice. */
 export const ARITHMETIC_WORD = anyOf`split, my (?:share|half|part), discount(?:ed)?, coupon,
   \d\S* off, down from, instead of, (?:in|got|as) change, change back, chia(?: đôi| đều)?,
-  giảm(?: giá| còn)?, thối(?: lại)? \d\S*, tiền thừa, phần (?:của )?${VIETNAMESE_OBJECT}, thay vì`;
+  giảm(?: giá| còn)?, thối(?: lại)? \d\S*, tiền thừa, phần (?:của )?${VIETNAMESE_OBJECT}, thay vì,
+  (?:including|includes|of which|gồm(?: cả)?|trong đó) (?:an? )?${AMOUNT} (?:was |for |in )?(?:tip|tax|vat|fee|ship|thuế|phí|tiền),
+  ${AMOUNT} (?:or|hay|hoặc) ${AMOUNT}, between (?:§|[$€£]\S+) and, (?:§|\d+k): .*\d\S*,
+  § (?:and|và) ${WEEKDAY}`;
 
 export const PRICE_PREFIX = anyOf`spent, spend, paid, pay, for, was, were, costs?, me, total, of,
   came to, earned, received, made, tipped, about, around, hết, mất, tốn, giá, tổng, chi, tiêu, trả,
@@ -75,14 +81,21 @@ export const PRICE_SUFFIX = anyOf`for, on, at, in, into, from, to(?! pho| bun| m
 
 /** Words before a number that is a name and not a price. */
 export const LABEL_PREFIX = anyOf`at, number, no\., route, line, room, gate, table, size, page,
-  chapter, level, grade, version, iphone, galaxy, pixel, (?:table|reservation|room) for, age, aged,
+  chapter, level, grade, version, iphone, galaxy, pixel, windows, playstation, switch, terminal,
+  seat, floor, (?:table|reservation|room) for, age, aged,
   top, lúc, số, tháng, quý, kỳ, tuần, năm, ngày, lớp, tầng, quận, tuyến, lần, đợt, thứ, ron`;
+
+/** Words before a number that counts the noun after it, as in `mua 10 trứng`. */
+export const QUANTITY_PREFIX = anyOf`ate, had, with, ăn, uống, mua, gọi, với`;
 
 /** Words after a number that is a quantity and not a price. */
 export const QUANTITY_SUFFIX = anyOf`${CALENDAR_UNIT}, ${CLOCK_UNIT}, ${CONTAINER}, of, x, times,
   people, persons?, percent, items?, pieces?, packs?, dozen, kg, kilos?, g, grams?, lbs?, km,
   miles?, gb, inch, eleven, người, đứa, cái, chiếc, con, quả, trái, ổ, tô, bát, đĩa, dĩa, phần,
   suất, gói, bịch, túi, thùng, bộ, đôi, cuốn, quyển, vé, cây, bó, ký, cân, lạng, lần, buổi`;
+
+/** Plurals that no number counts, so that `4 groceries` is a price. */
+export const PLURAL_MASS_NOUN = anyOf`groceries, utilities, clothes, supplies, toiletries, meds, starbucks, mcdonalds`;
 
 /** Units that even a number such as `10k` or `1000` measures. */
 export const NON_MONETARY_UNIT = anyOf`${VOLUME_UNIT}, steps, followers, views, likes, subscribers,
@@ -92,7 +105,9 @@ export const NON_MONETARY_UNIT = anyOf`${VOLUME_UNIT}, steps, followers, views, 
 export const PREPAYMENT = pattern`(?:bought|paid|booked|ordered|vừa|đã|vé|cọc) [^§]{0,60}§`;
 
 export const UNIT_PRICE = anyOf`each, apiece, a piece, per (?:item|piece|ticket|cup|person),
-  mỗi ${QUANTITY_SUFFIX}, (?<=§ ?)(?:/ ?|1 )${QUANTITY_SUFFIX}`;
+  mỗi ${QUANTITY_SUFFIX}, (?<=§ ?)(?:/ ?|1 )(?:${QUANTITY_SUFFIX}|đêm),
+  (?<=§ )(?:an?|per) (?:night|kg|kilo|pound|lb|${VOLUME_UNIT}), (?<=§ ?)[x×] ?\d\d?,
+  \d\d? ?[x×](?= ?§)`;
 
 export const PAYMENT_METHODS: Lexicon<PaymentMethod> = [
   ['cash', anyOf`cash(?! ?back| out), tiền mặt`],

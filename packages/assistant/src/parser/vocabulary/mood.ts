@@ -1,5 +1,5 @@
 import { anyOf, pattern } from '../text';
-import { FOR_ME, REPORT_START, REQUEST_START, SPEAKER } from './fillers';
+import { COURTESY, FOR_ME, REPORT_START, REQUEST_START, SPEAKER } from './fillers';
 
 const ENGLISH_QUESTION = pattern`${REQUEST_START}${anyOf`what, whats, when, whens, where, wheres,
   who, whos, whose, which, why, how, hows, is, are, any, anything, isnt, does,
@@ -13,7 +13,7 @@ const ENGLISH_QUESTION = pattern`${REQUEST_START}${anyOf`what, whats, when, when
 const VIETNAMESE_QUESTION = anyOf`bao nhiêu, nhiêu, bao lâu, bao giờ, khi nào, lúc nào, ở đâu,
   thế nào, ra sao, sao rồi, tại sao, vì sao, làm sao, mấy (?:giờ|ngày|tiền|ly|cốc|lít|tháng|năm),
   (?:thứ|ngày) mấy, (?<!(?:không|chưa|chẳng) (?:\w+ )?(?:\w+ )?(?:\w+ )?)(?:gì|nào)(?! cũng| đó),
-  cho ${SPEAKER} (?:biết|xem|hỏi), muốn (?:biết|xem (?:lịch|số dư|chi|các)),
+  cho ${SPEAKER} (?:biết|xem|hỏi), ^cho (?:xem|hỏi), (?:xem|coi) (?:${FOR_ME} )?lịch, muốn (?:biết|xem (?:lịch|số dư|chi|các)),
   nói (?:cho|với) ${SPEAKER}, (?:thông tin|chi tiết) (?:về|của), có phải, có nên,
   (?<!được |hàng |sữa |canh |cà |nem )(?:không|chưa|(?<!(?:với|cho|chị|bé|nhật|gặp|của) )(?:hả|nhỉ))(?: vậy| ạ| nhỉ| ta| bạn)?\W*$,
   ${REQUEST_START}(?:liệt kê|hiển thị|xác nhận|(?:đọc|mở|tìm|những|các|danh sách) (?:lịch|lời nhắc|nhắc nhở|báo thức|sự kiện|cuộc)|thống kê|báo cáo(?! .*\d(?:h| giờ))|tổng kết|kiểm tra (?:lịch|số dư|ví|chi|ngân sách|các|lời|xem)|xem (?:lại|lịch|số dư|ví|chi|thu|ngân sách|báo cáo|các|tổng))`;
@@ -23,7 +23,7 @@ export const QUESTION = anyOf`${ENGLISH_QUESTION}, ${VIETNAMESE_QUESTION}, how (
 /** A request in the form of a question, such as `can you add...?`. */
 export const POLITE_REQUEST = pattern`${REQUEST_START}${anyOf`log, add, record, track, save, note,
   put, set, create, make, schedule, book, mark, wake,
-  (?:give me )?(?:an? )?(?:reminder|alarm|wake[ -]up), tell me to, let me know (?:at|to|in),
+  (?:give me )?(?:an? )?(?:reminder|alarm|(?:wake|heads)[ -]up), tell me to, let me know (?:at|to|in),
   notify, alert, remind(?! me (?:what|when|where|how|who|which|if)), ghi, lưu, thêm, đặt, tạo,
   lên lịch, đánh thức, nhắc(?! nhở (?:nào|của|gì))`}
   |(?<!(?:đã|bảo|có) (?:bạn )?)nhắc ${SPEAKER} (?!gì|những|điều|việc gì)`;
@@ -44,8 +44,14 @@ export const NEGATION = anyOf`${NEGATOR} (?:(?:actually|really|even|yet|been|end
   (?:spent|bought|paid|drank) nothing, decided (?:not to|against), skipped, (?:for|was) free,
   cancell?ed, called off, postponed, miễn phí, bị (?:hủy|hoãn), nghỉ (?:họp|học), nhịn`;
 
+/** Words before `paid for` that leave the payment the user's own, or the user's income. */
+const NOT_A_PAYER = anyOf`${SPEAKER}, ${COURTESY}, \w*day, tonight, morning, \w+ly, just, already,
+  have, got, was, been, cash, client, customer, company, employer, tenant`;
+
 export const THIRD_PARTY_ACTION = pattern`^(?:he|she|they|someone|my (?:friend|brother|sister|neighbou?r
   |coworker|colleague|cousin|roommate)) (?:just )?(?:spent|paid(?! me| back| us)|bought)
+  |^(?:my )?(?!${NOT_A_PAYER} )[a-z]+ (?:just )?(?:paid (?:\W?\d\S* )?for|treated (?:me|us))
+  |(?:^(?:sếp|bạn|nó|họ|công ty)|được(?: \w+){0,2}) (?:bao(?! nhiêu| lì| hiểm)|khao|đãi|mời)
   |^(?:he|she|they|(?:my|the) \w+) (?:just )?(?:drank|drinks|had)
   |^(?:nó|họ|(?:anh|cô|chị) ấy|bạn ${SPEAKER}) (?:vừa |mới )?(?:mua|tiêu|uống)
   |^(?:bé|(?:con|vợ|chồng|mẹ|bố) ${SPEAKER}) (?:vừa |mới )?uống`;
@@ -103,7 +109,7 @@ export const FOREIGN_TOPIC = anyOf`weather, forecast, rain(?:ing|y)?(?! jacket| 
   timer, lights, born, square root, some (?:jazz|music), \d+ (?:cộng|trừ|nhân|chia) \d+$, call \d+,
   volume, songs?, playlist, radio, podcast, channel, episode, recipe, score, opens, closes, ran,
   walked, weighs?, credit limit, times \d+, \d+ (?:plus|minus) \d+, divided,
-  (?:in|to|into) (?:dollars|euros|pounds|yen|usd|eur|vnd), thời tiết, dự báo, trời, nhiệt độ,
+  (?:in|to|into) (?:dollars|euros|pounds|yen|usd|eur|vnd), thời tiết, dự báo, trời(?! ơi), (?:đóng|mở) cửa(?= lúc), nhiệt độ,
   giao thông, tin tức, cổ phiếu, (?:tỷ|tỉ) giá, múi giờ, âm lượng, bài hát, kênh, công thức,
   chạy (?:bộ |được )?\d+k, cân nặng, (?:sang|ra) (?:đô|usd|vnd|tiền việt)`;
 

@@ -26,7 +26,8 @@ export const QUERY_TOPICS: Lexicon<QueryTopic> = [
   [
     'expense',
     anyOf`spend, spent, spending, expenses?, expenditures?, transactions?, purchases,
-      cost (?:me|us), (?:did|have) (?:i|we) (?:pay|paid|buy|bought), my money go,
+      cost (?:me|us), (?:did|have) (?:i|we) (?:pay|paid|buy|bought), my money go, blown, (?:went|gone) on, the damage,
+      tiền đi đâu,
       how much (?:on|for) .*§, chi tiêu, chi phí, khoản chi, tổng chi(?: tiêu| phí)?, thu chi,
       giao dịch, (?<!mục )tiêu, xài, chi(?! tiết), đã (?:mua|trả|tốn), báo cáo, thống kê, tổng kết,
       (?<=§.*)(?:hết|tốn|mất) (?:bao )?nhiêu, (?:hết|tốn) bao nhiêu(?=.*§), tiền .*§.* bao nhiêu`,
@@ -36,6 +37,7 @@ export const QUERY_TOPICS: Lexicon<QueryTopic> = [
     anyOf`(?:did|have|had) i (?:\w+ )?(?:drink|drunk|drank), (?:i|ive) (?:drank|drunk),
       am i drinking, (?:water|caffeine) (?:intake|goal|progress|total|log|so far|§), hydration,
       hydrated, (?:water|coffees?|caffeine) (?:have|did) i, enough water, more water do i,
+      how many (?:glasses|cups) §, how much more (?:\w+ )?(?:should|do) i (?:need to )?drink,
       lượng nước, uống (?:được|đủ|bao nhiêu|mấy|nước|thêm), mục tiêu nước`,
   ],
   [
@@ -52,7 +54,8 @@ export const QUERY_TOPICS: Lexicon<QueryTopic> = [
       reminders?, alarms?, events?, plans, planned,
       am i (?:free|busy|available|doing|meeting|seeing),
       do (?:i|we) have (?:anything|something|on|going on|to do|§|coming), have i got, coming up,
-      whats (?:on|up|happening) (?:for |on )?§, anything (?:on |for )?§, my (?:day|week),
+      whats (?:on|up|happening) (?:for |on )?§, anything (?:happening |going on )?(?:on |for )?§,
+      i (?:need|have) to do §, how busy (?:am i|is my), (?:rundown|overview) (?:of|for) (?:my )?§, my (?:day|week),
       remind(?:ed)?, (?:when|time) (?:is|was) (?:my|our), whens (?:my|our),
       ^(?:sinh nhật|tiệc) .*(?:khi nào|ngày nào|mấy giờ),
       (?<!du |âm )lịch(?! sử| chiếu| tàu| thi đấu| âm| phát| trình (?:tàu|xe)),
@@ -62,7 +65,7 @@ export const QUERY_TOPICS: Lexicon<QueryTopic> = [
 ];
 
 /** Makes a question one about the world, or a request for advice. */
-export const GENERAL_QUESTION = anyOf`should, recommend(?:ed)?, how (?:do|can|to|does(?! my)),
+export const GENERAL_QUESTION = anyOf`(?<!more (?:water )?)should, recommend(?:ed)?, how (?:do|can|to|does(?! my)),
   tips?, advice, average (?:person|american|salary), people, near(?:by| me),
   in (?:town|my area|the area|the city), local, current events, world, what is an?, why,
   credit (?:score|limit), vacation days, points, rewards, nên, làm sao, làm thế nào, cách,

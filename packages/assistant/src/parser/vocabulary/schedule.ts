@@ -31,7 +31,7 @@ export const SCHEDULING_PREFIX = pattern`(?<=^(?:(?:on|at|§|please)[ ,]{1,2}){1
   )?(?: ?1(?= (?!giờ|tiếng|tháng|[ap]m)))?`;
 
 export const ALARM = anyOf`alarms?(?: clock)?(?: set)?, wake[ -]up call, wake (?:me|us)(?: up)?,
-  get me up, (?:wake|get) up, (?:im|i am) (?:up|awake), be woken, thức dậy,
+  get me up, (?:wake|get) up, (?:im|i am|be) (?:up|awake), be woken, thức dậy,
   (?:đồng hồ |chuông )?báo thức, chuông(?: báo)?(?! cửa| báo thức),
   đánh thức(?: ${VIETNAMESE_OBJECT})?(?: dậy)?, (?:gọi|kêu) ${VIETNAMESE_OBJECT} (?:thức )?dậy`;
 
@@ -39,7 +39,8 @@ export const ALARM = anyOf`alarms?(?: clock)?(?: set)?, wake[ -]up call, wake (?
 const REMINDER_VERB = anyOf`remind(?: me| us)?, be (?:reminded|notified|alerted|woken(?: up)?),
   (?:help me|dont want to) (?:remember|forget)(?= to), (?:notify|alert|ping|nudge|warn|buzz) me,
   (?:dont|do not) (?:let me )?forget, ^remember to, i (?:need|have) to remember,
-  wake (?:me|us)(?: up)?, get me up, (?<=i (?:want|need|have) to )(?:wake|get) up,
+  wake (?:me|us)(?: up)?, get me up, (?<=i (?:want|need|have) to )(?:wake|get|be) up,
+  give me a heads[ -]up, make sure i(?! am), have an? (?:reminder|alarm) (?:go off|ring|set),
   (?<=make )sure (?:im|i am) (?:up|awake), tell me(?= to), let me know(?= at| to| in),
   (?<=(?:cần|muốn|phải) )(?:thức )?dậy,
   nhắc(?: nhở| lại)?(?: cho| giúp| giùm)? ${VIETNAMESE_OBJECT}, ${REQUEST_START}nhắc(?: nhở)?,
