@@ -33,7 +33,8 @@ function parseValues(
   terms: readonly Term[],
   today: CalendarDate
 ): Pick<Row, 'dates' | 'times' | 'numbers'> {
-  const dates = findDates(repairDates(row.text), today);
+  const isDateRow = terms[0]?.tags.includes('date') ?? false;
+  const dates = findDates(repairDates(row.text, isDateRow), today);
   const times = findTimes(repairTimes(eraseSpans(row.text, dates)));
   const erasedSpans = [...dates, ...times, ...findNumberBreaks(row, terms)];
   const isSumRow = terms.at(-1)?.tags.some(tag => SUM_TAGS.includes(tag)) ?? false;

@@ -25,6 +25,10 @@ function removeSpaces(text: string): string {
   return text.replaceAll(' ', '');
 }
 
+function unifySeparators(date: string): string {
+  return date.replace(/\D/g, '.');
+}
+
 /** A letter that touches a price is a tax class, a label or a misread currency sign. */
 function removeStrayLetters(letters: string): string {
   const isCurrency = findCurrencyMarkers(letters).length > 0 && letters !== 'D';
@@ -40,10 +44,10 @@ const DATE_REPAIRS: readonly Repair[] = [
   [/(?<=[A-Z][a-z]{2} ?\d\d)[^\w\s,:/-] ?(?=\d\d(?!\.\d))/g, () => "'"],
   // `0ct`, `N0V`
   [/\b0(?=ct|kt)|(?<=N)0(?=V)/gi, () => 'O'],
-  // `12,03.2026`, `12 03 2026`, `12:03.26`
+  // `12,03.2026`, `12 03 2026`
   [
-    /(?<![\d:])\d\d(?:[.,: ]\d\d[.,: /]20|[,:]\d\d\.|\.\d\d[,:])\d\d(?![\d.,])/g,
-    match => match.replace(/\D/g, '.'),
+    /(?<![\d:])\d\d[.,: ]\d\d[.,:/]20\d\d(?![\d.,])|(?<![\d:] ?)\d\d \d\d 20\d\d(?![\d.,])/g,
+    unifySeparators,
   ],
   // `12703/2026`, where a slash was read as a digit
   [/(?<=(?<!\d)\d\d)[17](?=\d\d\/20\d\d)|(?<=(?<!\d)\d\d\/\d\d)[17](?=20\d\d(?!\d))/g, () => '/'],
@@ -96,6 +100,11 @@ const AMOUNT_REPAIRS: readonly Repair[] = [
   [/(?<=^|[:\s])[+-] (?=\p{Sc}?\d)/gu, match => ` ${match.trim()}`],
 ];
 
+// Right after a label that names a date, `12:03.26` is no time.
+const LABELLED_DATE_REPAIRS: readonly Repair[] = [
+  [/(?<=^\D+)\d\d(?:[,:]\d\d[./]|[./]\d\d[,:])\d\d(?!\d)/g, unifySeparators],
+];
+
 // In a row that names a sum, `7-00` and `45 00` can be nothing but an amount.
 const SUM_REPAIRS: readonly Repair[] = [[/(?<=[ :]\d+)[ -](?=\d\d$)/g, () => '.']];
 
@@ -107,8 +116,8 @@ function applyRepairs(text: string, repairs: readonly Repair[]): string {
   );
 }
 
-export function repairDates(text: string): string {
-  return applyRepairs(text, DATE_REPAIRS);
+export function repairDates(text: string, isDateRow: boolean): string {
+  return applyRepairs(text, isDateRow ? [...LABELLED_DATE_REPAIRS, ...DATE_REPAIRS] : DATE_REPAIRS);
 }
 
 export function repairTimes(text: string): string {

@@ -3,7 +3,7 @@ import { getCurrencyExponent } from '@homnay/core';
 
 import type { Document } from '../document';
 import type { Item } from '../items';
-import { hasRole, TOTAL_ROLES, type Price } from '../prices';
+import { ADJUSTMENT_ROLES, hasRole, TOTAL_ROLES, type Price, type Role } from '../prices';
 import { sumValues } from '../ranking';
 import {
   findAdjustedSums,
@@ -38,6 +38,22 @@ export interface Evidence extends TotalInput {
   printedTotals: Price[];
 }
 
+/** A value that can be the total. */
+export interface Hypothesis {
+  value: number;
+  /** The places where the value is printed, best first. Empty where only arithmetic gives it. */
+  printings: Price[];
+  /** The subtotal and adjustments that lead to the value. */
+  sum: AdjustedSum | undefined;
+}
+
+export const NON_TOTAL_ROLES: readonly Role[] = [
+  ...ADJUSTMENT_ROLES,
+  'cash',
+  'change',
+  'informational',
+];
+
 /** Bounds the running time. */
 const MAX_SUMMARY_ROW_COUNT = 20;
 
@@ -45,6 +61,15 @@ const MAX_SUMMARY_ROW_COUNT = 20;
 export function listSummaryPrices(prices: readonly Price[], items: readonly Item[]): Price[] {
   const lastItemRowIndex = items.at(-1)?.price.row.index ?? -1;
   return prices.filter(({ row }) => row.index > lastItemRowIndex);
+}
+
+/** Returns the prices that print the result of `sum`: below its terms, or anywhere on a screen. */
+export function findResults(sum: AdjustedSum, { prices, isScreenshot }: TotalInput): Price[] {
+  const lastRowIndex = isScreenshot ? -1 : (sum.adjustments.at(-1)?.row.index ?? 0);
+  return prices.filter(
+    ({ value, row, role }) =>
+      value === sum.value && row.index > lastRowIndex && role !== 'informational'
+  );
 }
 
 /** True if one misread digit would turn `value` into one of `printedTotals`. */
