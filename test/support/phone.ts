@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { createApiClient } from '../../apps/mobile/src/api';
 import { openStore } from '../../apps/mobile/src/database';
-import { createObservable, type LifecycleState, type Services } from '../../apps/mobile/src/native';
+import {
+  createEmitter,
+  createObservable,
+  type LifecycleState,
+  type Services,
+} from '../../apps/mobile/src/native';
 import type { Session } from '../../apps/mobile/src/state';
 import { createFakeClock } from '../fakes/clock';
 import { createFakeNotifier } from '../fakes/notifier';
@@ -50,5 +55,6 @@ export async function createTestSession<
     store: await openStore(await services.sqlite.openDatabase(userId), services.clock),
     api: createApiClient(services),
     photoStore: services.openPhotoStore(userId),
+    taskErrors: createEmitter<unknown>(),
   } satisfies Session;
 }

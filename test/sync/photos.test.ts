@@ -5,7 +5,7 @@ import path from 'node:path';
 import { getMediaId, LIMITS } from '@homnay/contracts';
 import { afterAll, beforeAll, beforeEach, expect, it, vi } from 'vitest';
 
-import { buildUpsert } from '../../apps/mobile/src/database';
+import { buildDelete, buildUpsert } from '../../apps/mobile/src/database';
 import { deleteUnusedPhotos, uploadPendingPhotos } from '../../apps/mobile/src/media';
 import { importPhoto, resolvePhotoUri } from '../../apps/mobile/src/media/photos';
 import { readSyncBacklog } from '../../apps/mobile/src/sync';
@@ -77,6 +77,36 @@ it('never uploads a photo that no record shows, and deletes it at launch', async
 
   expect(await phone.photoStore.listMediaIds()).toEqual([getMediaId(attachedUrl)]);
   await expect(resolvePhotoUri(phone, unusedUrl)).rejects.toThrow('404');
+});
+
+it('keeps a photo that is imported during the clean-up', async () => {
+  const { listMediaIds } = phone.photoStore;
+  let importedUrl = '';
+  phone.photoStore.listMediaIds = () =>
+    listMediaIds().finally(async () => (importedUrl = await pickPhoto(image)));
+
+  await deleteUnusedPhotos(phone);
+
+  expect(await listMediaIds()).toEqual([getMediaId(importedUrl)]);
+});
+
+it('serves a photo whose record is undone during the upload and then saved again', async () => {
+  const receiptUrl = await pickPhoto(image);
+  const saveTransaction = (id: string) =>
+    phone.store.writeRecords([
+      buildUpsert('transaction', buildTestTransaction({ id, receiptUrl })),
+    ]);
+  await saveTransaction('undone');
+  phone.interceptors.set('/media', async forwardRequest => {
+    await phone.store.writeRecords([buildDelete('transaction', 'undone')]);
+    return dropRequest(forwardRequest);
+  });
+  await expect(uploadPendingPhotos(phone)).rejects.toMatchObject({ code: 'unreachable' });
+
+  await saveTransaction('confirmed');
+  await uploadPendingPhotos(phone);
+
+  expect(await resolvePhotoUri(await connectPhone(server, email), receiptUrl)).not.toBeNull();
 });
 
 it('reports a file that the server refuses and uploads the others', async () => {

@@ -3,7 +3,7 @@ import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
 
 import { buildDelete, buildUpsert, selectRecords } from '../../apps/mobile/src/database';
 import { readAccount, setConsent } from '../../apps/mobile/src/profile';
-import { readSyncBacklog, synchronizeRecords } from '../../apps/mobile/src/sync';
+import { hasSkippedChanges, readSyncBacklog, synchronizeRecords } from '../../apps/mobile/src/sync';
 import { buildTestTransaction } from '../support/records';
 import { generateEmail, startTestServer, type TestServer } from '../support/server';
 import {
@@ -11,6 +11,7 @@ import {
   dropRequest,
   dropResponse,
   type ConnectedPhone,
+  type Interceptor,
 } from '../support/connectPhone';
 
 const transaction = buildTestTransaction();
@@ -27,6 +28,10 @@ beforeEach(async () => {
   email = generateEmail();
   phone = await connectPhone(server, email);
 });
+
+function respondWithStatus(status: number): Interceptor {
+  return async () => new Response('<html>', { status });
+}
 
 function saveTransaction({ store }: ConnectedPhone, overrides = {}) {
   return store.writeRecords([buildUpsert('transaction', { ...transaction, ...overrides })]);
@@ -120,6 +125,69 @@ it('splits a queue that exceeds the item and byte limits of a push', async () =>
   );
   await synchronizeRecords(phone);
   expect(await pullTransactions()).toHaveLength(recordCount);
+});
+
+it('shrinks the batch until it passes the body limit of a proxy', async () => {
+  const receiptText = 'a'.repeat(LIMITS.receiptTextLength);
+  for (const id of ['a', 'b', 'c']) await saveTransaction(phone, { id, receiptText });
+  const { pushChanges } = phone.api;
+  phone.api.pushChanges = items => {
+    if (items.length > 2) phone.interceptors.set('/sync/push', respondWithStatus(413));
+    return pushChanges(items);
+  };
+
+  await expect
+    .poll(() => synchronizeRecords(phone), { interval: 1, timeout: 10_000 })
+    .toBeUndefined();
+
+  expect(await pullTransactions()).toHaveLength(3);
+});
+
+it('pulls although the revocation and the push before it fail', async () => {
+  const otherPhone = await connectPhone(server, email);
+  await saveTransaction(otherPhone, { id: 'remote' });
+  await synchronizeRecords(otherPhone);
+  await saveTransaction(phone);
+  await setConsent(phone, 'ai', false);
+  phone.interceptors.set('/account/consents/ai', respondWithStatus(500));
+  phone.interceptors.set('/sync/push', respondWithStatus(500));
+
+  await expect(synchronizeRecords(phone)).rejects.toMatchObject({ code: 'upstream_failed' });
+
+  expect(await selectRecords(phone.store.db, 'transaction').execute()).toHaveLength(2);
+  expect((await readAccount(phone.store.db))?.consents.ai).toBe(false);
+});
+
+it('skips a change that it cannot parse, and pulls it again after an app update', async () => {
+  await saveTransaction(phone, { id: 'newer' });
+  await saveTransaction(phone);
+  await synchronizeRecords(phone);
+  const oldPhone = await connectPhone(server, email);
+  oldPhone.interceptors.set('/sync/pull', async forwardRequest => {
+    const body = await (await forwardRequest()).text();
+    return new Response(body.replace('"manual"', '"bankImport"'));
+  });
+
+  await synchronizeRecords(oldPhone);
+  expect(await pullTransactions(oldPhone)).toEqual([transaction]);
+  expect(await hasSkippedChanges(oldPhone.store.db)).toBe(true);
+
+  oldPhone.appInfo.version = '0.0.1';
+  expect(await pullTransactions(oldPhone)).toHaveLength(2);
+  expect(await hasSkippedChanges(oldPhone.store.db)).toBe(false);
+});
+
+it('sends a consent that is granted and revoked again while its revocation is in flight', async () => {
+  await setConsent(phone, 'ai', false);
+  phone.interceptors.set('/account/consents/ai', forwardRequest =>
+    forwardRequest().finally(async () => {
+      await setConsent(phone, 'ai', true);
+      await setConsent(phone, 'ai', false);
+    })
+  );
+  await synchronizeRecords(phone);
+  await synchronizeRecords(phone);
+  expect((await phone.api.pullChanges(0)).account.consents.ai).toBe(false);
 });
 
 it('applies a revoked consent at once and sends it with a later sync', async () => {

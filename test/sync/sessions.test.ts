@@ -82,3 +82,37 @@ it('wipes a phone whose account was deleted on another phone', async () => {
   await manager.restoreSession();
   expect(manager.state.getValue().status).toBe('signedOut');
 });
+
+it('writes nothing for a response that arrives after another user has signed in', async () => {
+  const { services, manager, signIn } = createPhone();
+  const session = await signIn(generateEmail());
+  await session.store.writeRecords([buildUpsert('wallet', buildTestWallet())]);
+  const { pullChanges } = session.api;
+  let nextSession = session;
+  session.api.pullChanges = since =>
+    pullChanges(since).finally(async () => {
+      await manager.endSession(session, 'signedOut');
+      await session.api.revokeSession();
+      nextSession = await signIn(generateEmail());
+    });
+
+  await expect(synchronizeRecords(session)).rejects.toThrow('destroyed');
+  await expect(pullChanges(0)).rejects.toMatchObject({ code: 'unauthorized' });
+
+  expect(manager.state.getValue().status).toBe('signedIn');
+  expect(services.sqlite.databases.size).toBe(1);
+  expect(await selectRecords(nextSession.store.db, 'wallet').execute()).toEqual([]);
+});
+
+it('leaves a database from a newer release unchanged and asks for an update', async () => {
+  const { services, manager, signIn } = createPhone();
+  await signIn(generateEmail());
+  await manager.suspendSession();
+  const [database] = services.sqlite.databases.values();
+  database.run('pragma user_version = 1000');
+
+  await manager.restoreSession();
+
+  expect(manager.state.getValue()).toEqual({ status: 'outdated' });
+  expect(database.exec('pragma user_version')[0].values).toEqual([[1000]]);
+});

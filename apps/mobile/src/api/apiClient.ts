@@ -1,5 +1,6 @@
 import {
   accountSchema,
+  changeSchema,
   CHAT_TIMEOUTS_MS,
   chatResponseSchema,
   mediaUploadResponseSchema,
@@ -13,7 +14,6 @@ import {
   type ChatResponse,
   type Consent,
   type CrashReport,
-  type PullResponse,
   type Purchase,
   type PushResponse,
   type RateTable,
@@ -26,6 +26,12 @@ import { z } from 'zod';
 import { buildAuthHeaders, sendRequest, type ApiRequest, type TransportOptions } from './transport';
 
 const TRANSFER_TIMEOUT_MS = 120_000;
+
+/** A change that this version cannot parse, such as one from a newer release, becomes null. */
+const pullPageSchema = pullResponseSchema.extend({
+  changes: z.array(changeSchema.nullable().catch(null)),
+});
+export type PullPage = z.infer<typeof pullPageSchema>;
 
 /** Adds a file to a multipart body, in the way that the platform requires. */
 type AppendFile = (form: FormData, fieldName: string) => Promise<void>;
@@ -43,7 +49,7 @@ export interface ApiClient {
   setConsent: (consent: Consent, isGranted: boolean) => Promise<Account>;
   deleteAccount: () => Promise<void>;
   pushChanges: (items: Change[]) => Promise<PushResponse>;
-  pullChanges: (since: number) => Promise<PullResponse>;
+  pullChanges: (since: number) => Promise<PullPage>;
   uploadMedia: (mediaId: string, appendFile: AppendFile) => Promise<{ url: string }>;
   buildMediaRequest: (mediaUrl: string) => { url: string; headers: Record<string, string> };
   sendChatRequest: (request: ChatRequest, options?: ChatOptions) => Promise<ChatResponse>;
@@ -64,8 +70,8 @@ async function buildForm(
 }
 
 export function createApiClient(options: TransportOptions): ApiClient {
-  async function callApi<Body>(schema: z.ZodType<Body>, request: ApiRequest): Promise<Body> {
-    return schema.parse(await sendRequest(options, request));
+  function callApi<Body>(schema: z.ZodType<Body>, request: ApiRequest): Promise<Body> {
+    return sendRequest(options, request, schema);
   }
 
   return {
@@ -88,7 +94,7 @@ export function createApiClient(options: TransportOptions): ApiClient {
         timeoutMs: TRANSFER_TIMEOUT_MS,
       }),
     pullChanges: since =>
-      callApi(pullResponseSchema, {
+      callApi(pullPageSchema, {
         method: 'GET',
         path: `/sync/pull?since=${since}`,
         timeoutMs: TRANSFER_TIMEOUT_MS,

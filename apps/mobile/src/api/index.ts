@@ -1,2 +1,2 @@
-export { createApiClient, type ApiClient } from './apiClient';
+export { createApiClient, type ApiClient, type PullPage } from './apiClient';
 export { ApiError, hasErrorCode, type ApiErrorCode } from './apiError';

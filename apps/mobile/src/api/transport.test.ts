@@ -1,3 +1,4 @@
+import { rateTableSchema } from '@homnay/contracts';
 import { expect, it } from 'vitest';
 
 import type { Services } from '../native';
@@ -9,7 +10,8 @@ const fetchUntilAborted: Services['fetch'] = (_url, { signal }) =>
 function requestRates(fetch: Services['fetch'], request?: Partial<ApiRequest>) {
   return sendRequest(
     { apiBaseUrl: 'http://localhost', fetch },
-    { method: 'GET', path: '/rates', ...request }
+    { method: 'GET', path: '/rates', ...request },
+    rateTableSchema
   );
 }
 
@@ -26,7 +28,7 @@ it('rejects with cancelled when the caller aborts', async () => {
   });
 });
 
-it.each([401, 410, 502])(
+it.each([200, 401, 410, 502])(
   'rejects with upstream_failed for a proxy page with status %i',
   async status => {
     await expect(

@@ -1,4 +1,5 @@
 import { errorResponseSchema } from '@homnay/contracts';
+import type { z } from 'zod';
 
 import type { Services } from '../native';
 import { ApiError } from './apiError';
@@ -23,13 +24,12 @@ export function buildAuthHeaders({ sessionToken }: TransportOptions): Record<str
   return sessionToken ? { Authorization: `Bearer ${sessionToken}` } : {};
 }
 
-function parseErrorResponse(status: number, body: string): ApiError {
+function parseBody<Body>(schema: z.ZodType<Body>, status: number, body: string): Body {
   try {
-    const { code, message, defects } = errorResponseSchema.parse(JSON.parse(body)).error;
-    return new ApiError(code, message, defects);
+    return schema.parse(status === 204 ? undefined : JSON.parse(body));
   } catch {
     // A proxy answered. Its status must not sign the user out or wipe the phone.
-    return new ApiError('upstream_failed', `Received status ${status} without an API error body`);
+    throw new ApiError('upstream_failed', `Received status ${status} with an unexpected body`);
   }
 }
 
@@ -66,14 +66,16 @@ async function fetchText(
   }
 }
 
-/** Resolves with the response's JSON, or undefined for 204. */
-export async function sendRequest(
+/** Resolves with the response's JSON, or undefined for 204, as parsed by `schema`. */
+export async function sendRequest<Body>(
   options: TransportOptions,
-  request: ApiRequest
-): Promise<unknown> {
+  request: ApiRequest,
+  schema: z.ZodType<Body>
+): Promise<Body> {
   const { response, body } = await fetchText(options, request);
-  if (response.ok) return response.status === 204 ? undefined : JSON.parse(body);
-  const error = parseErrorResponse(response.status, body);
+  if (response.ok) return parseBody(schema, response.status, body);
+  const { code, message, defects } = parseBody(errorResponseSchema, response.status, body).error;
+  const error = new ApiError(code, message, defects);
   options.onErrorResponse?.(error);
   throw error;
 }

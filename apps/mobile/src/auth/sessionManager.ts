@@ -1,6 +1,6 @@
 import { createApiClient, type ApiError } from '../api';
-import { openStore } from '../database';
-import { createObservable, type Observable, type Services } from '../native';
+import { NewerDatabaseError, openStore } from '../database';
+import { createEmitter, createObservable, type Observable, type Services } from '../native';
 import type { Session } from '../state';
 import {
   loadCredentials,
@@ -12,21 +12,28 @@ import {
 /** Only `expired` keeps the user's data and sync queue on the phone. */
 export type SessionEndReason = 'signedOut' | 'accountDeleted' | 'expired';
 
+/** `outdated` means that the user's database needs a newer release of the app. */
 export type AuthState =
-  | { status: 'loading' | 'failed' }
+  | { status: 'loading' | 'failed' | 'outdated' }
   | { status: 'signedOut'; reason: SessionEndReason | null }
   | { status: 'signedIn'; session: Session };
 
-/** The methods never reject: a storage failure sets the status `failed`. */
+/** A storage failure while a session opens or ends does not reject: it sets the status `failed`. */
 export interface SessionManager {
   state: Observable<AuthState>;
   restoreSession: () => Promise<void>;
   startSession: (credentials: Credentials) => Promise<void>;
   endSession: (session: Session, reason: SessionEndReason) => Promise<void>;
+  /** Closes the database and leaves the user signed in for `restoreSession`. */
+  suspendSession: () => Promise<void>;
 }
 
 function getDatabaseName(userId: string): string {
   return `homnay-${userId}.sqlite`;
+}
+
+function toFailureState(error: unknown): AuthState {
+  return { status: error instanceof NewerDatabaseError ? 'outdated' : 'failed' };
 }
 
 export function createSessionManager(services: Services): SessionManager {
@@ -35,7 +42,7 @@ export function createSessionManager(services: Services): SessionManager {
 
   async function runTransition(getNextState: () => Promise<AuthState>): Promise<void> {
     state.setValue({ status: 'loading' });
-    state.setValue(await getNextState().catch((): AuthState => ({ status: 'failed' })));
+    state.setValue(await getNextState().catch(toFailureState));
   }
 
   async function openSession({ userId, sessionToken }: Credentials): Promise<AuthState> {
@@ -49,6 +56,7 @@ export function createSessionManager(services: Services): SessionManager {
       store: await openStore(await sqlite.openDatabase(getDatabaseName(userId)), services.clock),
       api: createApiClient({ ...services, sessionToken, onErrorResponse: handleErrorResponse }),
       photoStore: services.openPhotoStore(userId),
+      taskErrors: createEmitter(),
     };
     return { status: 'signedIn', session };
   }
@@ -84,5 +92,10 @@ export function createSessionManager(services: Services): SessionManager {
         return openSession(credentials);
       }),
     endSession,
+    suspendSession: async () => {
+      const currentState = state.getValue();
+      state.setValue({ status: 'loading' });
+      if (currentState.status === 'signedIn') await currentState.session.store.close();
+    },
   };
 }

@@ -1,4 +1,5 @@
 export { defineLocalValue } from './localValue';
+export { NewerDatabaseError } from './migrations';
 export { findRecord, listRecordsById, selectRecords } from './records';
 export type { DraftItem, ScanEdits, ScanFailure } from './scanTables';
 export { openStore } from './store';

@@ -77,6 +77,9 @@ export async function openStore(connection: SqlConnection, clock: Clock): Promis
   await runTransaction(async ({ db }) => {
     await migrateDatabase(db);
     await applyChanges(db, DEFAULT_RECORDS);
+  }).catch(async (error: unknown) => {
+    await database.destroy();
+    throw error;
   });
 
   return {

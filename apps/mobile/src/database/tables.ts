@@ -26,7 +26,7 @@ export interface Tables extends RecordTables, FinanceTables, ScanTables {
   /** Photos taken on this phone that the server does not have. */
   pendingUpload: { mediaUrl: string; rejection: string | null };
   /** Consents that the user revoked and the server has not yet confirmed. */
-  pendingRevocation: { consent: Consent };
+  pendingRevocation: { id: Generated<number>; consent: Consent };
   /** A chat message that has no reply yet. Its `id` is the `requestId` of every attempt. */
   outgoingMessage: Pick<ChatRequest, 'text' | 'inputMode'> & {
     id: string;

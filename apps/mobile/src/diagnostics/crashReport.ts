@@ -1,5 +1,6 @@
 import { crashReportSchema, type CrashReport } from '@homnay/contracts';
 
+import { ApiError } from '../api';
 import type { Services } from '../native';
 import { readAccount } from '../profile';
 import type { Session } from '../state';
@@ -18,11 +19,16 @@ function buildCrashReport(error: unknown, { platform, version }: Services['appIn
   });
 }
 
-/** Sends nothing without the user's consent. */
+/** Sends nothing without the user's consent, or for a failed request. Never rejects. */
 export async function reportCrash(
   { api, appInfo, store }: Pick<Session, 'api' | 'appInfo' | 'store'>,
   error: unknown
 ): Promise<void> {
-  const account = await readAccount(store.db);
-  if (account?.consents.diagnostics) await api.reportCrash(buildCrashReport(error, appInfo));
+  if (error instanceof ApiError) return;
+  try {
+    const account = await readAccount(store.db);
+    if (account?.consents.diagnostics) await api.reportCrash(buildCrashReport(error, appInfo));
+  } catch {
+    // A report that cannot be sent is dropped, since its failure has nowhere to be reported.
+  }
 }

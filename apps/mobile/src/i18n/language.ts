@@ -25,8 +25,9 @@ export async function loadLanguage({
   preferences,
   getDeviceLocale,
 }: Pick<Services, 'preferences' | 'getDeviceLocale'>): Promise<Language> {
-  const codes = [await preferences.getItem(LANGUAGE_KEY), ...getDeviceLocale().languageCodes];
-  return codes.find(isLanguage) ?? 'en';
+  // No screen renders without a language, so a storage failure must not reject.
+  const storedCode = await preferences.getItem(LANGUAGE_KEY).catch(() => null);
+  return [storedCode, ...getDeviceLocale().languageCodes].find(isLanguage) ?? 'en';
 }
 
 export function createI18n(language: Language): I18n {

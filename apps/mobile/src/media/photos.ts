@@ -47,7 +47,10 @@ export async function resolvePhotoUri(
   return photoStore.getPhotoUri(mediaId);
 }
 
-/** Call only at launch: an open form can hold a photo to which nothing refers yet. */
+/**
+ * Call only before a session's first screen: an open form can hold a photo to which nothing refers
+ * yet. The files are listed first, so a photo that is imported during the call is kept.
+ */
 export async function deleteUnusedPhotos({
   photoStore,
   store,

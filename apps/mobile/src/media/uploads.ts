@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 
 import { hasErrorCode, type ApiErrorCode } from '../api';
 import type { DatabaseReader, Tables } from '../database';
-import type { Session } from '../state';
+import { runSteps, type Session } from '../state';
 import { selectReferencedMediaUrls } from './references';
 
 type UploadSession = Pick<Session, 'api' | 'photoStore' | 'store'>;
@@ -52,12 +52,11 @@ async function uploadPhoto(
   }
 }
 
-/** Tries every photo before it rejects, so that one failing photo does not block the others. */
 export async function uploadPendingPhotos(session: UploadSession): Promise<void> {
-  const errors: unknown[] = [];
-  for (const { mediaUrl, rejection } of await listPendingUploads(session.store.db)) {
-    if (rejection !== null) continue;
-    await uploadPhoto(session, mediaUrl).catch((error: unknown) => errors.push(error));
-  }
-  if (errors.length > 0) throw errors[0];
+  const uploads = await listPendingUploads(session.store.db);
+  await runSteps(
+    uploads
+      .filter(upload => upload.rejection === null)
+      .map(upload => () => uploadPhoto(session, upload.mediaUrl))
+  );
 }

@@ -24,7 +24,7 @@ import {
   type ScanTransaction,
 } from './scans';
 
-export interface QueueSession extends ScanSession, Pick<Session, 'api' | 'photoStore'> {
+export interface QueueSession extends ScanSession, Pick<Session, 'api' | 'appInfo' | 'photoStore'> {
   readContext: () => Promise<ChatContext>;
 }
 

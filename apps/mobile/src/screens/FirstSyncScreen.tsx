@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../i18n';
+import { SignOutButton } from '../settings/ui';
 import { useIsOnline, useObservable } from '../state';
 import { useSyncEngine } from '../sync';
 
@@ -16,7 +17,7 @@ export function FirstSyncScreen(): ReactElement {
   const isOnline = useIsOnline();
 
   return (
-    <Screen title={t('onboarding.restore.title')}>
+    <Screen title={t('onboarding.restore.title')} footer={<SignOutButton />}>
       {isOnline && status !== 'failed' ? (
         <Column flex={1} align="center" justify="center">
           <ProgressRing progress={progress} label={t('onboarding.restore.title')}>

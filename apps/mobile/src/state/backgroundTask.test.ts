@@ -44,3 +44,13 @@ it('runs on a trigger without waiting for the retry, and not after it is stopped
 
   expect(run).toHaveBeenCalledTimes(2);
 });
+
+it('passes on the first error of a series of failed runs', async () => {
+  const error = new TypeError('Defect');
+  const onError = vi.fn();
+  createBackgroundTask(() => Promise.reject(error), []).start(onError);
+
+  await vi.advanceTimersByTimeAsync(60_000);
+
+  expect(onError.mock.calls).toEqual([[error]]);
+});

@@ -14,12 +14,17 @@ export type TaskStatus = 'idle' | 'running' | 'failed';
 /** Calls `requestRun` whenever a task may have work to do. */
 export type TaskTrigger = (requestRun: () => void) => Unsubscribe;
 
+type ErrorListener = (error: unknown) => void;
+
 export interface BackgroundTask {
   status: Observable<TaskStatus>;
   /** Runs the task now or, if it is running, once more afterwards. */
   requestRun: () => void;
-  /** Runs the task once, and then on every trigger until the returned function is called. */
-  start: () => Unsubscribe;
+  /**
+   * Runs the task once, and then on every trigger until the returned function is called. `onError`
+   * receives the first error of each series of failed runs.
+   */
+  start: (onError?: ErrorListener) => Unsubscribe;
 }
 
 /**
@@ -31,8 +36,8 @@ export function createBackgroundTask(
   triggers: TaskTrigger[]
 ): BackgroundTask {
   const status = createObservable<TaskStatus>('idle');
-  let abortController = new AbortController();
-  let isStarted = false;
+  /** Null while the task is stopped. */
+  let activation: { signal: AbortSignal; onError?: ErrorListener } | null = null;
   let isRunRequested = false;
   let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -42,31 +47,34 @@ export function createBackgroundTask(
     status.setValue(hasFailed ? 'failed' : 'idle');
     if (isRunRequested) {
       requestRun();
-    } else if (hasFailed && isStarted) {
+    } else if (hasFailed && activation) {
       const delayMs = INITIAL_RETRY_DELAY_MS * 2 ** (failureCount - 1);
       retryTimer = setTimeout(requestRun, Math.min(delayMs, MAX_RETRY_DELAY_MS));
     }
   }
 
   function requestRun(): void {
-    if (!isStarted) return;
+    if (!activation) return;
     isRunRequested = status.getValue() === 'running';
     if (isRunRequested) return;
     clearTimeout(retryTimer);
     status.setValue('running');
-    run(abortController.signal).then(
+    run(activation.signal).then(
       () => finishRun(false),
-      () => finishRun(true)
+      (error: unknown) => {
+        if (failureCount === 0) activation?.onError?.(error);
+        finishRun(true);
+      }
     );
   }
 
-  function start(): Unsubscribe {
-    isStarted = true;
-    abortController = new AbortController();
+  function start(onError?: ErrorListener): Unsubscribe {
+    const abortController = new AbortController();
+    activation = { signal: abortController.signal, onError };
     const subscriptions = triggers.map(trigger => trigger(requestRun));
     requestRun();
     return () => {
-      isStarted = false;
+      activation = null;
       abortController.abort();
       clearTimeout(retryTimer);
       for (const unsubscribe of subscriptions) unsubscribe();

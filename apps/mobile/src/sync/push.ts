@@ -14,16 +14,20 @@ interface QueueItem {
 /** Leaves room for the JSON around the items. */
 const MAX_BATCH_BYTES = LIMITS.pushBytes / 2;
 
+/** Each failure halves the batch, so that a slow connection or a proxy's limit cannot stall it. */
 async function readNextBatch(db: DatabaseReader): Promise<QueueItem[]> {
   const items = await db
     .selectFrom('pendingSync')
-    .select(['id', 'payloadJson', sql<number>`octet_length(payloadJson)`.as('sizeBytes')])
+    .select(['id', 'payloadJson', 'tries', sql<number>`octet_length(payloadJson)`.as('sizeBytes')])
     .where('rejection', 'is', null)
     .orderBy('id')
     .limit(LIMITS.pushItemCount)
     .execute();
-  let batchBytes = 0;
-  return items.filter(item => (batchBytes += item.sizeBytes) <= MAX_BATCH_BYTES);
+  let remainingBytes = MAX_BATCH_BYTES / 2 ** (items[0]?.tries ?? 0);
+  return items.filter((item, index) => {
+    remainingBytes -= item.sizeBytes;
+    return remainingBytes >= 0 || index === 0;
+  });
 }
 
 async function pushBatch({ api, store }: PushSession, batch: QueueItem[]): Promise<void> {

@@ -3,6 +3,7 @@ import { createObservable, type Observable } from '../native';
 import { sendPendingRevocations } from '../profile';
 import {
   createBackgroundTask,
+  runSteps,
   triggerOnEvent,
   triggerOnForeground,
   triggerOnReconnect,
@@ -20,13 +21,15 @@ export interface SyncEngine {
   pullProgress: Observable<number>;
 }
 
-export async function synchronizeRecords(
-  session: Pick<Session, 'api' | 'store'>,
+export function synchronizeRecords(
+  session: Pick<Session, 'api' | 'appInfo' | 'store'>,
   onPullProgress?: (fraction: number) => void
 ): Promise<void> {
-  await sendPendingRevocations(session);
-  await pushPendingChanges(session);
-  await pullRemoteChanges(session, onPullProgress);
+  return runSteps([
+    () => sendPendingRevocations(session),
+    () => pushPendingChanges(session),
+    () => pullRemoteChanges(session, onPullProgress),
+  ]);
 }
 
 export function createSyncEngine(session: Session): SyncEngine {

@@ -4,7 +4,7 @@ export const createSyncTables = [
     id text not null,
     primary key (entity, id)
   ) strict, without rowid`,
-  // AUTOINCREMENT never reuses an id, so a push response cannot remove a row that was queued later.
+  // AUTOINCREMENT never reuses an id, so a response cannot remove a row that was queued later.
   `create table pendingSync (
     id integer primary key autoincrement,
     entity text not null,
@@ -16,7 +16,10 @@ export const createSyncTables = [
     unique (entity, recordId)
   ) strict`,
   `create table pendingUpload (mediaUrl text primary key, rejection text) strict`,
-  `create table pendingRevocation (consent text primary key) strict`,
+  `create table pendingRevocation (
+    id integer primary key autoincrement,
+    consent text not null unique
+  ) strict`,
   `create table localValue (key text primary key, valueJson text not null) strict`,
   `create table profile (
     id text primary key,

@@ -16,9 +16,20 @@ const MIGRATIONS: readonly (readonly string[])[] = [
   createScanTables,
 ];
 
+/** A newer release migrated the database. Writing to it could drop fields that this one lacks. */
+export class NewerDatabaseError extends Error {
+  override readonly name = 'NewerDatabaseError';
+}
+
 export async function migrateDatabase(db: Database): Promise<void> {
   const { rows } = await sql<{ user_version: number }>`pragma user_version`.execute(db);
-  const pendingStatements = MIGRATIONS.slice(rows[0]?.user_version).flat();
+  const version = rows[0]?.user_version ?? 0;
+  if (version > MIGRATIONS.length) {
+    throw new NewerDatabaseError(
+      `user_version must be <= ${MIGRATIONS.length}, received ${version}`
+    );
+  }
+  const pendingStatements = MIGRATIONS.slice(version).flat();
   if (pendingStatements.length === 0) return;
   for (const statement of [...pendingStatements, `pragma user_version = ${MIGRATIONS.length}`]) {
     await sql.raw(statement).execute(db);

@@ -1,12 +1,12 @@
 import { EmptyState, Screen } from '@homnay/design';
-import { useMutation } from '@tanstack/react-query';
 import { TriangleAlert } from 'lucide-react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 
-import { useSessionManager } from '../../auth';
-import { reportCrash } from '../crashReport';
+interface CrashBoundaryProps extends PropsWithChildren {
+  onError?: (error: unknown) => void;
+}
 
 function CrashNotice({ resetErrorBoundary }: FallbackProps): ReactElement {
   const { t } = useTranslation();
@@ -23,17 +23,6 @@ function CrashNotice({ resetErrorBoundary }: FallbackProps): ReactElement {
   );
 }
 
-export function CrashBoundary({ children }: PropsWithChildren): ReactElement {
-  const { state } = useSessionManager();
-  const { mutate: sendReport } = useMutation({
-    mutationFn: async (error: unknown) => {
-      const authState = state.getValue();
-      if (authState.status === 'signedIn') await reportCrash(authState.session, error);
-    },
-  });
-  return (
-    <ErrorBoundary FallbackComponent={CrashNotice} onError={error => sendReport(error)}>
-      {children}
-    </ErrorBoundary>
-  );
+export function CrashBoundary(props: CrashBoundaryProps): ReactElement {
+  return <ErrorBoundary {...props} FallbackComponent={CrashNotice} />;
 }

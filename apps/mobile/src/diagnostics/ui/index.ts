@@ -1,1 +1,2 @@
 export { CrashBoundary } from './CrashBoundary';
+export { CrashReporter } from './CrashReporter';

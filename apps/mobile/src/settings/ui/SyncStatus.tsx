@@ -8,7 +8,13 @@ import { QueryContent, useSaveMutation } from '../../components';
 import { useFormatters } from '../../i18n';
 import { PhotoThumbnail } from '../../media/ui';
 import { useIsOnline, useObservable, useSession, useStoreQuery } from '../../state';
-import { readSyncBacklog, requeueRejectedItems, useSyncEngine, type SyncBacklog } from '../../sync';
+import {
+  hasSkippedChanges,
+  readSyncBacklog,
+  requeueRejectedItems,
+  useSyncEngine,
+  type SyncBacklog,
+} from '../../sync';
 
 function RejectedChangeRow({ entity, payload }: Change): ReactElement {
   const { t } = useTranslation();
@@ -36,17 +42,19 @@ function BacklogRows({
   const { store } = useSession();
   const isOnline = useIsOnline();
   const { recordTask, photoTask } = useSyncEngine();
-  const taskStatus = useObservable(recordTask.status);
+  const taskStatuses = [useObservable(recordTask.status), useObservable(photoTask.status)];
+  const { data: isOutdated } = useStoreQuery(['hasSkippedChanges'], hasSkippedChanges);
   const retry = useSaveMutation(async () => {
     await requeueRejectedItems(store);
     recordTask.requestRun();
     photoTask.requestRun();
   });
 
-  const status = isOnline ? taskStatus : 'offline';
+  const status = isOnline ? taskStatuses.find(taskStatus => taskStatus !== 'idle') : 'offline';
   const notices = [
     unsyncedCount > 0 && t('settings.sync.pending', { count: unsyncedCount }),
-    status !== 'idle' && t(`settings.sync.${status}`),
+    status && t(`settings.sync.${status}`),
+    isOutdated && t('settings.sync.outdated'),
   ].filter(Boolean);
 
   return (

@@ -24,6 +24,8 @@ export const common = {
     crashMessage: 'What you saved is safe. Try again to reopen Homnay.',
     loadTitle: 'This could not be loaded',
     loadMessage: 'Nothing is lost. Please try again.',
+    outdatedTitle: 'Update Homnay to continue',
+    outdatedMessage: 'A newer version saved the data on this phone. Nothing is lost.',
     recordDeleted: 'This has been deleted',
     saveFailed: 'That could not be saved. Please try again.',
     unreachable: 'Homnay could not be reached. Check your connection and try again.',

@@ -17,7 +17,7 @@ export const profile = {
     diagnostics: {
       title: 'Crash reports',
       description:
-        'If the app crashes, the place in the code and the app’s version go to the Homnay server. Your messages, amounts and photos never do.',
+        'If the app crashes or hits an error, the place in the code and the app’s version go to the Homnay server. Your messages, amounts and photos never do.',
     },
   },
 } as const;

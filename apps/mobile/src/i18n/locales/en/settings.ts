@@ -26,6 +26,7 @@ export const settings = {
     failed: 'The server could not be reached. Homnay keeps trying.',
     pending_one: '{{count, number}} change is only on this phone',
     pending_other: '{{count, number}} changes are only on this phone',
+    outdated: 'Update Homnay to see everything from your other phones.',
     now: 'Sync now',
     rejected: 'The server refused this. It is kept on this phone: edit it, or tap Sync now.',
   },

@@ -27,6 +27,8 @@ export const common: Translation<typeof source> = {
     crashMessage: 'Những gì bạn đã lưu vẫn an toàn. Hãy thử mở lại Homnay.',
     loadTitle: 'Không tải được nội dung này',
     loadMessage: 'Dữ liệu của bạn vẫn còn nguyên. Hãy thử lại.',
+    outdatedTitle: 'Hãy cập nhật Homnay để tiếp tục',
+    outdatedMessage: 'Dữ liệu trên máy này do phiên bản mới hơn lưu và vẫn còn nguyên.',
     recordDeleted: 'Mục này đã bị xóa',
     saveFailed: 'Chưa lưu được. Hãy thử lại.',
     unreachable: 'Không kết nối được với Homnay. Hãy kiểm tra mạng rồi thử lại.',

@@ -20,7 +20,7 @@ export const profile: Translation<typeof source> = {
     diagnostics: {
       title: 'Báo cáo sự cố',
       description:
-        'Khi ứng dụng gặp sự cố, vị trí lỗi trong mã và phiên bản ứng dụng được gửi tới máy chủ Homnay. Báo cáo không bao giờ chứa tin nhắn, số tiền hay ảnh.',
+        'Khi ứng dụng gặp sự cố hoặc lỗi, vị trí lỗi trong mã và phiên bản ứng dụng được gửi tới máy chủ Homnay. Báo cáo không bao giờ chứa tin nhắn, số tiền hay ảnh.',
     },
   },
 };

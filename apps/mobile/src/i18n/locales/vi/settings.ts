@@ -28,6 +28,7 @@ export const settings: Translation<typeof source> = {
     offline: 'Không có mạng. Sẽ đồng bộ tiếp khi có kết nối.',
     failed: 'Chưa kết nối được với máy chủ. Homnay sẽ tự thử lại.',
     pending_other: '{{count, number}} thay đổi mới chỉ có trên máy này',
+    outdated: 'Hãy cập nhật Homnay để xem đủ dữ liệu từ các máy khác.',
     now: 'Đồng bộ ngay',
     rejected: 'Máy chủ từ chối mục này. Mục vẫn còn trên máy: hãy sửa lại hoặc chạm Đồng bộ ngay.',
   },
