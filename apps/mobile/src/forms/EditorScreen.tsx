@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StackScreen } from '../components';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
+import { useSubmitHandler } from './useSubmitHandler';
 
 interface EditorScreenProps<Input extends FieldValues, Output> {
   title: string;
@@ -29,7 +30,7 @@ export function EditorScreen<Input extends FieldValues, Output>({
 }: EditorScreenProps<Input, Output>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const submitForm = form.handleSubmit(values => onSubmit(values));
+  const submitForm = useSubmitHandler(form, onSubmit, status === 'pending' || status === 'success');
 
   useEffect(() => {
     if (status === 'success') navigation.goBack();
@@ -39,11 +40,7 @@ export function EditorScreen<Input extends FieldValues, Output>({
     <StackScreen
       {...screenProps}
       footer={
-        <Button
-          label={t('common.save')}
-          loading={status === 'pending'}
-          onPress={() => void submitForm()}
-        />
+        <Button label={t('common.save')} loading={status === 'pending'} onPress={submitForm} />
       }
     >
       {children}

@@ -8,4 +8,5 @@ export { FormTextField } from './FormTextField';
 export { createNumberInputSchema } from './numberInput';
 export { SelectField } from './SelectField';
 export { UnsavedChangesGuard } from './UnsavedChangesGuard';
+export { useSubmitHandler } from './useSubmitHandler';
 export { useField, useValidatedForm, type FieldBinding } from './useValidatedForm';

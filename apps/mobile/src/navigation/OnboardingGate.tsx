@@ -23,8 +23,10 @@ function SetupGate({ children }: PropsWithChildren): ReactNode {
   if (!remainingSteps.data) return null;
 
   const [step] = remainingSteps.data;
-  const SetupScreen = step && SETUP_SCREENS[step];
-  if (SetupScreen) return <SetupScreen onComplete={completeStep} />;
+  if (step) {
+    const SetupScreen = SETUP_SCREENS[step];
+    return <SetupScreen onComplete={() => completeStep(step)} />;
+  }
   return profile.data && <ProfileContext value={profile.data}>{children}</ProfileContext>;
 }
 

@@ -6,7 +6,8 @@ import { listRemainingSteps, saveRemainingSteps, type SetupStep } from './setupS
 
 interface SetupProgress {
   remainingSteps: UseQueryResult<SetupStep[]>;
-  completeStep: () => void;
+  /** Idempotent, so that a double tap cannot complete the next step too. */
+  completeStep: (step: SetupStep) => void;
 }
 
 /** Call after the first pull, which tells a new user from a returning one. */
@@ -17,9 +18,10 @@ export function useSetupProgress(): SetupProgress {
     queryKey: ['setupSteps'],
     queryFn: () => listRemainingSteps(store.db, notifier),
   });
-  const { mutate } = useSaveMutation(async () => {
-    await saveRemainingSteps(store, remainingSteps.data?.slice(1) ?? []);
+  const { mutate: completeStep } = useSaveMutation(async (completedStep: SetupStep) => {
+    const steps = remainingSteps.data?.filter(step => step !== completedStep) ?? [];
+    await saveRemainingSteps(store, steps);
     await remainingSteps.refetch();
   });
-  return { remainingSteps, completeStep: () => mutate() };
+  return { remainingSteps, completeStep };
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSaveMutation } from '../components';
+import { useSubmitHandler } from '../forms';
 import { useLanguage } from '../i18n';
 import { buildDefaultProfile, type SetupStepProps } from '../onboarding';
 import { saveProfile } from '../profile';
@@ -15,19 +16,17 @@ export function ProfileSetupScreen({ onComplete }: SetupStepProps): ReactElement
   const { getDeviceLocale, store } = useSession();
   const form = useProfileForm(buildDefaultProfile(useLanguage(), getDeviceLocale()));
   const mutation = useSaveMutation((profile: Payload<'profile'>) => saveProfile(store, profile));
-  const submitForm = form.handleSubmit(profile =>
-    mutation.mutate(profile, { onSuccess: onComplete })
+  const submitForm = useSubmitHandler(
+    form,
+    profile => mutation.mutate(profile, { onSuccess: onComplete }),
+    mutation.isPending
   );
 
   return (
     <Screen
       title={t('onboarding.profile.title')}
       footer={
-        <Button
-          label={t('common.continue')}
-          loading={mutation.isPending}
-          onPress={() => void submitForm()}
-        />
+        <Button label={t('common.continue')} loading={mutation.isPending} onPress={submitForm} />
       }
     >
       <Text tone="muted">{t('onboarding.profile.explanation')}</Text>

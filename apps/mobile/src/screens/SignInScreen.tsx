@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { StackScreen } from '../components';
-import { FormTextField, useValidatedForm } from '../forms';
+import { FormTextField, useSubmitHandler, useValidatedForm } from '../forms';
 import { SignInError, useLinkRequest, useLinkVerification } from '../onboarding';
 import type { SignInScreenProps } from '../routes';
 
@@ -16,7 +16,11 @@ export function SignInScreen({ navigation, route }: SignInScreenProps<'SignIn'>)
   const form = useValidatedForm(signInFormSchema, route.params);
   const verification = useLinkVerification();
   const linkRequest = useLinkRequest(email => navigation.navigate('CheckMail', { email }));
-  const submitForm = (): void => void form.handleSubmit(({ email }) => linkRequest.mutate(email))();
+  const submitForm = useSubmitHandler(
+    form,
+    ({ email }) => linkRequest.mutate(email),
+    linkRequest.isPending
+  );
 
   return (
     <StackScreen
