@@ -1,5 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { constrainTransform, fitContent, MAX_SCALE, scaleTransform } from './zoomGeometry';
+import {
+  constrainTransform,
+  fitContent,
+  focusRegion,
+  MAX_SCALE,
+  scaleTransform,
+} from './zoomGeometry';
 
 const viewport = { width: 400, height: 300 };
 
@@ -33,5 +39,13 @@ describe('constrainTransform', () => {
       x: 0,
       y: -150,
     });
+  });
+});
+
+describe('focusRegion', () => {
+  it('centres the region at the scale that gives it targetWidth', () => {
+    const region = { left: 0.5, top: 0, width: 0.5, height: 0.5 };
+    const transform = focusRegion(region, { width: 100, height: 200 }, 150);
+    expect(transform).toEqual({ scale: 3, x: -75, y: 150 });
   });
 });
