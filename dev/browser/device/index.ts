@@ -9,6 +9,7 @@ import {
   type LifecycleState,
   type MutableObservable,
   type Services,
+  type Unsubscribe,
 } from '../../../apps/mobile/src/native';
 import { createBilling } from './billing';
 import { createBiometrics } from './biometrics';
@@ -54,6 +55,12 @@ function getDeviceLocale(): DeviceLocale {
   };
 }
 
+function handleUncaughtErrors(handler: (error: unknown) => Promise<void>): Unsubscribe {
+  const listener = (event: ErrorEvent): void => void handler(event.error);
+  window.addEventListener('error', listener);
+  return () => window.removeEventListener('error', listener);
+}
+
 export function createDevice(apiBaseUrl: string): Device {
   const settings = createPersistentState(SETTINGS_STORAGE_KEY, DEFAULT_SETTINGS);
   const clock = { now: () => new Date(Date.now() + settings.getValue().clockOffsetMs) };
@@ -89,6 +96,7 @@ export function createDevice(apiBaseUrl: string): Device {
       getDeviceLocale,
       lifecycle,
       deepLinks,
+      handleUncaughtErrors,
       sqlite: createSqlite(),
       preferences,
       keychain: createKeyValueStore('keychain'),

@@ -11,6 +11,12 @@ export function createPhotoStore(userId: string, fetchRemote: Services['fetch'])
   const keyPrefix = `photos/${userId}/`;
   const objectUrls = new Map<string, string>();
   const readPhoto = (mediaId: string): Promise<Blob | undefined> => get(keyPrefix + mediaId);
+  let isDeleted = false;
+
+  async function writePhoto(mediaId: string, blob: Blob): Promise<void> {
+    if (isDeleted) throw new Error(`The photo store was deleted before mediaId ${mediaId} arrived`);
+    await set(keyPrefix + mediaId, blob);
+  }
 
   async function listMediaIds(): Promise<string[]> {
     const storageKeys = await keys<string>();
@@ -26,13 +32,13 @@ export function createPhotoStore(userId: string, fetchRemote: Services['fetch'])
     deletePhoto,
     importPhoto: async (mediaId, { uri }) => {
       const blob = await (await fetch(uri)).blob();
-      await set(keyPrefix + mediaId, blob);
+      await writePhoto(mediaId, blob);
       return { sizeBytes: blob.size, sha256: await computeSha256(blob) };
     },
     downloadPhoto: async (mediaId, url, headers) => {
       const response = await fetchRemote(url, { headers, cache: 'no-store' });
       if (response.status !== 200) throw new Error(`GET ${url} responded with ${response.status}`);
-      await set(keyPrefix + mediaId, await response.blob());
+      await writePhoto(mediaId, await response.blob());
     },
     getPhotoUri: async mediaId => {
       const blob = await readPhoto(mediaId);
@@ -47,6 +53,7 @@ export function createPhotoStore(userId: string, fetchRemote: Services['fetch'])
       form.append(fieldName, blob, mediaId);
     },
     deleteAllPhotos: async () => {
+      isDeleted = true;
       await Promise.all((await listMediaIds()).map(deletePhoto));
     },
   };

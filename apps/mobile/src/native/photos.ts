@@ -26,5 +26,6 @@ export interface PhotoStore {
   listMediaIds: () => Promise<string[]>;
   /** Resolves if the photo is not stored. */
   deletePhoto: (mediaId: string) => Promise<void>;
+  /** Ends the store's use: an import or a download that finishes later rejects. */
   deleteAllPhotos: () => Promise<void>;
 }

@@ -3,7 +3,7 @@ import type { Biometrics } from './biometrics';
 import type { DateTimePicker } from './dateTimePicker';
 import type { DeviceLocale } from './locale';
 import type { Notifier } from './notifier';
-import type { EventSource, Observable } from './observable';
+import type { EventSource, Observable, Unsubscribe } from './observable';
 import type { Permissions } from './permissions';
 import type { ImagePicker, PhotoStore } from './photos';
 import type { ShareFile } from './sharing';
@@ -31,6 +31,8 @@ export interface Services {
   lifecycle: Observable<LifecycleState>;
   /** Deep link URLs. The first subscriber receives the one that launched the app. */
   deepLinks: EventSource<string>;
+  /** A fatal error ends the process only after `handler` has had a short time to finish. */
+  handleUncaughtErrors: (handler: (error: unknown) => Promise<void>) => Unsubscribe;
   sqlite: Sqlite;
   preferences: KeyValueStore;
   keychain: KeyValueStore;

@@ -31,9 +31,9 @@ export async function deletePath(path: string): Promise<void> {
   if (await exists(path)) await unlink(path);
 }
 
-/** Deletes the picked photos, exports and partial downloads that earlier runs left behind. */
+/** Deletes picked photos, exports and partial downloads. A download may delete its own first. */
 export async function deleteTemporaryFiles(): Promise<void> {
   const entries = await readDir(TemporaryDirectoryPath);
   const files = entries.filter(({ name }) => TEMPORARY_FILE_PATTERN.test(name));
-  await Promise.all(files.map(({ path }) => unlink(path)));
+  await Promise.allSettled(files.map(({ path }) => unlink(path)));
 }

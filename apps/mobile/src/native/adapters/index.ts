@@ -15,7 +15,13 @@ import { shareFile } from './sharing';
 import { createSpeechRecognizer } from './speech';
 import { sqlite } from './sqlite';
 import { keychain, preferences } from './storage';
-import { getDeviceLocale, observeConnection, observeDeepLinks, observeLifecycle } from './system';
+import {
+  getDeviceLocale,
+  handleUncaughtErrors,
+  observeConnection,
+  observeDeepLinks,
+  observeLifecycle,
+} from './system';
 
 // React Native defines this global, and its type declarations omit it.
 declare const performance: { now: () => number };
@@ -39,6 +45,7 @@ export function createNativeServices({ apiBaseUrl, version }: BuildSettings): Se
     isOnline: observeConnection(),
     lifecycle: observeLifecycle(),
     deepLinks: observeDeepLinks(),
+    handleUncaughtErrors,
     sqlite,
     preferences,
     keychain,

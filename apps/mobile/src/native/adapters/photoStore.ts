@@ -13,6 +13,7 @@ import {
   createPrivateDirectory,
   DATA_DIRECTORY,
   deletePath,
+  deleteTemporaryFiles,
   getTemporaryPath,
   toFileUri,
 } from './fileSystem';
@@ -40,9 +41,11 @@ export function openPhotoStore(userId: string): PhotoStore {
   // iOS appends `.png` to an image path with no extension. Decoders go by the content, not by this.
   const extension = '.jpg';
   const getPath = (mediaId: string): string => `${directory}/${mediaId}${extension}`;
+  let isDeleted = false;
 
   /** iOS refuses to copy or move onto an existing file. */
   async function preparePath(mediaId: string): Promise<string> {
+    if (isDeleted) throw new Error(`The photo store was deleted before mediaId ${mediaId} arrived`);
     await createPrivateDirectory(directory);
     await deletePath(getPath(mediaId));
     return getPath(mediaId);
@@ -82,6 +85,10 @@ export function openPhotoStore(userId: string): PhotoStore {
       return fileNames.map(fileName => fileName.slice(0, -extension.length));
     },
     deletePhoto: mediaId => deletePath(getPath(mediaId)),
-    deleteAllPhotos: () => deletePath(directory),
+    deleteAllPhotos: async () => {
+      isDeleted = true;
+      await deletePath(directory);
+      await deleteTemporaryFiles();
+    },
   };
 }

@@ -8,8 +8,11 @@ import {
   createObservable,
   type EventSource,
   type Observable,
+  type Unsubscribe,
 } from '../observable';
 import type { LifecycleState } from '../services';
+
+const ERROR_HANDLER_TIMEOUT_MS = 2000;
 
 export function observeConnection(): Observable<boolean> {
   // The reachability check would poll a Google address.
@@ -52,6 +55,15 @@ export function observeDeepLinks(): EventSource<string> {
       return deepLinks.subscribe(listener);
     },
   };
+}
+
+export function handleUncaughtErrors(handler: (error: unknown) => Promise<void>): Unsubscribe {
+  const defaultHandler = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((error: unknown, isFatal) => {
+    const timeout = new Promise<void>(resolve => setTimeout(resolve, ERROR_HANDLER_TIMEOUT_MS));
+    void Promise.race([handler(error), timeout]).finally(() => defaultHandler(error, isFatal));
+  });
+  return () => ErrorUtils.setGlobalHandler(defaultHandler);
 }
 
 export function getDeviceLocale(): DeviceLocale {
