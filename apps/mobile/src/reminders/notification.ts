@@ -1,4 +1,4 @@
-import { getDatePart, toInstant, type Reminder } from '@homnay/core';
+import { getDatePart, toEarliestInstant, type Reminder } from '@homnay/core';
 import type { TFunction } from 'i18next';
 
 import { createEventFormatters } from '../calendar';
@@ -50,7 +50,7 @@ export function buildNotification(
   localization: Localization
 ): ReminderNotification {
   const { title, body } = translateReminder(reminder, localization);
-  const at = toInstant(reminder.at);
+  const at = toEarliestInstant(reminder.at);
   const occurrence = reminder.kind === 'event' ? reminder.occurrence : null;
   const key = {
     kind: reminder.kind,

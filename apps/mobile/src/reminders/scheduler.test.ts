@@ -56,7 +56,7 @@ describe('scheduleReminders', () => {
 
   it('cancels the reminder of a deleted event, and no budget alert', async () => {
     const phone = await createPhone(buildUpsert('event', DENTIST));
-    await phone.notifier.schedule('budget:food:2027-03:80', new Date('2027-03-12'), 'Budget', '');
+    await phone.notifier.schedule('budget:2027-03:food:80', new Date('2027-03-12'), 'Budget', '');
 
     await phone.applyWrites(buildDelete('event', DENTIST.id));
 
@@ -130,6 +130,13 @@ describe('scheduleReminders', () => {
     ]);
   });
 
+  it('reminds before the event when daylight saving skips the reminder time', async () => {
+    setTimeZone('America/New_York');
+    const event = buildTestEvent({ start: '2027-03-14T03:00', reminderMin: 15 });
+    const phone = await createPhone(buildUpsert('event', event));
+    expect(phone.listPending()).toMatchObject([{ at: new Date('2027-03-14T01:45-05:00') }]);
+  });
+
   it('does not repeat a reminder in the repeated hour when daylight saving ends', async () => {
     setTimeZone('America/New_York');
     const phone = await createPhone();
@@ -151,6 +158,16 @@ describe('createReminderScheduler', () => {
     await vi.waitUntil(() => scheduler.status.getValue() === 'idle');
     return phone;
   }
+
+  it('replaces the pending reminders on its first run only', async () => {
+    const phone = await startScheduler(buildUpsert('event', DENTIST));
+    expect(phone.notifier.calls).toMatchObject([{ method: 'schedule' }]);
+
+    await phone.store.writeRecords([buildUpsert('event', { ...DENTIST, id: 'doctor' })]);
+
+    await expect.poll(phone.listPending).toHaveLength(2);
+    expect(phone.notifier.calls).toHaveLength(2);
+  });
 
   it('runs after a pull', async () => {
     const phone = await startScheduler();

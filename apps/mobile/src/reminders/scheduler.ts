@@ -17,11 +17,17 @@ const CLOCK_POLL_INTERVAL_MS = 60_000;
 
 type SchedulerSession = Pick<Session, 'clock' | 'notifier' | 'store'>;
 
+interface ScheduleOptions {
+  signal?: AbortSignal;
+  /** Also schedules the planned reminders that are already pending. */
+  replacesPending?: boolean;
+}
+
 /** Cancels and schedules only the difference between the pending notifications and the plan. */
 export async function scheduleReminders(
   { clock, notifier, store }: SchedulerSession,
   localization: Localization,
-  signal?: AbortSignal
+  { signal, replacesPending = false }: ScheduleOptions = {}
 ): Promise<void> {
   const isPermitted = (await notifier.permission()) === 'granted';
   // Listed before the clock is read, so that a reminder delivered in between is not sent again.
@@ -42,7 +48,7 @@ export async function scheduleReminders(
   for (const { id, at, title, body } of notifications) {
     // Signing out cancels every notification, and none may be added after that.
     if (signal?.aborted) return;
-    if (!pendingIds.has(id)) await notifier.schedule(id, at, title, body);
+    if (replacesPending || !pendingIds.has(id)) await notifier.schedule(id, at, title, body);
   }
 }
 
@@ -65,14 +71,18 @@ export function createReminderScheduler(
   session: SchedulerSession & Pick<Session, 'lifecycle'>,
   getLocalization: () => Localization
 ): BackgroundTask {
-  return createBackgroundTask(
-    signal => scheduleReminders(session, getLocalization(), signal),
-    [
-      triggerOnEvent(session.store.commits, ({ tables }) =>
-        PLAN_TABLES.some(table => tables.has(table))
-      ),
-      triggerOnForeground(session),
-      triggerOnClockChange(session.clock),
-    ]
-  );
+  // A force stop on Android removes the app's alarms, while their ids are still listed as pending.
+  let isFirstRun = true;
+  async function applyPlan(signal: AbortSignal): Promise<void> {
+    await scheduleReminders(session, getLocalization(), { signal, replacesPending: isFirstRun });
+    isFirstRun = false;
+  }
+
+  return createBackgroundTask(applyPlan, [
+    triggerOnEvent(session.store.commits, ({ tables }) =>
+      PLAN_TABLES.some(table => tables.has(table))
+    ),
+    triggerOnForeground(session),
+    triggerOnClockChange(session.clock),
+  ]);
 }

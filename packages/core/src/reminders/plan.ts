@@ -6,7 +6,7 @@ import { listEventReminders } from './eventReminders';
 import type { Reminder } from './reminder';
 import { listWaterReminders, type WaterSchedule } from './waterReminders';
 
-/** iOS keeps this many pending notifications per app. */
+/** The limit per app on iOS. Android's AlarmManager allows 500. */
 const MAX_PENDING_COUNT = 64;
 const MIN_WATER_COUNT = 16;
 
@@ -22,8 +22,8 @@ function compareReminders(left: Reminder, right: Reminder): number {
 }
 
 /**
- * Shares the pending notifications among the sources, soonest first. A `refresh` reminder takes
- * the place of the first reminder that does not fit.
+ * Shares the pending notifications among the sources, soonest first. A `refresh` reminder replaces
+ * the first reminder that does not fit.
  */
 export function planReminders(
   { events, water, anniversaries }: ReminderSources,

@@ -1,14 +1,16 @@
 import type { CalendarDate, LocalDateTime, TimeOfDay, YearMonth } from '@homnay/contracts';
-import { addDays } from 'date-fns/addDays';
-import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { endOfMonth } from 'date-fns/endOfMonth';
-import { getISODay } from 'date-fns/getISODay';
 import { isExists } from 'date-fns/isExists';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
+import { subMinutes } from 'date-fns/subMinutes';
 
-import { fromEpochMinute, toEpochMinute } from './epoch';
+import {
+  addMonthsToEpochDay,
+  fromEpochDay,
+  fromEpochMinute,
+  toEpochDay,
+  toEpochMinute,
+} from './epoch';
 
 /** Both bounds are inclusive. */
 export interface DateRange {
@@ -19,6 +21,12 @@ export interface DateRange {
 /** Interprets a date or a wall-clock time in the device's time zone. */
 export function toInstant(value: string): Date {
   return parseISO(value);
+}
+
+/** Like `toInstant`, but a time that daylight saving skips resolves before the gap, not after it. */
+export function toEarliestInstant(dateTime: LocalDateTime): Date {
+  const instant = toInstant(dateTime);
+  return subMinutes(instant, countMinutesBetween(dateTime, toLocalDateTime(instant)));
 }
 
 export function toCalendarDate(instant: Date): CalendarDate {
@@ -52,21 +60,21 @@ export function getYearMonth(date: CalendarDate): YearMonth {
 
 /** Returns 1 for Monday through 7 for Sunday. */
 export function getWeekday(date: CalendarDate): number {
-  return getISODay(toInstant(date));
+  return new Date(date).getUTCDay() || 7;
 }
 
 export function getMonthRange(month: YearMonth): DateRange {
   const from = `${month}-01`;
-  return { from, to: toCalendarDate(endOfMonth(toInstant(from))) };
+  return { from, to: fromEpochDay(addMonthsToEpochDay(toEpochDay(from), 1) - 1) };
 }
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return toCalendarDate(addDays(toInstant(date), dayCount));
+  return fromEpochDay(toEpochDay(date) + dayCount);
 }
 
 /** Clamps to the last day of a shorter month. */
 export function addCalendarMonths(date: CalendarDate, monthCount: number): CalendarDate {
-  return toCalendarDate(addMonths(toInstant(date), monthCount));
+  return fromEpochDay(addMonthsToEpochDay(toEpochDay(date), monthCount));
 }
 
 export function shiftYearMonth(month: YearMonth, monthCount: number): YearMonth {
@@ -80,5 +88,10 @@ export function addLocalMinutes(dateTime: LocalDateTime, minuteCount: number): L
 
 /** Negative when `to` is before `from`. */
 export function countDaysBetween(from: CalendarDate, to: CalendarDate): number {
-  return differenceInCalendarDays(toInstant(to), toInstant(from));
+  return toEpochDay(to) - toEpochDay(from);
+}
+
+/** Negative when `to` is before `from`. */
+export function countMinutesBetween(from: LocalDateTime, to: LocalDateTime): number {
+  return toEpochMinute(to) - toEpochMinute(from);
 }

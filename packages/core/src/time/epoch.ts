@@ -38,8 +38,3 @@ export function addMonthsToEpochDay(day: EpochDay, monthCount: number): EpochDay
   const month = date.getUTCMonth() + monthCount;
   return Math.min(Date.UTC(year, month, date.getUTCDate()), Date.UTC(year, month + 1, 0)) / DAY_MS;
 }
-
-/** Negative when `to` is before `from`. */
-export function countMinutesBetween(from: LocalDateTime, to: LocalDateTime): number {
-  return toEpochMinute(to) - toEpochMinute(from);
-}

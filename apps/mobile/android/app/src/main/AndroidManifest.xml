@@ -6,6 +6,8 @@
   <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
   <uses-permission android:name="android.permission.RECORD_AUDIO" />
   <uses-permission android:name="android.permission.USE_BIOMETRIC" />
+  <!-- Without it, Android 14 and later can deliver an event's reminder after the event. -->
+  <uses-permission android:name="android.permission.USE_EXACT_ALARM" />
 
   <!-- Libraries declare these for features that the app does not use. -->
   <uses-permission android:name="android.permission.FOREGROUND_SERVICE" tools:node="remove" />
