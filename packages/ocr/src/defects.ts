@@ -2,7 +2,7 @@ import { imageDefectSchema, type ImageDefect, type OcrResult } from '@homnay/con
 
 import type { Region } from './geometry';
 import { getLuminanceRange, type GrayscaleImage, type ImageSampler } from './image';
-import { computeMean, computeQuantile } from './statistics';
+import { computeMean, computeMedian } from './statistics';
 
 const THUMBNAIL_SIZE = { width: 384, height: 384 };
 const LINE_SAMPLE_HEIGHT = 32;
@@ -23,12 +23,11 @@ export function findDefects(
 ): ImageDefect[] {
   const isLegible = computeMean(text.lines.map(line => line.confidence)) >= LEGIBLE_CONFIDENCE;
   const samples = isLegible ? [] : sampleContent(image, textRegions);
-  const computeMedian = (measure: (sample: GrayscaleImage) => number): number =>
-    computeQuantile(samples.map(measure), 0.5);
+  const brightness = computeMedian(samples.map(sample => getLuminanceRange(sample).max));
   const hasDefect: Record<ImageDefect, boolean> = {
-    blurred: !isLegible && computeMedian(measureEdgeWidth) > MAX_SHARP_EDGE_WIDTH,
-    dark: !isLegible && computeMedian(sample => getLuminanceRange(sample).max) < MAX_DARK_LUMINANCE,
-    cropped: hasTextAtBottomEdge(text),
+    blurred: !isLegible && computeMedian(samples.map(measureEdgeWidth)) > MAX_SHARP_EDGE_WIDTH,
+    dark: !isLegible && brightness < MAX_DARK_LUMINANCE,
+    cropped: hasAmountAtBottomEdge(text),
   };
   return imageDefectSchema.options.filter(defect => hasDefect[defect]);
 }
@@ -54,10 +53,10 @@ function measureEdgeWidth(sample: GrayscaleImage): number {
   return (max - min) / maxGradient;
 }
 
-/** Scanners trim the side margins of whole receipts, so only the bottom edge is evidence. */
-function hasTextAtBottomEdge({ image, lines }: RecognizedText): boolean {
-  return lines.some(
-    ({ box: [[, top], , , [, bottom]] }) =>
-      image.height - bottom < MIN_BOTTOM_MARGIN * (bottom - top)
-  );
+/** Whole receipts also touch the edges when a scanner trims them, but end in a footer. */
+function hasAmountAtBottomEdge({ image, lines }: RecognizedText): boolean {
+  return lines.some(({ text, box: [[, top], , , [, bottom]] }) => {
+    const isAtEdge = image.height - bottom < MIN_BOTTOM_MARGIN * (bottom - top);
+    return isAtEdge && /\d[.,]\d{2,3}\D{0,2}$/.test(text) && !text.includes('%');
+  });
 }

@@ -10,6 +10,13 @@ export interface Region extends Size {
   center: Point;
   /** Reading direction in radians, clockwise from the x axis. */
   angle: number;
+  /** Scales `getBendProfile` to the center line's offset in pixels. Straight if omitted. */
+  bend?: number;
+}
+
+/** A parabola with zero mean over `position` in [-0.5, 0.5]. */
+export function getBendProfile(position: number): number {
+  return 4 * position ** 2 - 1 / 3;
 }
 
 export function rotatePoint([x, y]: Point, angle: number): Point {
@@ -61,8 +68,10 @@ export function expandRegion(region: Region, margin: number): Region {
 
 /** Returns the part of `region` between two fractions of its width. */
 export function sliceRegion(region: Region, start: number, end: number): Region {
-  const center = toImagePoint(region, [((start + end - 1) / 2) * region.width, 0]);
-  return { ...region, center, width: (end - start) * region.width };
+  const { width, height, angle, bend = 0 } = region;
+  const position = (start + end - 1) / 2;
+  const center = toImagePoint(region, [position * width, bend * getBendProfile(position)]);
+  return { center, width: (end - start) * width, height, angle };
 }
 
 export function flipRegion(region: Region): Region {

@@ -3,12 +3,11 @@ import type { OcrResult } from '@homnay/contracts';
 import { findDefects } from './defects';
 import { createTextDetector } from './detection';
 import { createImageSampler, decodeGrayscale } from './image';
-import type { CancellationCheck } from './pool';
 import { createLineRecognizer, recognizePage } from './recognition';
 import { createUprightFrame, toOcrLine } from './result';
 
 export interface Pipeline {
-  recognizeText: (bytes: Uint8Array, throwIfCancelled: CancellationCheck) => Promise<OcrResult>;
+  recognizeText: (bytes: Uint8Array) => Promise<OcrResult>;
 }
 
 export async function createPipeline(threadCount: number): Promise<Pipeline> {
@@ -16,15 +15,11 @@ export async function createPipeline(threadCount: number): Promise<Pipeline> {
   const recognizer = await createLineRecognizer(threadCount);
 
   return {
-    async recognizeText(bytes, throwIfCancelled) {
+    async recognizeText(bytes) {
       const { pixels, originalSize } = await decodeGrayscale(bytes);
       const image = createImageSampler(pixels);
-      throwIfCancelled();
       const layout = await detector.detectText(image);
-      const page = await recognizePage(layout, region => {
-        throwIfCancelled();
-        return recognizer.recognizeLine(image, region);
-      });
+      const page = await recognizePage(layout, region => recognizer.recognizeLine(image, region));
 
       const frame = createUprightFrame(image.bounds, originalSize, page.angle);
       const text = { image: frame.image, lines: page.lines.map(line => toOcrLine(line, frame)) };

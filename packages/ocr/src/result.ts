@@ -1,7 +1,7 @@
 import type { Box, OcrLine, OcrWord, UprightImage } from '@homnay/contracts';
 
 import { getCorners, sliceRegion, toRegionOffset, type Region, type Size } from './geometry';
-import { getLineConfidence, type Glyph, type RecognizedLine } from './recognition';
+import { getLineConfidence, joinGlyphs, type Glyph, type RecognizedLine } from './recognition';
 import { clamp } from './statistics';
 
 const QUARTER_TURN = Math.PI / 2;
@@ -48,7 +48,7 @@ export function toOcrLine(line: RecognizedLine, frame: UprightFrame): OcrLine {
     const start = index === 0 ? 0 : Math.min(...positions) - halfPitch;
     const end = index === length - 1 ? 1 : Math.max(...positions) + halfPitch;
     return {
-      text: word.map(glyph => glyph.character).join(''),
+      text: joinGlyphs(word),
       box: frame.toBox(sliceRegion(region, start, end)),
       // One misread digit makes an amount wrong.
       confidence: Math.min(...word.map(glyph => glyph.confidence)),

@@ -9,10 +9,10 @@ export function computeMean(values: readonly number[]): number {
 }
 
 /** Returns 0 for no values. */
-export function computeQuantile(values: ArrayLike<number>, fraction: number): number {
-  return Float64Array.from(values).sort()[Math.round(fraction * (values.length - 1))] ?? 0;
+export function computeMedian(values: readonly number[]): number {
+  return Float64Array.from(values).sort()[values.length >> 1] ?? 0;
 }
 
 export function clamp(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
+  return Math.max(Math.min(value, max), min);
 }

@@ -17,9 +17,9 @@ let pipeline: Pipeline | undefined;
 // Only Linux sets the priority per thread. The inference threads inherit it from this one.
 if (hasLowPriority && process.platform === 'linux') setPriority(constants.priority.PRIORITY_LOW);
 
-export const recognizeText = defineTask(async (image, throwIfCancelled) => {
+export const recognizeText = defineTask(async image => {
   pipeline ??= await createPipeline(threadCount);
-  return pipeline.recognizeText(image, throwIfCancelled);
+  return pipeline.recognizeText(image);
 });
 
 export const convertToJpeg = defineTask(encodeJpeg);

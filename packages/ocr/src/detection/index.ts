@@ -1,1 +1,2 @@
-export { createTextDetector, type TextLayout } from './textDetector';
+export type { TextLayout } from './regions';
+export { createTextDetector } from './textDetector';

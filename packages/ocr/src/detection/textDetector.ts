@@ -1,10 +1,11 @@
 import { enclosePoints, expandRegion, getCorners, toImagePoint, type Region } from '../geometry';
-import type { ImageSampler } from '../image';
+import { stretchContrast, type ImageSampler } from '../image';
 import { loadNetwork, optimizeGraph, readModel } from '../inference';
-import { clamp, computeQuantile } from '../statistics';
+import { clamp, computeMedian } from '../statistics';
 import { findComponents } from './components';
 import { fitRegions, type TextLayout } from './regions';
 
+const NORMALIZATION = { mean: 114.5, deviation: 57.6 };
 const NETWORK_STRIDE = 32;
 const MAX_INPUT_SIDE = 6400;
 const OVERVIEW_PIXELS = 480_000;
@@ -14,11 +15,16 @@ const MAX_SCALE = 2;
 /** Line heights in pixels of the network's input. Smaller lines merge or are missed. */
 const MIN_LINE_HEIGHT = 12;
 const TARGET_LINE_HEIGHT = 20;
+const SMALL_PATCH_ZOOM = 1.5;
 const MAX_SKEW = Math.PI / 12;
 /** Space around the detected text, in line heights, for lines that the overview missed. */
 const TEXT_AREA_MARGIN = 4;
 
-export type { TextLayout };
+/** The part of the image that the network sees, and its input pixels per image pixel. */
+interface View {
+  area: Region;
+  scale: number;
+}
 
 interface TextDetector {
   detectText: (image: ImageSampler) => Promise<TextLayout>;
@@ -27,16 +33,14 @@ interface TextDetector {
 export async function createTextDetector(threadCount: number): Promise<TextDetector> {
   const model = await readModel('detector');
   optimizeGraph(model.graph);
-  const runNetwork = await loadNetwork(model, threadCount);
+  const runNetwork = await loadNetwork(model, NORMALIZATION, threadCount);
 
-  async function detectInArea(
-    image: ImageSampler,
-    area: Region,
-    scale: number
-  ): Promise<TextLayout> {
+  async function detectInView(image: ImageSampler, { area, scale }: View): Promise<TextLayout> {
     const width = roundToStride(area.width * scale);
     const height = roundToStride(area.height * scale);
-    const probabilityMap = await runNetwork(image.sampleRegion(area, { width, height }));
+    const probabilityMap = await runNetwork(
+      stretchContrast(image.sampleRegion(area, { width, height }))
+    );
     const outlines = findComponents(probabilityMap).map(outline =>
       outline.map(([x, y]) =>
         toImagePoint(area, [(x / width - 0.5) * area.width, (y / height - 0.5) * area.height])
@@ -45,25 +49,31 @@ export async function createTextDetector(threadCount: number): Promise<TextDetec
     return fitRegions(outlines, area.angle);
   }
 
-  /** Detects in the whole image, then again in the text's area if it is small or rotated. */
-  async function detectText(image: ImageSampler): Promise<TextLayout> {
-    const overviewScale = getMaxScale(image.bounds, OVERVIEW_PIXELS);
-    const overview = await detectInArea(image, image.bounds, overviewScale);
-    const { regions, angle } = overview;
-    const lineHeight = computeQuantile(
-      regions.map(region => region.height),
-      0.5
-    );
-    const isReliable = lineHeight * overviewScale >= MIN_LINE_HEIGHT && Math.abs(angle) <= MAX_SKEW;
-    if (isReliable || regions.length === 0) return overview;
+  return {
+    async detectText(image) {
+      const overview = { area: image.bounds, scale: getMaxScale(image.bounds, OVERVIEW_PIXELS) };
+      const layout = await detectInView(image, overview);
+      const closeUp = planCloseUp(layout, overview.scale);
+      return closeUp ? detectInView(image, closeUp) : layout;
+    },
+  };
+}
 
-    const textBounds = enclosePoints(regions.flatMap(getCorners), angle);
-    const area = expandRegion(textBounds, TEXT_AREA_MARGIN * lineHeight);
-    const scale = Math.min(TARGET_LINE_HEIGHT / lineHeight, getMaxScale(area, MAX_INPUT_PIXELS));
-    return detectInArea(image, area, scale);
-  }
+/** Returns an upright, enlarged view of the text, or null if the first view was good enough. */
+function planCloseUp({ regions, angle }: TextLayout, overviewScale: number): View | null {
+  if (regions.length === 0) return null;
+  const lineHeight = computeMedian(regions.map(region => region.height));
+  const textBounds = enclosePoints(regions.flatMap(getCorners), angle);
+  const area = expandRegion(textBounds, TEXT_AREA_MARGIN * lineHeight);
+  const fillingScale = getMaxScale(area, OVERVIEW_PIXELS);
 
-  return { detectText };
+  // Tiny lines merge and so measure too high, which is likely when the text is a small patch.
+  const isSmallPatch = fillingScale >= SMALL_PATCH_ZOOM * overviewScale;
+  const minLineHeight = isSmallPatch ? 2 * TARGET_LINE_HEIGHT : MIN_LINE_HEIGHT;
+  if (lineHeight * overviewScale >= minLineHeight && Math.abs(angle) <= MAX_SKEW) return null;
+
+  const maxScale = getMaxScale(area, MAX_INPUT_PIXELS);
+  return { area, scale: clamp(TARGET_LINE_HEIGHT / lineHeight, fillingScale, maxScale) };
 }
 
 function getMaxScale({ width, height }: Region, maxPixels: number): number {

@@ -8,6 +8,8 @@ import type { GrayscaleImage } from './sampler';
 const SUPPORTED_FORMATS = ['jpeg', 'png', 'webp', 'heif'];
 const MAX_RECOGNIZED_PIXELS = 13_000_000;
 const MAX_STORED_PIXELS = 6_000_000;
+/** Shows both the dark and the light text of a transparent screenshot. */
+const BACKGROUND_COLOR = '#b4b4b4';
 const JPEG_QUALITY = 85;
 
 // No image is decoded twice, so the operation cache would only hold users' photos in memory.
@@ -46,7 +48,7 @@ async function decodeImage<Output>(
       metadata.compression === 'hevc'
         ? await decodeHeic(bytes)
         : sharp(bytes, { autoOrient: true, failOn: 'error' });
-    const image = source.flatten({ background: 'white' }).resize(Math.ceil(width * scale));
+    const image = source.flatten({ background: BACKGROUND_COLOR }).resize(Math.ceil(width * scale));
     return await render(image, { width, height });
   } catch (error) {
     throw error instanceof OcrError ? error : toOcrError(error);

@@ -2,7 +2,8 @@ import type { Range } from '@homnay/contracts';
 
 import type { GrayscaleImage } from './sampler';
 
-const OUTLIER_FRACTION = 0.01;
+/** Small enough that the ink of a small receipt on a large page is no outlier. */
+const OUTLIER_FRACTION = 0.001;
 /** Limits the amplification of noise in an image without content. */
 const MIN_SOURCE_SPAN = 30;
 const TARGET_RANGE: Range = { min: 20, max: 240 };
@@ -27,5 +28,9 @@ export function stretchContrast(image: GrayscaleImage): GrayscaleImage {
   const lookupTable = new Uint8ClampedArray(256).map(
     (_, value) => TARGET_RANGE.max - (max - value) * gain
   );
-  return { ...image, data: image.data.map(value => lookupTable[value] ?? 0) };
+  const data = new Uint8Array(image.data.length);
+  for (let index = 0; index < data.length; index++) {
+    data[index] = lookupTable[image.data[index] ?? 0] ?? 0;
+  }
+  return { ...image, data };
 }

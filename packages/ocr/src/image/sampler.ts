@@ -1,4 +1,4 @@
-import { rotatePoint, toImagePoint, type Region, type Size } from '../geometry';
+import { getBendProfile, rotatePoint, toImagePoint, type Region, type Size } from '../geometry';
 import { clamp } from '../statistics';
 
 /** Bilinear interpolation skips pixels, and so aliases, above this distance between samples. */
@@ -19,6 +19,7 @@ export interface ImageSampler {
 export function createImageSampler(image: GrayscaleImage): ImageSampler {
   const { width, height } = image;
   const mipmaps = [image];
+  const maxLevel = Math.floor(Math.log2(Math.min(width, height)));
 
   function getMipmap(level: number): GrayscaleImage {
     return (mipmaps[level] ??= halveImage(getMipmap(level - 1)));
@@ -28,19 +29,25 @@ export function createImageSampler(image: GrayscaleImage): ImageSampler {
     bounds: { center: [width / 2, height / 2], width, height, angle: 0 },
     sampleRegion(region, outputSize) {
       const step = region.width / outputSize.width;
-      const level = Math.max(0, Math.ceil(Math.log2(step / MAX_SAMPLE_STEP)));
+      const level = clamp(Math.ceil(Math.log2(step / MAX_SAMPLE_STEP)), 0, maxLevel);
       return interpolateRegion(getMipmap(level), scaleRegion(region, 2 ** -level), outputSize);
     },
   };
 }
 
-function scaleRegion({ center: [x, y], width, height, angle }: Region, scale: number): Region {
-  return { center: [x * scale, y * scale], width: width * scale, height: height * scale, angle };
+function scaleRegion({ center, width, height, angle, bend = 0 }: Region, scale: number): Region {
+  return {
+    center: [center[0] * scale, center[1] * scale],
+    width: width * scale,
+    height: height * scale,
+    angle,
+    bend: bend * scale,
+  };
 }
 
 function halveImage(source: GrayscaleImage): GrayscaleImage {
-  const width = Math.max(1, source.width >> 1);
-  const height = Math.max(1, source.height >> 1);
+  const width = source.width >> 1;
+  const height = source.height >> 1;
   const data = new Uint8Array(width * height);
   const pixels = source.data;
   for (let y = 0; y < height; y++) {
@@ -61,14 +68,15 @@ function interpolateRegion(
   { width, height }: Size
 ): GrayscaleImage {
   const data = new Uint8Array(width * height);
-  const [stepX, stepY] = rotatePoint([region.width / width, 0], region.angle);
-  for (let row = 0; row < height; row++) {
+  const [stepX, stepY] = rotatePoint([0, region.height / height], region.angle);
+  for (let column = 0; column < width; column++) {
+    const position = (column + 0.5) / width - 0.5;
     const [startX, startY] = toImagePoint(region, [
-      (0.5 / width - 0.5) * region.width,
-      ((row + 0.5) / height - 0.5) * region.height,
+      position * region.width,
+      (0.5 / height - 0.5) * region.height + (region.bend ?? 0) * getBendProfile(position),
     ]);
-    for (let column = 0; column < width; column++) {
-      const value = interpolatePixel(source, startX + column * stepX, startY + column * stepY);
+    for (let row = 0; row < height; row++) {
+      const value = interpolatePixel(source, startX + row * stepX, startY + row * stepY);
       data[row * width + column] = value + 0.5;
     }
   }

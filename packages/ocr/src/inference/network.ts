@@ -1,9 +1,9 @@
 import { toBinary } from '@bufbuild/protobuf';
 import { ModelProtoSchema } from 'onnx-buf';
-import { InferenceSession, Tensor } from 'onnxruntime-node';
 
 import type { Size } from '../geometry';
 import type { GrayscaleImage } from '../image';
+import { runNativeCall } from '../pool';
 import type { Model } from './model';
 
 const CHANNEL_COUNT = 3;
@@ -16,29 +16,46 @@ export interface Matrix extends Size {
 
 export type Network = (image: GrayscaleImage) => Promise<Matrix>;
 
-export async function loadNetwork(model: Model, threadCount: number): Promise<Network> {
-  const session = await InferenceSession.create(toBinary(ModelProtoSchema, model), {
-    intraOpNumThreads: threadCount,
-    // Memory patterns are cached per input shape, and nearly every input has a new shape.
-    enableMemPattern: false,
-    logSeverityLevel: LOG_LEVEL_ERROR,
-    // Otherwise the threads of one session keep spinning while the other session runs.
-    extra: { session: { force_spinning_stop: '1' } },
-  });
+/** The pixel statistics with which a model was trained, on a scale of 0 to 255. */
+interface Normalization {
+  mean: number;
+  deviation: number;
+}
+
+export async function loadNetwork(
+  model: Model,
+  normalization: Normalization,
+  threadCount: number
+): Promise<Network> {
+  const { InferenceSession, Tensor } = await runNativeCall(() => import('onnxruntime-node'));
+  const session = await runNativeCall(() =>
+    InferenceSession.create(toBinary(ModelProtoSchema, model), {
+      intraOpNumThreads: threadCount,
+      // Memory patterns are cached per input shape, and nearly every input has a new shape.
+      enableMemPattern: false,
+      logSeverityLevel: LOG_LEVEL_ERROR,
+      // Otherwise the threads of one session keep spinning while the other session runs.
+      extra: { session: { force_spinning_stop: '1' } },
+    })
+  );
 
   return async image => {
-    const [output] = Object.values(await session.run({ x: toTensor(image) })) as [Tensor];
-    const [height = 1, width = 1] = output.dims.slice(-2);
-    return { data: output.data as Float32Array, width, height };
+    const shape = [1, CHANNEL_COUNT, image.height, image.width];
+    const input = new Tensor(toChannels(image, normalization), shape);
+    const [output] = Object.values(await runNativeCall(() => session.run({ x: input })));
+    const [height = 1, width = 1] = output?.dims.slice(-2) ?? [];
+    return { data: output?.data as Float32Array, width, height };
   };
 }
 
-/** Scales pixels to [-1, 1] and repeats them for each colour channel. */
-function toTensor({ data, width, height }: GrayscaleImage): Tensor {
+/** Repeats the normalized pixels for each colour channel. */
+function toChannels({ data }: GrayscaleImage, { mean, deviation }: Normalization): Float32Array {
   const values = new Float32Array(CHANNEL_COUNT * data.length);
-  for (let index = 0; index < data.length; index++) values[index] = (data[index] ?? 0) / 127.5 - 1;
+  for (let index = 0; index < data.length; index++) {
+    values[index] = ((data[index] ?? 0) - mean) / deviation;
+  }
   for (let channel = 1; channel < CHANNEL_COUNT; channel++) {
     values.copyWithin(channel * data.length, 0, data.length);
   }
-  return new Tensor(values, [1, CHANNEL_COUNT, height, width]);
+  return values;
 }

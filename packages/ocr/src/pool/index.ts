@@ -1,2 +1,2 @@
-export { defineTask, type CancellationCheck } from './task';
+export { defineTask, runNativeCall } from './task';
 export { createWorkerPool, type TaskOptions } from './workerPool';

@@ -1,21 +1,14 @@
 import PQueue from 'p-queue';
-import { Piscina } from 'piscina';
 
 import { OcrError } from '../errors';
-import type { TaskRequest, TaskResponse } from './task';
+import type { TaskResponse } from './task';
+import { createWorkerThread, type WorkerThread, type WorkerThreadOptions } from './workerThread';
 
-const TYPESCRIPT_LOADER_URL = new URL('registerTsx.js', import.meta.url).href;
-
-interface WorkerPoolOptions {
+interface WorkerPoolOptions extends WorkerThreadOptions {
   workerCount: number;
   maxQueueSize: number;
   /** A task that runs longer is rejected and cancelled. */
   taskTimeoutMs: number;
-  /** A worker that has not left a cancelled task after this time is replaced. */
-  cancellationTimeoutMs: number;
-  /** Path or URL of a JavaScript or TypeScript module. */
-  workerFile: string;
-  workerData?: unknown;
 }
 
 export interface TaskOptions {
@@ -31,55 +24,53 @@ interface WorkerPool {
   close: () => Promise<void>;
 }
 
-export function createWorkerPool(options: WorkerPoolOptions): WorkerPool {
-  const { workerCount, maxQueueSize, taskTimeoutMs, cancellationTimeoutMs, workerFile } = options;
-  // Piscina's own queue does not keep the order of abortable tasks, so tasks wait in this one.
-  const queue = new PQueue({ concurrency: workerCount, timeout: taskTimeoutMs });
-  const threads = new Piscina<TaskRequest, TaskResponse<unknown>>({
-    filename: workerFile,
-    execArgv: workerFile.endsWith('.ts') ? ['--import', TYPESCRIPT_LOADER_URL] : [],
-    workerData: options.workerData,
-    minThreads: 0,
-    maxThreads: workerCount,
-    idleTimeout: Infinity,
-    atomics: 'disabled',
-  });
-  const unfinishedTasks = new Set<AbortController>();
+interface Task {
+  name: string;
+  image: Uint8Array;
+  cancellation: AbortController;
+}
 
-  function abortTasks(reason: Error): void {
-    // Waiting tasks are aborted first so that none starts in a freed slot.
-    for (const task of [...unfinishedTasks].reverse()) task.abort(reason);
+export function createWorkerPool(options: WorkerPoolOptions): WorkerPool {
+  const { workerCount, maxQueueSize, taskTimeoutMs } = options;
+  const queue = new PQueue({ concurrency: workerCount });
+  const idleThreads: WorkerThread[] = [];
+  const unfinishedTasks = new Set<Task>();
+
+  async function runOnThread({ name, image, cancellation }: Task): Promise<TaskResponse> {
+    const thread = idleThreads.pop() ?? createWorkerThread(options);
+    const timer = setTimeout(() => {
+      const message = `${name} exceeded taskTimeoutMs ${taskTimeoutMs}`;
+      cancellation.abort(new DOMException(message, 'TimeoutError'));
+    }, taskTimeoutMs);
+    try {
+      const response = await thread.runTask(name, image, cancellation.signal);
+      idleThreads.push(thread);
+      return response;
+    } catch (error) {
+      void thread.terminate();
+      throw error;
+    } finally {
+      clearTimeout(timer);
+    }
   }
 
-  // Emitted for a worker without a task, such as one that cannot load `workerFile`.
-  threads.on('error', (error: Error) => {
-    if (threads.threads.length === 0) abortTasks(error);
-  });
+  /** A cancelled task settles at once, but holds its slot until its thread is free. */
+  function scheduleTask(task: Task, priority: number): Promise<TaskResponse> {
+    return new Promise((resolve, reject) => {
+      const removal = new AbortController();
+      let isWaiting = true;
+      task.cancellation.signal.addEventListener('abort', () => {
+        resolve({ status: 'cancelled' });
+        if (isWaiting) removal.abort();
+      });
 
-  async function runOnWorker(
-    name: string,
-    image: Uint8Array,
-    cancellation: AbortSignal
-  ): Promise<unknown> {
-    const cancellationFlag = new Int32Array(new SharedArrayBuffer(Int32Array.BYTES_PER_ELEMENT));
-    const termination = new AbortController();
-    let terminationTimer: NodeJS.Timeout | undefined;
+      function startTask(): Promise<TaskResponse> {
+        isWaiting = false;
+        return runOnThread(task);
+      }
 
-    function cancelTask(): void {
-      Atomics.store(cancellationFlag, 0, 1);
-      terminationTimer = setTimeout(() => termination.abort(), cancellationTimeoutMs);
-    }
-
-    cancellation.addEventListener('abort', cancelTask);
-    try {
-      const request = { image, cancellationFlag };
-      const response = await threads.run(request, { name, signal: termination.signal });
-      if ('error' in response) throw new OcrError(response.error.code, response.error.message);
-      return response.value;
-    } finally {
-      cancellation.removeEventListener('abort', cancelTask);
-      clearTimeout(terminationTimer);
-    }
+      queue.add(startTask, { priority, signal: removal.signal }).then(resolve, reject);
+    });
   }
 
   async function runTask<Value>(
@@ -87,27 +78,29 @@ export function createWorkerPool(options: WorkerPoolOptions): WorkerPool {
     image: Uint8Array,
     { signal, hasPriority = false }: TaskOptions = {}
   ): Promise<Value> {
-    if (unfinishedTasks.size >= workerCount + maxQueueSize) {
+    signal?.throwIfAborted();
+    if (queue.pending + queue.size >= workerCount + maxQueueSize) {
       throw new OcrError('queue_full', `The queue has reached maxQueueSize ${maxQueueSize}`);
     }
 
-    const task = new AbortController();
+    const task = { name, image, cancellation: new AbortController() };
+    const cancelTask = (): void => task.cancellation.abort(signal?.reason);
+    signal?.addEventListener('abort', cancelTask);
     unfinishedTasks.add(task);
-    try {
-      return (await queue.add(() => runOnWorker(name, image, task.signal), {
-        signal: signal ? AbortSignal.any([signal, task.signal]) : task.signal,
-        priority: Number(hasPriority),
-      })) as Value;
-    } finally {
-      // After an abort or a timeout the worker is still running the task.
-      task.abort();
+    const response = await scheduleTask(task, Number(hasPriority)).finally(() => {
+      signal?.removeEventListener('abort', cancelTask);
       unfinishedTasks.delete(task);
-    }
+    });
+
+    if (response.status === 'cancelled') throw task.cancellation.signal.reason;
+    if (response.status === 'refused') throw new OcrError(response.code, response.message);
+    return response.value as Value;
   }
 
   async function close(): Promise<void> {
-    abortTasks(new Error('The worker pool was closed'));
-    await threads.close();
+    for (const task of unfinishedTasks) task.cancellation.abort(new Error('The pool was closed'));
+    await queue.onIdle();
+    await Promise.all(idleThreads.splice(0).map(thread => thread.terminate()));
   }
 
   return { runTask, close };

@@ -1,12 +1,21 @@
 import type { Matrix } from '../inference';
 
 const BLANK_CLASS = 0;
+const MIN_ALTERNATIVE_PROBABILITY = 0.001;
+
+interface Alternative {
+  /** Empty for the CTC blank. */
+  character: string;
+  probability: number;
+}
 
 export interface Glyph {
   character: string;
   /** Horizontal center as a fraction of the line's width. */
   position: number;
   confidence: number;
+  /** The plausible characters at this position, most probable first. */
+  alternatives: Alternative[];
 }
 
 export interface Transcription {
@@ -29,7 +38,6 @@ export function decodeCtc({ data, width, height }: Matrix, alphabet: string[]): 
   steps.forEach((probabilities, step) => {
     const bestClass = path[step] ?? BLANK_CLASS;
     const confidence = probabilities[bestClass] ?? 0;
-    const lastGlyph = glyphs.at(-1);
     if (bestClass === BLANK_CLASS || bestClass === spaceClass) {
       // Repeating an adjacent class would only widen its glyph.
       const neutralClasses = new Set([BLANK_CLASS, spaceClass, path[step - 1], path[step + 1]]);
@@ -38,15 +46,28 @@ export function decodeCtc({ data, width, height }: Matrix, alphabet: string[]): 
       omissionProbability = Math.max(omissionProbability, remainder);
     }
     if (bestClass === BLANK_CLASS) return;
-    if (lastGlyph && bestClass === path[step - 1]) {
-      lastGlyph.confidence = Math.max(lastGlyph.confidence, confidence);
-      lastGlyph.position += 0.5 / height;
-    } else {
-      const character = alphabet[bestClass] ?? '';
-      glyphs.push({ character, position: (step + 0.5) / height, confidence });
+    // A run of one class is one glyph, described by its most confident step.
+    if (bestClass === path[step - 1]) {
+      if (confidence <= (glyphs.at(-1)?.confidence ?? 0)) return;
+      glyphs.pop();
     }
+    glyphs.push({
+      character: alphabet[bestClass] ?? '',
+      position: (step + 0.5) / height,
+      confidence,
+      alternatives: listAlternatives(probabilities, alphabet),
+    });
   });
   return { glyphs, stepCount: height, omissionProbability };
+}
+
+function listAlternatives(probabilities: Float32Array, alphabet: string[]): Alternative[] {
+  const alternatives: Alternative[] = [];
+  alphabet.forEach((character, index) => {
+    const probability = probabilities[index] ?? 0;
+    if (probability >= MIN_ALTERNATIVE_PROBABILITY) alternatives.push({ character, probability });
+  });
+  return alternatives.sort((a, b) => b.probability - a.probability);
 }
 
 function findMaxIndex(values: Float32Array): number {

@@ -1,3 +1,4 @@
+export { joinGlyphs } from './context';
 export type { Glyph } from './ctc';
 export { createLineRecognizer, getLineConfidence, type RecognizedLine } from './lineRecognizer';
 export { recognizePage } from './pageRecognizer';

@@ -8,22 +8,14 @@ import { INPUT_HEIGHT, loadRecognitionNetwork, STEP_WIDTH } from './recognitionN
 const HORIZONTAL_PADDING = 0.25;
 const MIN_STEP_COUNT = 4;
 const MAX_STEP_COUNT = 320;
+/** CTC time steps per line height, which set the horizontal scale. */
+const DEFAULT_STEP_DENSITY = 6;
+const CONDENSED_STEP_DENSITY = 9;
 /** CTC needs a blank step between repeated characters, so denser text loses digits. */
-const MIN_STEPS_PER_GLYPH = 1.8;
-/** Sparser output means that the network skipped most of the line. */
-const MAX_STEPS_PER_GLYPH = 5;
-const MIN_NUMBER_CONFIDENCE = 0.85;
+const MIN_STEPS_PER_GLYPH = 1.7;
+const MAX_OMISSION_PROBABILITY = 0.3;
 /** A glyph above this confidence counts for its transcription, and one below it against. */
 const NEUTRAL_CONFIDENCE = 0.7;
-
-interface CropStyle {
-  /** CTC time steps per line height, which sets the horizontal scale. */
-  stepDensity: number;
-  heightScale: number;
-}
-
-const DEFAULT_CROP: CropStyle = { stepDensity: 6, heightScale: 1 };
-const RETRY_CROP: CropStyle = { stepDensity: 8.5, heightScale: 1.15 };
 
 export interface RecognizedLine extends Transcription {
   region: Region;
@@ -39,13 +31,13 @@ export async function createLineRecognizer(threadCount: number): Promise<LineRec
   async function transcribeRegion(
     image: ImageSampler,
     region: Region,
-    { stepDensity, heightScale }: CropStyle
+    stepDensity: number
   ): Promise<Transcription> {
     const stepCount = Math.round((stepDensity * region.width) / region.height);
-    const crop = image.sampleRegion(
-      { ...region, height: region.height * heightScale },
-      { width: clamp(stepCount, MIN_STEP_COUNT, MAX_STEP_COUNT) * STEP_WIDTH, height: INPUT_HEIGHT }
-    );
+    const crop = image.sampleRegion(region, {
+      width: clamp(stepCount, MIN_STEP_COUNT, MAX_STEP_COUNT) * STEP_WIDTH,
+      height: INPUT_HEIGHT,
+    });
     return decodeCtc(await runNetwork(stretchContrast(crop)), alphabet);
   }
 
@@ -53,9 +45,9 @@ export async function createLineRecognizer(threadCount: number): Promise<LineRec
     async recognizeLine(image, detectedRegion) {
       const { width, height } = detectedRegion;
       const region = { ...detectedRegion, width: width + HORIZONTAL_PADDING * height };
-      const first = await transcribeRegion(image, region, DEFAULT_CROP);
-      if (isReliable(first)) return { ...first, region };
-      const second = await transcribeRegion(image, region, RETRY_CROP);
+      const first = await transcribeRegion(image, region, DEFAULT_STEP_DENSITY);
+      if (!mayBeCondensed(first)) return { ...first, region };
+      const second = await transcribeRegion(image, region, CONDENSED_STEP_DENSITY);
       return {
         ...(scoreTranscription(second) > scoreTranscription(first) ? second : first),
         region,
@@ -65,22 +57,20 @@ export async function createLineRecognizer(threadCount: number): Promise<LineRec
 }
 
 export function getLineConfidence({ glyphs }: Transcription): number {
-  return computeMean(listConfidences(glyphs, /\S/));
+  return computeMean(listConfidences(glyphs));
 }
 
-function isReliable({ glyphs, stepCount, omissionProbability }: Transcription): boolean {
-  const stepsPerGlyph = stepCount / Math.max(glyphs.length, 1);
-  if (stepsPerGlyph < MIN_STEPS_PER_GLYPH || stepsPerGlyph > MAX_STEPS_PER_GLYPH) return false;
-  if (listConfidences(glyphs, /\d/).length < 2) return true;
-  const confidence = Math.min(1 - omissionProbability, ...listConfidences(glyphs, /[\d/]/));
-  return confidence >= MIN_NUMBER_CONFIDENCE;
+function mayBeCondensed({ glyphs, stepCount, omissionProbability }: Transcription): boolean {
+  return (
+    stepCount < MIN_STEPS_PER_GLYPH * glyphs.length ||
+    omissionProbability > MAX_OMISSION_PROBABILITY
+  );
 }
 
-function scoreTranscription({ glyphs, omissionProbability }: Transcription): number {
-  const scores = listConfidences(glyphs, /\S/).map(confidence => confidence - NEUTRAL_CONFIDENCE);
-  return computeSum(scores) - omissionProbability;
+function scoreTranscription({ glyphs }: Transcription): number {
+  return computeSum(listConfidences(glyphs).map(confidence => confidence - NEUTRAL_CONFIDENCE));
 }
 
-function listConfidences(glyphs: Glyph[], pattern: RegExp): number[] {
-  return glyphs.filter(glyph => pattern.test(glyph.character)).map(glyph => glyph.confidence);
+function listConfidences(glyphs: Glyph[]): number[] {
+  return glyphs.filter(glyph => glyph.character !== ' ').map(glyph => glyph.confidence);
 }

@@ -1,14 +1,17 @@
 import type { TextLayout } from '../detection';
 import { flipRegion, rotatePoint, type Region } from '../geometry';
 import { computeMean, computeSum } from '../statistics';
+import { applyContext } from './context';
 import { getLineConfidence, type RecognizedLine } from './lineRecognizer';
 
 const ORIENTATION_SAMPLE_COUNT = 5;
 /** Lines of this shape have enough letters to show their orientation and are quick to read. */
 const SAMPLE_ASPECT_RATIO = 8;
-const UPRIGHT_CONFIDENCE = 0.95;
+const UPRIGHT_CONFIDENCE = 0.9;
 /** Logos, barcodes and other scripts produce lines below this confidence. */
 const MIN_LINE_CONFIDENCE = 0.5;
+const MIN_CERTAIN_CONFIDENCE = 0.75;
+const MIN_CERTAIN_GLYPH_COUNT = 3;
 
 export interface RecognizedPage {
   /** From top to bottom. */
@@ -40,16 +43,21 @@ export async function recognizePage(
     ? [...flippedLines, ...(await recognizeLines(regions.map(flipRegion)))]
     : [...sampleLines, ...(await recognizeLines(regions))];
   const getY = ({ region }: RecognizedLine): number => rotatePoint(region.center, -angle)[1];
-  return {
-    lines: lines
-      .filter(line => getLineConfidence(line) >= MIN_LINE_CONFIDENCE)
-      .sort((a, b) => getY(a) - getY(b)),
-    angle,
-  };
+  const legibleLines = lines.filter(line => getLineConfidence(line) >= MIN_LINE_CONFIDENCE);
+  // Textures in a photo without text yield a few doubtful characters.
+  if (!legibleLines.some(isCertainText)) return { lines: [], angle: 0 };
+  return { lines: applyContext(legibleLines).sort((a, b) => getY(a) - getY(b)), angle };
 }
 
 function getSampleDistance({ width, height }: Region): number {
   return Math.abs(Math.log(width / height / SAMPLE_ASPECT_RATIO));
+}
+
+function isCertainText(line: RecognizedLine): boolean {
+  return (
+    line.glyphs.length >= MIN_CERTAIN_GLYPH_COUNT &&
+    getLineConfidence(line) >= MIN_CERTAIN_CONFIDENCE
+  );
 }
 
 function scoreLegibility(lines: RecognizedLine[]): number {

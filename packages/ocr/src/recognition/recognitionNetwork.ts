@@ -11,6 +11,7 @@ import {
 export const INPUT_HEIGHT = 32;
 /** Input columns per row of the output. */
 export const STEP_WIDTH = 8;
+const NORMALIZATION = { mean: 127.5, deviation: 127.5 };
 const VERTICAL_STRIDE = 16;
 
 interface RecognitionNetwork {
@@ -27,7 +28,7 @@ export async function loadRecognitionNetwork(threadCount: number): Promise<Recog
   optimizeGraph(model.graph);
   const characters = head.metadataProps.find(({ key }) => key === 'alphabet')?.value ?? '';
   return {
-    runNetwork: await loadNetwork(model, threadCount),
+    runNetwork: await loadNetwork(model, NORMALIZATION, threadCount),
     alphabet: ['', ...Array.from(characters)],
   };
 }
