@@ -89,6 +89,19 @@ test('edits one occurrence, and then the rest of the series', async ({ signIn })
   await expect(getButton(page, /^Pilates 6:00\sPM – 7:00\sPM$/)).toBeVisible();
 });
 
+test('moves the last occurrence past the end date of its series', async ({ signIn }) => {
+  const event = [{ ...WEEKLY_EVENT, repeatUntil: '2027-03-10' }];
+  const phone = await openCalendar(await signIn({ now: NOW, records: { event } }));
+  const { page } = phone;
+  await getButton(page, /^Yoga/).click();
+  await pickValue(phone, 'Start date', '2027-03-12');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Only this one').click();
+
+  await expect(getButton(page, 'March 12, 1 event')).toBeVisible();
+  await expect(getButton(page, /, 1 event$/)).toHaveCount(2);
+});
+
 test('deletes one occurrence, and then the series', async ({ signIn }) => {
   const { page } = await openCalendar(
     await signIn({ now: NOW, records: { event: [WEEKLY_EVENT] } })

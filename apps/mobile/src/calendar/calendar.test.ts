@@ -4,7 +4,7 @@ import { buildTestEvent } from '../../../../test/support/dailyLife';
 import { createTestSession } from '../../../../test/support/phone';
 import { buildUpsert } from '../database';
 import { createFormatters, createI18n } from '../i18n';
-import { buildEvent } from './event';
+import { buildBlankEvent, buildEvent } from './event';
 import { createEventFormatters } from './eventFormatters';
 import { listOccurrences } from './queries';
 import { saveEventChange } from './writes';
@@ -21,6 +21,23 @@ describe('buildEvent', () => {
       { title: 'Call', start: '2027-03-10T23:30', end: null, allDay }
     );
     expect(event).toMatchObject({ end, repeat: 'none', reminderMin: 15 });
+  });
+});
+
+describe('buildBlankEvent', () => {
+  it.each([
+    ['14:30', '15:00', '16:00'],
+    ['22:10', '23:00', '23:59'],
+    ['23:50', '23:00', '23:59'],
+  ])('at %s runs from %s to %s on the selected date', (time, startTime, endTime) => {
+    const services = {
+      generateId: () => 'id',
+      clock: { now: () => new Date(`2027-03-10T${time}`) },
+    };
+    expect(buildBlankEvent(services, '2027-03-20')).toMatchObject({
+      start: `2027-03-20T${startTime}`,
+      end: `2027-03-20T${endTime}`,
+    });
   });
 });
 
@@ -63,6 +80,18 @@ describe('listOccurrences', () => {
 });
 
 describe('saveEventChange', () => {
+  it('deletes an occurrence without reverting an edit pulled since the editor opened', async () => {
+    const session = await createTestSession();
+    const event = buildTestEvent({ title: 'Yoga', start: '2027-03-22T18:00', repeat: 'weekly' });
+    await session.store.writeRecords([buildUpsert('event', { ...event, title: 'Pilates' })]);
+
+    await saveEventChange(session, { event, date: '2027-03-22', scope: 'occurrence', edit: null });
+
+    expect(await listOccurrences(session.store.db, MARCH)).toMatchObject([
+      { title: 'Pilates', start: '2027-03-29T18:00' },
+    ]);
+  });
+
   it.each([
     ['occurrence', ['01 Yoga', '08 Pilates', '22 Yoga', '29 Yoga']],
     ['series', ['01 Pilates', '08 Pilates', '22 Pilates', '29 Pilates']],

@@ -5,6 +5,7 @@ import type { Services } from '../native';
 
 const DEFAULT_DURATION_MIN = 60;
 const DEFAULT_REMINDER_MIN = 15;
+const LAST_HOUR = 23;
 
 interface EventFields
   extends
@@ -36,7 +37,9 @@ export function buildBlankEvent(
   services: Pick<Services, 'clock' | 'generateId'>,
   date: CalendarDate
 ): CalendarEvent {
-  const hour = Math.min(services.clock.now().getHours() + 1, 23);
+  const hour = Math.min(services.clock.now().getHours() + 1, LAST_HOUR);
   const start = addLocalMinutes(joinDateTime(date, '00:00'), hour * 60);
-  return buildEvent(services, { title: '', start, allDay: false });
+  // With an end at midnight, switching to all-day would cover two days.
+  const end = hour === LAST_HOUR ? joinDateTime(date, '23:59') : null;
+  return buildEvent(services, { title: '', start, end, allDay: false });
 }

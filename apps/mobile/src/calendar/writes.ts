@@ -1,10 +1,8 @@
 import type { CalendarDate, CalendarEvent } from '@homnay/contracts';
-import { editSeries, excludeOccurrence, type EventEdit } from '@homnay/core';
+import { editSeries, excludeOccurrence, type EditScope, type EventEdit } from '@homnay/core';
 
 import { buildDelete, buildUpsert, findRecord, type RecordWrite } from '../database';
 import type { Session } from '../state';
-
-export type EditScope = 'occurrence' | 'series';
 
 export interface EventChange {
   event: CalendarEvent;
@@ -42,10 +40,8 @@ export function saveEventChange(
   change: EventChange
 ): Promise<void> {
   return store.runTransaction(async ({ db, writeRecords }) => {
-    // A pull may have added exceptions since the editor opened.
-    const { exceptions } = (await findRecord(db, 'event', change.event.id)) ?? change.event;
-    await writeRecords(
-      buildWrites({ ...change, event: { ...change.event, exceptions } }, generateId)
-    );
+    // A pull may have changed the series since the editor opened.
+    const event = (await findRecord(db, 'event', change.event.id)) ?? change.event;
+    await writeRecords(buildWrites({ ...change, event }, generateId));
   });
 }

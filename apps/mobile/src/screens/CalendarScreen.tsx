@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@homnay/contracts';
 import { Button, IconButton, Screen } from '@homnay/design';
 import { Plus } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DayList, MonthView } from '../calendar/ui';
@@ -12,11 +12,12 @@ export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>
   const { t } = useTranslation();
   const today = useToday();
   const date = route.params?.date ?? today;
+  const selectDate = (value: CalendarDate): void => navigation.setParams({ date: value });
 
   // Today is stored as no date, so that the selection rolls over at midnight.
-  function selectDate(selectedDate: CalendarDate): void {
-    navigation.setParams({ date: selectedDate === today ? undefined : selectedDate });
-  }
+  useEffect(() => {
+    if (route.params?.date === today) navigation.setParams({ date: undefined });
+  }, [navigation, route, today]);
 
   return (
     <Screen

@@ -8,4 +8,10 @@ export {
   type Occurrence,
 } from './occurrences';
 export { addPeriods, findOccurrenceIndex } from './periods';
-export { editSeries, excludeOccurrence, type EventEdit } from './series';
+export {
+  editSeries,
+  excludeOccurrence,
+  listEditScopes,
+  type EditScope,
+  type EventEdit,
+} from './series';

@@ -11,7 +11,7 @@ import {
 } from '../../../../test/support/dateProperties';
 import { getDatePart } from '../time';
 import { expandEvents } from './occurrences';
-import { editSeries, excludeOccurrence } from './series';
+import { editSeries, excludeOccurrence, listEditScopes } from './series';
 
 function listStarts(event: CalendarEvent, to: string) {
   return expandEvents([event], { from: '2000-01-01', to }).map(({ start }) => start);
@@ -20,6 +20,23 @@ function listStarts(event: CalendarEvent, to: string) {
 function moveSeries(event: CalendarEvent, date: string, start: string, repeat = event.repeat) {
   return editSeries(event, date, { ...event, start, end: start, repeat });
 }
+
+describe('listEditScopes', () => {
+  it.each([
+    [{ title: 'Pilates' }, ['occurrence', 'series']],
+    [{ repeat: 'daily' }, ['series']],
+    [{ repeatUntil: null }, ['series']],
+    [{ start: '2027-03-09T09:00' }, ['occurrence']],
+    [{ repeatUntil: '2027-02-28' }, []],
+  ] as const)('for the edit %j returns %j', (fields, expectedScopes) => {
+    const event = buildTestEvent({
+      start: '2027-03-01T09:00',
+      repeat: 'weekly',
+      repeatUntil: '2027-03-08',
+    });
+    expect(listEditScopes(event, { ...event, ...fields })).toEqual(expectedScopes);
+  });
+});
 
 describe('excludeOccurrence', () => {
   const event = buildTestEvent({

@@ -7,6 +7,22 @@ import { addPeriods, findOccurrenceIndex, type Frequency } from './periods';
 /** The values that the user can change in one occurrence. */
 export type EventEdit = Omit<Occurrence, 'id'>;
 
+const EDIT_SCOPES = ['occurrence', 'series'] as const;
+export type EditScope = (typeof EDIT_SCOPES)[number];
+
+/**
+ * Lists the scopes to which `edit` can apply. Only the series can change its rule, and only a
+ * single occurrence can move past `repeatUntil`.
+ */
+export function listEditScopes(event: EventEdit, edit: EventEdit): EditScope[] {
+  const { start, repeat, repeatUntil } = edit;
+  const isAllowed: Record<EditScope, boolean> = {
+    occurrence: repeat !== 'none' && repeat === event.repeat && repeatUntil === event.repeatUntil,
+    series: repeatUntil === null || getDatePart(start) <= repeatUntil,
+  };
+  return EDIT_SCOPES.filter(scope => isAllowed[scope]);
+}
+
 /** Returns `event` without its occurrence on `date`, or null if no occurrence remains. */
 export function excludeOccurrence(event: CalendarEvent, date: CalendarDate): CalendarEvent | null {
   if (event.repeat === 'none') return null;

@@ -1,11 +1,9 @@
 import type { CalendarEvent } from '@homnay/contracts';
-import type { EventEdit } from '@homnay/core';
+import { listEditScopes, type EditScope, type EventEdit } from '@homnay/core';
 import { OptionSheet } from '@homnay/design';
 import { Calendar, Repeat } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import type { EditScope } from '../writes';
 
 const SCOPE_ICONS = { occurrence: Calendar, series: Repeat };
 
@@ -19,17 +17,14 @@ interface ScopeSheetProps {
   onClose: () => void;
 }
 
-/** Asks whether a change is for one occurrence or for all. A repeat rule can change only for all. */
+/** Asks whether a change is for one occurrence or for all. */
 export function ScopeSheet({ event, edit, ...sheetProps }: ScopeSheetProps): ReactElement {
   const { t } = useTranslation();
-  const changesRule =
-    edit && (edit.repeat !== event.repeat || edit.repeatUntil !== event.repeatUntil);
-  const scopes: EditScope[] = changesRule ? ['series'] : ['occurrence', 'series'];
   return (
     <OptionSheet
       {...sheetProps}
       title={t(edit ? 'calendar.scope.saveTitle' : 'calendar.scope.deleteTitle')}
-      options={scopes.map(value => ({
+      options={listEditScopes(event, edit ?? event).map(value => ({
         value,
         icon: SCOPE_ICONS[value],
         label: t(`calendar.scope.${value}`),

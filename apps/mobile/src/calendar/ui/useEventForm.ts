@@ -1,5 +1,5 @@
 import { eventSchema } from '@homnay/contracts';
-import { getDatePart, joinDateTime, type EventEdit } from '@homnay/core';
+import { getDatePart, joinDateTime, listEditScopes, type EventEdit } from '@homnay/core';
 import { useEffect } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -30,7 +30,7 @@ export function useEventForm(defaultValues: EventEdit): EventForm {
   const error = t('calendar.editor.endBeforeStart');
   const schema = editSchema
     .refine(({ start, end }) => end >= start, { path: ['end'], error })
-    .refine(({ start, repeatUntil }) => repeatUntil === null || repeatUntil >= getDatePart(start), {
+    .refine(edit => listEditScopes(defaultValues, edit).length > 0, {
       path: ['repeatUntil'],
       error,
     });
