@@ -1,4 +1,5 @@
 import { buildTestEvent, buildTestRelationship } from '../support/dailyLife';
+import { buildTestTransaction } from '../support/records';
 import { expect, test } from './support';
 
 test('shows the empty states, and each card opens its screen', async ({ signIn }) => {
@@ -35,6 +36,20 @@ test('compares the month’s income with its expenses', async ({ signIn }) => {
     .click();
 
   await expect(page.getByRole('tab', { name: 'Money', selected: true })).toBeVisible();
+});
+
+test('counts the transactions of a deleted wallet, and says when a rate is missing', async ({
+  signIn,
+}) => {
+  const transaction = [
+    buildTestTransaction({ amountMinor: 50_000 }),
+    buildTestTransaction({ id: 'unconvertible', currency: 'XTS', baseCurrency: 'XTS' }),
+  ];
+  const { page } = await signIn({ now: '2027-03-20T10:00', records: { transaction } });
+
+  await expect(page.getByRole('button', { name: /^March/ })).toHaveText(
+    /Expenses≈\s50,000\s₫Some amounts are left out/
+  );
 });
 
 test('lists today’s events by start time and rolls over at midnight', async ({ signIn, page }) => {

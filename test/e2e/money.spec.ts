@@ -106,6 +106,17 @@ test('an expense after local midnight alerts in the app for the new month when n
   expect((await phone.listNotifications()).delivered).toEqual([]);
 });
 
+test('the dashboard rolls over to the new month after a save', async ({ signIn }) => {
+  const phone = await signIn({ now: '2027-01-31T23:00' });
+  await openMoney(phone.page);
+  await addFoodExpense(phone.page, '50k');
+  await expect(findTotal(phone.page, 'Expenses')).toHaveText('Expenses50,000 ₫');
+
+  await phone.advanceClock(61 * 60_000);
+
+  await expect(findText(phone.page, 'February 2027')).toBeVisible();
+});
+
 test('a foreign expense keeps its form after an error, takes the charged amount and opens its month', async ({
   signIn,
 }) => {
@@ -218,4 +229,15 @@ test('a renamed category keeps its transactions, and an archived one leaves the 
   await pressButton(page, 'Add transaction');
   await pressButton(page, /^Category,/);
   await expect(page.getByRole('radio').first()).toHaveText('Groceries');
+});
+
+test('the Transfer category can be archived and not deleted', async ({ signIn }) => {
+  const { page } = await signIn();
+  await openMoney(page);
+  await pressButton(page, 'Manage');
+  await pressButton(page, 'Categories');
+  await pressButton(page, /^Transfer/);
+
+  await expect(page.getByRole('switch', { name: 'Archived' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Delete' })).toBeHidden();
 });

@@ -35,8 +35,22 @@ test('a pressed notification opens its screen', async ({ signIn }) => {
   await pressReminder(phone, 'Time for some water');
   await expect(page.getByRole('tab', { name: 'Water', selected: true })).toBeVisible();
 
-  await phone.pressNotification('budget:food');
-  await expect(page.getByRole('tab', { name: 'Money', selected: true })).toBeVisible();
+  await phone.pressNotification('budget:2027-02:expense:food:80');
+  await expect(page.getByRole('heading', { name: 'Budgets', exact: true })).toBeVisible();
+  await expect(page.getByText('February 2027')).toBeVisible();
+});
+
+test("the calendar rolls over at midnight after today's reminder opened it", async ({ signIn }) => {
+  const phone = await signIn({
+    now: '2027-03-10T23:00',
+    records: { event: [buildTestEvent({ title: 'Call', start: '2027-03-10T23:30' })] },
+  });
+  await pressReminder(phone, 'Call');
+  await expect(phone.page.getByRole('heading', { name: 'Wednesday, March 10' })).toBeVisible();
+
+  await phone.advanceClock(61 * 60_000);
+
+  await expect(phone.page.getByRole('heading', { name: 'Thursday, March 11' })).toBeVisible();
 });
 
 test('explains a denied permission, and schedules once it is granted', async ({ signIn }) => {

@@ -1,4 +1,5 @@
 export { parseAmountField, parseBalanceField } from './amountInput';
+export { parseBudgetAlertId } from './budgetAlertId';
 export { listBudgetStatuses } from './budgets';
 export { buildTransaction, ConversionError } from './buildTransaction';
 export { getCategoryName, listCategories, useCategories } from './categories';

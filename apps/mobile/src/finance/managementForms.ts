@@ -41,7 +41,6 @@ export function createWalletFormSchema(
       const balance = parseBalanceField(t, openingBalance, values.currency);
       if (balance.isValid) return { ...values, openingBalanceMinor: balance.value };
       rejectField(context, 'openingBalance', balance.error);
-      // eslint-disable-next-line @typescript-eslint/no-unsafe-never -- Zod discards the result after an issue.
       return z.NEVER;
     });
 }
@@ -66,7 +65,6 @@ export function createBudgetFormSchema(
       if (!limit.isValid) rejectField(context, 'limit', limit.error);
       if (!categoryId) rejectField(context, 'categoryId', t('common.validation.required'));
       if (limit.isValid && categoryId) return { categoryId, limitMinor: limit.value, currency };
-      // eslint-disable-next-line @typescript-eslint/no-unsafe-never -- Zod discards the result after an issue.
       return z.NEVER;
     });
 }

@@ -74,7 +74,6 @@ export function createRateSchema(
       };
       if (quote && isConvertible(amountMinor ?? 0, quote)) return quote;
       rejectField(context, mode, rate.isValid ? t('finance.rate.errors.tooLarge') : rate.error);
-      // eslint-disable-next-line @typescript-eslint/no-unsafe-never -- Zod discards the result after an issue.
       return z.NEVER;
     });
 }

@@ -46,7 +46,6 @@ export function createTransactionFormSchema(
     if (!amount.isValid) rejectField(context, 'amount', amount.error);
     if (!rate) rejectField(context, 'rate', t('finance.rate.errors.missingRate', { currency }));
     if (!categoryId) rejectField(context, 'categoryId', t('common.validation.required'));
-    // eslint-disable-next-line @typescript-eslint/no-unsafe-never -- Zod discards the result after an issue.
     if (!amount.isValid || !rate || !categoryId) return z.NEVER;
 
     if (!isConvertible(amount.value, rate)) {

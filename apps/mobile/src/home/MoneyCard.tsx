@@ -1,16 +1,29 @@
-import { getMonthRange, getYearMonth } from '@homnay/core';
+import type { YearMonth } from '@homnay/contracts';
+import { getMonthRange, getYearMonth, type MoneySummary } from '@homnay/core';
 import { Card, Column, ProgressBar, Row, Text } from '@homnay/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '../components';
+import type { DatabaseReader } from '../database';
 import { formatTotal, listWallets, readSummary } from '../finance';
+import { RateNotice } from '../finance/ui';
 import { useFormatters } from '../i18n';
 import { useRootNavigation } from '../routes';
 import { useStoreQuery, useToday } from '../state';
 
 interface TotalBarsProps {
-  summary: Awaited<ReturnType<typeof readSummary>>;
+  summary: MoneySummary;
+}
+
+/** Resolves with null when there is no wallet, and no transaction of a deleted one. */
+async function readMonthSummary(
+  db: DatabaseReader,
+  month: YearMonth
+): Promise<MoneySummary | null> {
+  const summary = await readSummary(db, getMonthRange(month));
+  const categoryCount = summary.income.categories.length + summary.expense.categories.length;
+  return categoryCount > 0 || (await listWallets(db)).length > 0 ? summary : null;
 }
 
 export function MoneyCard(): ReactElement {
@@ -19,9 +32,7 @@ export function MoneyCard(): ReactElement {
   const navigation = useRootNavigation();
   const today = useToday();
   const month = getYearMonth(today);
-  const query = useStoreQuery(['homeSummary', month], async db =>
-    (await listWallets(db)).length > 0 ? readSummary(db, getMonthRange(month)) : null
-  );
+  const query = useStoreQuery(['homeSummary', month], db => readMonthSummary(db, month));
   return (
     <QueryContent query={query} skeletonRowCount={2}>
       {summary =>
@@ -32,6 +43,7 @@ export function MoneyCard(): ReactElement {
             onPress={() => navigation.navigate('Tabs', { screen: 'Money' })}
           >
             <TotalBars summary={summary} />
+            {summary.net.hasMissingRate && <RateNotice totals={[summary.net]} />}
           </Card>
         ) : (
           <Card

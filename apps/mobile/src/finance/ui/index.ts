@@ -9,5 +9,6 @@ export {
   WalletEditor,
   WalletList,
 } from './management';
+export { RateNotice } from './RateNotice';
 export { useBudgetAlerts } from './useBudgetAlerts';
 export { useFinanceLabels } from './useFinanceLabels';

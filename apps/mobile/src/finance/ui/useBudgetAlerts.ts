@@ -1,4 +1,3 @@
-import { getBudgetId } from '@homnay/core';
 import { useToast } from '@homnay/design';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { useFormatters } from '../../i18n';
 import type { Services } from '../../native';
 import { useRootNavigation } from '../../routes';
 import { useSession } from '../../state';
+import { formatBudgetAlertId } from '../budgetAlertId';
 import { createBudgetMonitor } from '../budgetMonitor';
 import type { BudgetStatus } from '../budgets';
 import { useFinanceLabels } from './useFinanceLabels';
@@ -38,7 +38,7 @@ export function useBudgetAlerts(): void {
     const { categoryId, currency, month, threshold } = budget;
     const titleKey = threshold === 100 ? 'overLimit' : 'nearLimit';
     return {
-      id: `budget:${getBudgetId(categoryId, month)}:${threshold}`,
+      id: formatBudgetAlertId(budget),
       title: t(`finance.budgets.alerts.${titleKey}`, { category: getCategoryName(categoryId) }),
       body: t('finance.budgets.alerts.body', {
         spent: formatMoney(budget.spentMinor, currency),

@@ -1,10 +1,16 @@
 import { useEffect } from 'react';
 
+import { parseBudgetAlertId } from '../../finance';
 import { useRootNavigation } from '../../routes';
 import { useServices } from '../../state';
 import { parseReminderId } from '../notificationId';
 
 function openNotification(navigation: ReturnType<typeof useRootNavigation>, id: string): void {
+  const budgetAlert = parseBudgetAlertId(id);
+  if (budgetAlert) {
+    navigation.navigate('Budgets', budgetAlert, { pop: true });
+    return;
+  }
   const key = parseReminderId(id);
   switch (key?.kind) {
     case 'water':
@@ -18,7 +24,7 @@ function openNotification(navigation: ReturnType<typeof useRootNavigation>, id: 
       navigation.navigate('LoveCounter', undefined, { pop: true });
       break;
     default:
-      navigation.popTo('Tabs', { screen: id.startsWith('budget:') ? 'Money' : 'Home' });
+      navigation.popTo('Tabs', { screen: 'Home' });
   }
 }
 

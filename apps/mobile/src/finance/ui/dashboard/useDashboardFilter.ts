@@ -19,7 +19,7 @@ export function useDashboardFilter({
   route,
 }: TabScreenProps<'Money'>): DashboardFilterState {
   const { store } = useSession();
-  const today = useToday();
+  const currentMonth = getYearMonth(useToday());
   const { data: wallets } = useWallets();
   const [walletId, setWalletId] = useState<string | null>(null);
 
@@ -35,8 +35,13 @@ export function useDashboardFilter({
     [store, navigation]
   );
 
+  // The current month is stored as no month, so that the selection rolls over with it.
+  useEffect(() => {
+    if (route.params?.month === currentMonth) navigation.setParams({ month: undefined });
+  }, [navigation, route, currentMonth]);
+
   return {
-    month: route.params?.month ?? getYearMonth(today),
+    month: route.params?.month ?? currentMonth,
     walletId: wallets?.some(wallet => wallet.id === walletId) ? walletId : null,
     setMonth: month => navigation.setParams({ month }),
     setWalletId,

@@ -37,12 +37,14 @@ export function BudgetList({ budgets, onAdd }: BudgetListProps): ReactElement {
         onPress={() => navigation.navigate('BudgetEditor', { month, categoryId })}
       >
         <BudgetBar budget={budget} />
-        <Text tone="muted" tabular>
-          {t('finance.budgets.spentOfLimit', {
-            spent: formatMoney(budget.spentMinor, currency),
-            limit: formatMoney(budget.limitMinor, currency),
-          })}
-        </Text>
+        {!budget.remaining.hasMissingRate && (
+          <Text tone="muted" tabular>
+            {t('finance.budgets.spentOfLimit', {
+              spent: formatMoney(budget.spentMinor, currency),
+              limit: formatMoney(budget.limitMinor, currency),
+            })}
+          </Text>
+        )}
       </Card>
     );
   }

@@ -5,23 +5,24 @@ import { useTranslation } from 'react-i18next';
 
 import { useDisclosure } from '../../../components';
 import { DeleteButton } from '../../../forms';
-import { useSession, useStoreQuery } from '../../../state';
-import { countTransactions, deleteParentRecord, type ParentRecord } from '../../removal';
-import type { Write } from '../useWriteMutation';
+import { useStoreQuery } from '../../../state';
+import { countTransactions, type ParentRecord } from '../../removal';
 
-interface RemoveButtonProps {
+export interface Removal {
   record: ParentRecord;
   name: string;
   /** The active records of the same kind. */
   options: Option<string>[];
-  /** Must run `write`, which performs the removal. */
-  onRemove: (write: Write) => void;
 }
 
-/** Deletes a wallet or a category, after asking where its transactions go. */
+interface RemoveButtonProps extends Removal {
+  /** `targetId` receives the transactions, and is null when there are none. */
+  onRemove: (targetId: string | null) => void;
+}
+
+/** Confirms the deletion of a wallet or a category, and asks where its transactions go. */
 export function RemoveButton({ record, name, options, onRemove }: RemoveButtonProps): ReactNode {
   const { t } = useTranslation();
-  const { store } = useSession();
   const showToast = useToast();
   const dialog = useDisclosure();
   const sheet = useDisclosure();
@@ -29,10 +30,6 @@ export function RemoveButton({ record, name, options, onRemove }: RemoveButtonPr
     countTransactions(db, record)
   );
   const targets = options.filter(option => option.value !== record.id);
-
-  function removeRecord(targetId: string | null): void {
-    onRemove(() => deleteParentRecord(store, record, targetId));
-  }
 
   function requestMove(): void {
     if (targets.length > 0) dialog.open();
@@ -45,7 +42,7 @@ export function RemoveButton({ record, name, options, onRemove }: RemoveButtonPr
       <DeleteButton
         title={t('finance.removal.deleteTitle', { name })}
         message={t('finance.removal.deleteMessage')}
-        onConfirm={() => removeRecord(null)}
+        onConfirm={() => onRemove(null)}
       />
     );
   }
@@ -64,7 +61,7 @@ export function RemoveButton({ record, name, options, onRemove }: RemoveButtonPr
         {...sheet.overlayProps}
         title={t('finance.removal.targetTitle')}
         options={targets}
-        onSelect={removeRecord}
+        onSelect={onRemove}
       />
     </>
   );

@@ -1,39 +1,32 @@
 import type { Wallet } from '@homnay/contracts';
 import { formatAmountInput } from '@homnay/core';
-import { SwitchRow } from '@homnay/design';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { buildUpsert } from '../../../database';
-import {
-  CurrencyField,
-  EditorScreen,
-  FormTextField,
-  useField,
-  useValidatedForm,
-} from '../../../forms';
+import { CurrencyField, FormTextField, useField, useValidatedForm } from '../../../forms';
 import { useProfile } from '../../../profile';
 import { useSession } from '../../../state';
 import { createWalletFormSchema } from '../../managementForms';
 import { buildEmptyWallet } from '../../resolveWallet';
+import { useWallets } from '../../wallets';
 import { FormAmountField, useWalletOptions } from '../fields';
-import { useWriteMutation } from '../useWriteMutation';
-import { RemoveButton } from './RemoveButton';
+import { ArchiveField } from './ArchiveField';
+import { ParentEditorScreen } from './ParentEditorScreen';
 
 interface WalletEditorProps {
   title: string;
-  /** Absent for a new wallet. */
-  walletId?: string;
-  wallets: Wallet[];
+  /** Null for a new wallet. */
+  stored: Wallet | null;
 }
 
-export function WalletEditor({ title, walletId, wallets }: WalletEditorProps): ReactElement {
+export function WalletEditor({ title, stored }: WalletEditorProps): ReactElement {
   const { t } = useTranslation();
-  const { generateId, store } = useSession();
+  const { generateId } = useSession();
   const { baseCurrency } = useProfile();
+  const { data: wallets = [] } = useWallets();
   const [{ id, openingBalanceMinor: amountMinor, ...wallet }] = useState(
-    () =>
-      wallets.find(item => item.id === walletId) ?? buildEmptyWallet(generateId(), '', baseCurrency)
+    () => stored ?? buildEmptyWallet(generateId(), '', baseCurrency)
   );
   const form = useValidatedForm(
     createWalletFormSchema(t, { names: wallets.map(item => item.name), currentName: wallet.name }),
@@ -45,31 +38,18 @@ export function WalletEditor({ title, walletId, wallets }: WalletEditorProps): R
   const currency = useField(form.control, 'currency');
   const archived = useField(form.control, 'archived');
   const options = useWalletOptions(null);
-  const { mutate, status } = useWriteMutation();
-  const isStored = walletId !== undefined;
 
   return (
-    <EditorScreen
-      {...{ title, form, status }}
-      onSubmit={values =>
-        mutate(() => store.writeRecords([buildUpsert('wallet', { ...values, id })]))
-      }
-      actions={
-        isStored && (
-          <RemoveButton
-            record={{ entity: 'wallet', id }}
-            name={wallet.name}
-            options={options}
-            onRemove={mutate}
-          />
-        )
-      }
+    <ParentEditorScreen
+      {...{ title, form }}
+      buildWrite={values => buildUpsert('wallet', { ...values, id })}
+      removal={stored && { record: { entity: 'wallet', id }, name: stored.name, options }}
     >
       <FormTextField
         control={form.control}
         name="name"
         label={t('finance.fields.name')}
-        autoFocus={!isStored}
+        autoFocus={!stored}
       />
       <CurrencyField {...currency} label={t('finance.fields.currency')} />
       <FormAmountField
@@ -80,13 +60,7 @@ export function WalletEditor({ title, walletId, wallets }: WalletEditorProps): R
         currency={currency.value}
         signed
       />
-      {isStored && (
-        <SwitchRow
-          {...archived}
-          label={t('finance.archived')}
-          description={t('finance.removal.archiveHint')}
-        />
-      )}
-    </EditorScreen>
+      {stored && <ArchiveField {...archived} />}
+    </ParentEditorScreen>
   );
 }
