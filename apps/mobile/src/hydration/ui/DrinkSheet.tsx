@@ -3,14 +3,10 @@ import { Button, Sheet, StatusLine } from '@homnay/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  createNumberInputSchema,
-  FormTextField,
-  SelectField,
-  useField,
-  useValidatedForm,
-} from '../../forms';
+import { FormTextField, SelectField, useField, useValidatedForm } from '../../forms';
+import { VOLUME_UNITS } from '../unitInput';
 import { DRINK_ICONS } from './drinkIcons';
+import { createQuantitySchema } from './quantitySchema';
 import { useSaveDrink } from './useSaveDrink';
 
 interface DrinkFormProps {
@@ -35,9 +31,10 @@ export function DrinkSheet({ drink, ...sheetProps }: DrinkSheetProps): ReactElem
 
 function DrinkForm({ drink, onClose }: DrinkFormProps): ReactElement {
   const { t } = useTranslation();
-  const volumeMl = createNumberInputSchema(
+  const volumeMl = createQuantitySchema(
     drinkLogSchema.shape.volumeMl,
     RANGES.volumeMl,
+    VOLUME_UNITS,
     t('hydration.volumeRange', RANGES.volumeMl)
   );
   const { control, handleSubmit } = useValidatedForm(

@@ -7,16 +7,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useSaveMutation } from '../../components';
 import { buildUpsert } from '../../database';
-import {
-  createNumberInputSchema,
-  EditorScreen,
-  FormTextField,
-  useField,
-  useValidatedForm,
-} from '../../forms';
+import { EditorScreen, FormTextField, useField, useValidatedForm } from '../../forms';
 import { useFormatters } from '../../i18n';
 import { useProfile } from '../../profile';
 import { useSession } from '../../state';
+import { DURATION_UNITS, VOLUME_UNITS } from '../unitInput';
+import { createQuantitySchema } from './quantitySchema';
 
 type NumberFieldName = 'goalMl' | 'remindEveryMin';
 type SettingsOutput = Payload<'waterSettings'>;
@@ -35,14 +31,16 @@ function useSettingsForm(
   const { t } = useTranslation();
   const { goalMl, remindEveryMin } = waterSettingsSchema.shape;
   const schema = waterSettingsSchema.extend({
-    goalMl: createNumberInputSchema(
+    goalMl: createQuantitySchema(
       goalMl,
       RANGES.goalMl,
+      VOLUME_UNITS,
       t('hydration.volumeRange', RANGES.goalMl)
     ),
-    remindEveryMin: createNumberInputSchema(
+    remindEveryMin: createQuantitySchema(
       remindEveryMin,
       RANGES.remindEveryMin,
+      DURATION_UNITS,
       t('hydration.settings.intervalRange', RANGES.remindEveryMin)
     ),
   });
