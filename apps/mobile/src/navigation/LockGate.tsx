@@ -20,7 +20,7 @@ export function LockGate({ children }: PropsWithChildren): ReactElement {
   const isLocked = status === 'locked';
   const cover = {
     element: isLocked ? <LockScreen {...unlockPrompt} /> : <CoverScreen />,
-    removesContent: isLocked,
+    disablesContent: isLocked,
   };
   return (
     <AppLockContext value={lock}>

@@ -1,21 +1,35 @@
-import { createContext, use, type PropsWithChildren, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { createContext, use, useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
 interface Cover {
   /** An opaque screen. */
   element: ReactElement;
-  /** Also takes the content out of layout, focus and screen readers. It keeps its state. */
-  removesContent: boolean;
+  /** Also keeps input and screen readers from the content, which retains its state. */
+  disablesContent: boolean;
 }
 
 const CoverContext = createContext<Cover | null>(null);
 
+export function useIsContentDisabled(): boolean {
+  return use(CoverContext)?.disablesContent ?? false;
+}
+
 /** A native modal draws above the app's own views, so each modal draws the cover again. */
 export function Covered({ children }: PropsWithChildren): ReactElement {
   const cover = use(CoverContext);
+  const isDisabled = useIsContentDisabled();
+
+  useEffect(() => {
+    if (isDisabled) Keyboard.dismiss();
+  }, [isDisabled]);
+
   return (
     <>
-      <View collapsable={false} style={cover?.removesContent ? styles.removed : styles.content}>
+      <View
+        collapsable={false}
+        aria-hidden={isDisabled}
+        style={[styles.content, isDisabled && styles.disabled]}
+      >
         {children}
       </View>
       {cover && (
@@ -41,5 +55,7 @@ export function CoverProvider({
 
 const styles = StyleSheet.create({
   content: { flex: 1, pointerEvents: 'box-none' },
-  removed: { display: 'none' },
+  // Below `display: none`, iOS destroys the native views and Android stops laying out an open
+  // modal, cover included. A browser needs it to take the content out of the focus order.
+  disabled: Platform.OS === 'web' ? { display: 'none' } : { opacity: 0, pointerEvents: 'none' },
 });

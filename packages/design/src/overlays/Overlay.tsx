@@ -9,7 +9,7 @@ import {
 import { Animated, Modal, Pressable, StyleSheet } from 'react-native';
 import { useTheme } from '../useTheme';
 import { useTimingAnimation } from '../useTimingAnimation';
-import { Covered } from './Cover';
+import { Covered, useIsContentDisabled } from './Cover';
 
 export interface OverlayProps {
   visible: boolean;
@@ -33,6 +33,7 @@ export function Overlay({
   onDismissed,
   children,
 }: OverlayProps): ReactElement {
+  const isDisabled = useIsContentDisabled();
   const onDismissedRef = useRef(onDismissed);
   useLayoutEffect(() => {
     onDismissedRef.current = onDismissed;
@@ -47,7 +48,7 @@ export function Overlay({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={onClose}
+      onRequestClose={isDisabled ? undefined : onClose}
     >
       <Scrim onPress={onClose} onUnmount={notifyDismissed} />
       <Covered>{children}</Covered>
