@@ -41,6 +41,7 @@ test('acceptance 10: after 61 s in the background the prompt appears before any 
   await phone.answerBiometricPrompt('cancelled');
   await expect(amountField).toBeHidden();
   await expect(page.getByText('Today’s drinks')).toBeHidden();
+  await page.keyboard.press('Escape');
   await confirmDialog(page, 'Unlock');
   await phone.answerBiometricPrompt('success');
   await expect(amountField).toHaveValue('33');
@@ -48,6 +49,40 @@ test('acceptance 10: after 61 s in the background the prompt appears before any 
   await page.reload();
   await expect(biometricPrompt).toBeVisible();
   await expect(page.getByRole('tablist', { includeHidden: true })).toHaveCount(0);
+});
+
+test('neither a notification press nor a clock that is set back skips the lock', async ({
+  signIn,
+}) => {
+  const phone = await signIn({ settings: { biometrics: 'success' } });
+  const { page } = phone;
+  await getButton(page, 'Settings').click();
+  await page.getByRole('switch', { name: 'App lock' }).click();
+  await expect(page.getByRole('switch', { name: 'App lock' })).toBeChecked();
+  await phone.updateSettings({ biometrics: 'cancelled' });
+  await phone.setLifecycle('background');
+  await phone.advanceClock(-3_600_000);
+
+  await phone.pressNotification('unknown');
+  await phone.setLifecycle('active');
+
+  await expect(getButton(page, 'Unlock')).toBeVisible();
+  await expect(page.getByRole('tablist')).toBeHidden();
+  await phone.updateSettings({ biometrics: 'success' });
+  await getButton(page, 'Unlock').click();
+  await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
+});
+
+test('a double tap on Save creates one record', async ({ signIn, backend }) => {
+  const { page, email } = await signIn();
+  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await getButton(page, 'Add event').first().click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Dentist');
+
+  await getButton(page, 'Save').evaluate(button => [button.click(), button.click()]);
+
+  await expect(getButton(page, /Dentist/)).toHaveCount(1);
+  await expect.poll(() => backend.pullRecords(email, 'event')).toHaveLength(1);
 });
 
 test('acceptance 12: switching to Vietnamese changes the labels without a restart', async ({
@@ -149,5 +184,24 @@ test('a crash shows a notice, is reported with consent and can be recovered from
   await numberFormat.evaluate(NumberFormat => void Object.assign(Intl, { NumberFormat }));
   await getButton(page, 'Try again').click();
   await expect(getButton(page, 'Scan receipt')).toBeVisible();
+  consoleErrors.length = 0;
+});
+
+test('an uncaught error outside rendering is reported without its message', async ({
+  signIn,
+  consoleErrors,
+}) => {
+  const { page } = await signIn({ hasDiagnosticsConsent: true });
+  const report = page.waitForRequest('**/diagnostics/crashes');
+
+  await page.evaluate(() =>
+    setTimeout(() => {
+      throw new RangeError('Phở bò');
+    })
+  );
+
+  const body = (await report).postData();
+  expect(body).toContain('RangeError');
+  expect(body).not.toContain('Phở bò');
   consoleErrors.length = 0;
 });
