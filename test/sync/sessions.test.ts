@@ -104,6 +104,16 @@ it('writes nothing for a response that arrives after another user has signed in'
   expect(await selectRecords(nextSession.store.db, 'wallet').execute()).toEqual([]);
 });
 
+it('deletes the database at sign-out although cancelling the notifications fails', async () => {
+  const { services, manager, signIn } = createPhone();
+  const session = await signIn(generateEmail());
+  services.notifier.cancelAll = () => Promise.reject(new Error('Notifier unavailable'));
+
+  await manager.endSession(session, 'signedOut');
+
+  expect(services.sqlite.databases.size).toBe(0);
+});
+
 it('leaves a database from a newer release unchanged and asks for an update', async () => {
   const { services, manager, signIn } = createPhone();
   await signIn(generateEmail());

@@ -1,7 +1,7 @@
 import { createApiClient, type ApiError } from '../api';
 import { NewerDatabaseError, openStore } from '../database';
 import { createEmitter, createObservable, type Observable, type Services } from '../native';
-import type { Session } from '../state';
+import { runSteps, type Session } from '../state';
 import {
   loadCredentials,
   removeCredentials,
@@ -61,6 +61,14 @@ export function createSessionManager(services: Services): SessionManager {
     return { status: 'signedIn', session };
   }
 
+  function deleteLocalData({ photoStore, userId }: Session): Promise<void> {
+    return runSteps([
+      notifier.cancelAll,
+      () => sqlite.deleteDatabase(getDatabaseName(userId)),
+      photoStore.deleteAllPhotos,
+    ]);
+  }
+
   async function endSession(session: Session, reason: SessionEndReason): Promise<void> {
     // A late response to an earlier session must not end the current one.
     const currentState = state.getValue();
@@ -68,11 +76,7 @@ export function createSessionManager(services: Services): SessionManager {
 
     await runTransition(async () => {
       await session.store.close();
-      await notifier.cancelAll();
-      if (reason !== 'expired') {
-        await sqlite.deleteDatabase(getDatabaseName(session.userId));
-        await session.photoStore.deleteAllPhotos();
-      }
+      await (reason === 'expired' ? notifier.cancelAll() : deleteLocalData(session));
       // Removed last, so that an interrupted wipe leaves no data without an owner.
       await removeCredentials(keychain);
       return { status: 'signedOut', reason };
