@@ -49,6 +49,13 @@ const DEVICE_LIBRARIES = [
   'react-native-share',
 ];
 
+const DEVICE_MODULES = ['AppState', 'Linking', 'NativeModules', 'PermissionsAndroid', 'Share'];
+
+const COLOR_LITERAL_SELECTORS = [
+  'Literal[value=/^(#[0-9a-f]{3,8}$|(rgb|hsl)a?\\()/i]',
+  ':matches(Property[key.name=/color$/i], JSXAttribute[name.name=/color$|^fill$|^stroke$/i]) > Literal[value=/^(?!none$|transparent$)[a-z]+$/]',
+];
+
 function createLayerZones(root, layers) {
   return layers.flatMap((layer, layerIndex) =>
     layer.flatMap(target =>
@@ -153,17 +160,25 @@ export default defineConfig(
       ],
       'no-restricted-syntax': [
         'error',
-        {
-          selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|(rgb|hsl)a?\\()/i]',
+        ...COLOR_LITERAL_SELECTORS.map(selector => ({
+          selector,
           message: 'Use a colour token from @homnay/design.',
-        },
+        })),
       ],
     },
   },
   {
     files: UI_FILES,
     ignores: ['apps/mobile/src/native/adapters/**'],
-    rules: { 'no-restricted-imports': ['error', { patterns: DEVICE_LIBRARIES }] },
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: DEVICE_LIBRARIES,
+          paths: [{ name: 'react-native', importNames: DEVICE_MODULES }],
+        },
+      ],
+    },
   },
   {
     files: TEST_FILES.map(pattern => [pattern, '**/*.{ts,tsx}']),

@@ -50,4 +50,3 @@ export type CalendarEvent = EntityRecord<'event'>;
 export type Relationship = EntityRecord<'relationship'>;
 export type Memory = EntityRecord<'memory'>;
 export type ChatMessage = EntityRecord<'chatMessage'>;
-export type ConversationSummary = EntityRecord<'conversationSummary'>;

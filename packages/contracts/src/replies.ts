@@ -45,4 +45,3 @@ export const replySchema = z.union([
   templateReplySchema,
   z.object({ text: createTextSchema(LIMITS.messageLength) }),
 ]);
-export type Reply = z.infer<typeof replySchema>;

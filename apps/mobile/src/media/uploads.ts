@@ -26,7 +26,7 @@ export function listPendingUploads(db: DatabaseReader): Promise<Tables['pendingU
   return db
     .selectFrom('pendingUpload')
     .selectAll()
-    .where(({ exists }) => exists(references))
+    .where(eb => eb.exists(references))
     .execute();
 }
 
