@@ -34,6 +34,11 @@ export function isWholeUnitCurrency(currency: CurrencyCode): boolean {
   return getCurrencyExponent(currency) === 0 || WHOLE_UNIT_CURRENCIES.has(currency);
 }
 
+/** Returns the decimal separator that most users of `currency` write. */
+export function getDecimalSeparator(currency: CurrencyCode): '.' | ',' {
+  return DECIMAL_COMMA_CURRENCIES.has(currency) ? ',' : '.';
+}
+
 function areAdjacent(input: string, left: TextSpan, right: TextSpan, gap: RegExp): boolean {
   const gapLength = right.start - left.end;
   return gapLength >= 0 && gapLength <= 3 && gap.test(input.slice(left.end, right.start));
@@ -101,9 +106,7 @@ export function findAmounts(text: string): AmountMatch[] {
 function selectReading(number: SignedNumber, currency: CurrencyCode): Decimal | undefined {
   const [groupedReading, decimalReading] = number.readings;
   if (decimalReading === undefined || isWholeUnitCurrency(currency)) return groupedReading;
-  const hasDecimalSeparator = number.literal.includes(
-    DECIMAL_COMMA_CURRENCIES.has(currency) ? ',' : '.'
-  );
+  const hasDecimalSeparator = number.literal.includes(getDecimalSeparator(currency));
   if (getCurrencyExponent(currency) < 3) return hasDecimalSeparator ? undefined : groupedReading;
   return hasDecimalSeparator || number.literal.includes('.') ? decimalReading : undefined;
 }

@@ -25,6 +25,7 @@ describe('findDates', () => {
     ['5/26/2016 12:53', ['2016-05-26']],
     ['18.03.24', ['2024-03-18', '2018-03-24']],
     ['2026-03-04T10:00', ['2026-03-04']],
+    ['26. 1. 4.', ['2026-01-04']],
     ['14/2/95', ['1995-02-14']],
     ['15/3', ['2027-03-15']],
     ['Ngày 5 tháng 3 năm 2026', ['2026-03-05']],
@@ -34,7 +35,7 @@ describe('findDates', () => {
     ['the 3rd of May', ['2027-05-03']],
     ['15 March 10:30', ['2027-03-15']],
     ['March 15, 10am', ['2027-03-15']],
-    ['令和8年4月5日', ['2026-04-05']],
+    ['20260405 12:31', ['2026-04-05']],
     ['15/11/2569', ['2026-11-15']],
     ['115/03/04', ['2026-03-04']],
     ['13/01/2027-14/02/2027', ['2027-01-13', '2027-02-14']],
@@ -47,7 +48,7 @@ describe('findDates', () => {
 
   it('reads back the date formats of every supported language', () => {
     const locales = fc.constantFrom(
-      ...'en-US en-GB vi es fr de de-AT pt it nl sv da nb fi pl cs sk hr hu ro tr id ms fil ja zh ko'.split(
+      ...'en-US en-GB vi es fr de de-AT pt it nl sv da nb fi pl cs sk hr hu ro tr id ms fil'.split(
         ' '
       )
     );

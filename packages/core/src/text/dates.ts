@@ -29,7 +29,6 @@ interface DateFormat {
 }
 
 const BUDDHIST_YEAR_OFFSET = -543;
-const REIWA_YEAR_OFFSET = 2018;
 const MINGUO_YEAR_OFFSET = 1911;
 const MAX_YEARS_AHEAD = 20;
 
@@ -66,8 +65,6 @@ function createFormat(source: string, orders: readonly DateOrder[], yearOffset =
 
 // Where matches overlap, the earlier format wins.
 const FORMATS = [
-  createFormat(`${YEAR} ?[年년] ?${NUMBER} ?[月월] ?${NUMBER}(?: ?[日일])?`, ['ymd']),
-  createFormat(`令和 ?${NUMBER} ?年 ?${NUMBER} ?月 ?${NUMBER}日?`, ['ymd'], REIWA_YEAR_OFFSET),
   createFormat(`${VIETNAMESE_MONTH}(?: ?n[aă]m *|[ ,/]{1,2})${YEAR}`, ['dmy']),
   createFormat(`${YEAR}[./-]${NUMBER}[./-]${NUMBER}`, ['ymd']),
   createFormat(`${NUMBER}${SEPARATOR}${NUMBER}${SEPARATOR}${YEAR}`, ['dmy', 'mdy']),
@@ -81,9 +78,11 @@ const FORMATS = [
       ['dmy', 'mdy', 'ymd']
     )
   ),
-  createFormat(String.raw`(1[01]\d)[/年](\d\d)[/月](\d\d)日?`, ['ymd'], MINGUO_YEAR_OFFSET),
+  createFormat(String.raw`(1[01]\d)/(\d\d)/(\d\d)`, ['ymd'], MINGUO_YEAR_OFFSET),
   createFormat(`${MONTH}${GAP}${DAY} ?[,'/-] ?${SHORT_YEAR}`, ['mdy']),
   createFormat(`${DAY}${GAP}${MONTH}${GAP}${SHORT_YEAR}(?!\\p{L})`, ['dmy']),
+  // Without separators, only a time after it tells a date from any other number.
+  createFormat(String.raw`(20\d\d) ?(1[0-2]|0?[1-9]) ?${NUMBER}(?=\D{1,8}\d\d?:\d\d)`, ['ymd']),
   createFormat(VIETNAMESE_MONTH, ['dmy']),
   createFormat(`${DAY}(?: of | de |[ -]?)${MONTH}`, ['dmy']),
   createFormat(String.raw`${MONTH}\.? ?(?:the )?${DAY}(?![.,:]\d|\p{L})`, ['mdy']),

@@ -1,7 +1,7 @@
 import type { CalendarDate, OcrLine } from '@homnay/contracts';
 import { findAmounts, findDates, findTimes, getMatchSpan, type TextSpan } from '@homnay/core';
 
-import { getTextHeight, groupLines, joinLines, truncateRow, type TextRow } from '../layout';
+import { getTextSize, groupLines, joinLines, truncateRow, type TextRow } from '../layout';
 import { getMedian, sumValues } from '../ranking';
 import type { Tag } from '../vocabulary';
 import { maskCardNumbers } from './cardNumbers';
@@ -71,5 +71,5 @@ export function parseDocument(textRows: readonly TextRow[], today: CalendarDate)
     const terms = termsByRow[index] ?? [];
     return { ...row, index, terms, ...parseValues(row, terms, today) };
   });
-  return { rows, languageScores, textHeight: getMedian(rows.map(row => getTextHeight(row))) };
+  return { rows, languageScores, textSize: getMedian(rows.map(row => getTextSize(row))) };
 }

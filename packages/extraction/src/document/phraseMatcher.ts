@@ -29,7 +29,7 @@ const MIN_CONFUSED_LENGTH = 5;
 
 const LOOKALIKES: Partial<Record<string, string>> = { 0: 'o', 6: 'o', l: 'i', ß: 'b' };
 const SIMILAR_LETTERS = ['hmn', 'fit', 'aceos', '8be', 'cg', 'uv', '1i', '5s'];
-const WORD_PATTERN = /\p{Script=Han}|\p{Lu}?\p{Ll}+|\p{Lu}+(?!\p{Ll})|\d+|\p{L}/gu;
+const WORD_PATTERN = /\p{Lu}?\p{Ll}+|\p{Lu}+(?!\p{Ll})|\d+|\p{L}/gu;
 
 function readLetter(character: string): string {
   const letter = character <= 'z' ? character.toLowerCase() : foldText(character);

@@ -35,7 +35,11 @@ function removeStrayLetters(letters: string): string {
   return isCurrency || UNIT_PATTERN.test(letters) ? letters : '';
 }
 
+// `2l tháng 2`, `1O:30`
+const TWO_DIGIT_REPAIR: Repair = [/(?<![^ :])(?:\d[OIl]|[OIl]\d)(?![^ :,])/g, replaceLookalikes];
+
 const DATE_REPAIRS: readonly Repair[] = [
+  TWO_DIGIT_REPAIR,
   // `O3/1l/2O26`
   [/(?<![A-Za-z])[\dOoIl]{1,4}([./-])[\dOoIl]{1,2}\1[\dOoIl]{2,4}/g, replaceLookalikes],
   // `12/03/202614:22`, `14:2212/03/2026`
@@ -64,6 +68,7 @@ function keepRangeStart(range: string): string {
 }
 
 const TIME_REPAIRS: readonly Repair[] = [
+  TWO_DIGIT_REPAIR,
   [/(?<![\d:/-])(?:1[0-2]|[1-9])(?::\d\d)? ?[-–] ?\d\d?(?::\d\d)? ?pm/gi, keepRangeStart],
 ];
 
@@ -72,7 +77,7 @@ const AMOUNT_REPAIRS: readonly Repair[] = [
   [/(?<![\d.,])[012]?\d\.[03]0( ?)[-–]\1[012]?\d\.[03]0(?!\d)/g, () => ''],
   // `1O.5O`, `45.OOO`
   [
-    /(?<!\d)(?:\d[\dOoIlSB]*|(?<![A-Za-z]{3}|\bN)[Oo]\d*)(?:[.,][\dOoQCIlSB]{2}[\dOo]?)+(?![A-Za-ce-z\d])/g,
+    /(?<!\d)(?:\d[\dOoIlSB]*|(?<![A-Za-z]{3}|\bN)[Oo]\d*)(?:[.,](?:[\dOoQCIlSB]{2}| [\dO]{2})[\dOo]?)+(?![A-Za-ce-z\d])/g,
     replaceLookalikes,
   ],
   // `12. 50`, `12 ,50`

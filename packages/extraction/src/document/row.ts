@@ -23,8 +23,8 @@ export interface Row extends TextRow {
 export interface Document {
   rows: Row[];
   languageScores: LanguageScores;
-  /** The height of body text in pixels. */
-  textHeight: number;
+  /** The size of body text. */
+  textSize: number;
 }
 
 export function countLetters(text: string): number {

@@ -17,6 +17,7 @@ export type LanguageScores = ReadonlyMap<VocabularyLanguage, number>;
 
 /** A language needs this share of the best score, of which English counts a third. */
 const MIN_LANGUAGE_SHARE = 0.4;
+const CHANCE_LENGTHS = { exact: 2.5, fuzzy: 6 };
 
 const matchSenses = createPhraseMatcher(
   Object.entries(VOCABULARIES).flatMap(([language, vocabulary]) =>
@@ -25,10 +26,9 @@ const matchSenses = createPhraseMatcher(
   { isFuzzy: true }
 );
 
-/** Short phrases occur by chance. A Han character says as much as three letters. */
+/** Short phrases occur by chance, and more so where a letter may be wrong. */
 function weighPhrase({ skeleton, isExact }: PhraseMatch<Sense>): number {
-  const length = skeleton.length * (/\p{Script=Han}/u.test(skeleton) ? 3 : 1);
-  return Math.max(0, length - (isExact ? 2.5 : 6));
+  return Math.max(0, skeleton.length - (isExact ? CHANCE_LENGTHS.exact : CHANCE_LENGTHS.fuzzy));
 }
 
 function scoreLanguages(matches: readonly PhraseMatch<Sense>[]): LanguageScores {

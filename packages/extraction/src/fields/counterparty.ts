@@ -12,14 +12,14 @@ import {
   type Name,
   type Row,
 } from '../document';
-import { getTextHeight } from '../layout';
+import { getTextSize } from '../layout';
 import { buildField, isDecisive, rankCandidates, scoreFeatures } from '../ranking';
 
 const SOURCE_SCORES = { label: 5, sentence: 3.5, row: 0 };
 const WEIGHTS = {
   isBesideAmount: 2,
   isNearTop: 1,
-  relativeHeight: 1,
+  relativeSize: 1,
   isInCapitals: 1.5,
   isBusiness: 1,
   isOwnSide: -6,
@@ -30,7 +30,7 @@ const WEIGHTS = {
 };
 
 const TOP_ROW_COUNT = 5;
-const MAX_RELATIVE_HEIGHT = 1.5;
+const MAX_RELATIVE_SIZE = 1.5;
 const MIN_SCORE = 1.5;
 const CONFIDENCE = { minScore: 3.5, minMargin: 1.5 };
 
@@ -56,7 +56,7 @@ function findSubjects(rows: readonly Row[]): Name[] {
 
 /** Finds who was paid in a payment screenshot, or who paid if it shows income. */
 export function extractCounterparty(
-  { rows, textHeight }: Document,
+  { rows, textSize }: Document,
   transactionType: TransactionType,
   amountRow: Row | undefined
 ): DraftField<string | null> {
@@ -69,7 +69,7 @@ export function extractCounterparty(
     return scoreFeatures(WEIGHTS, {
       isBesideAmount: Math.abs(row.index - (amountRow?.index ?? Infinity)) <= 1,
       isNearTop: row.index < TOP_ROW_COUNT,
-      relativeHeight: Math.min(MAX_RELATIVE_HEIGHT, getTextHeight(row, span) / textHeight),
+      relativeSize: Math.min(MAX_RELATIVE_SIZE, getTextSize(row, span) / textSize),
       isInCapitals: CAPITALIZED_NAME.exec(text)?.[0] === text,
       isBusiness,
       isOwnSide: ownTexts.has(text),

@@ -47,6 +47,7 @@ const WEIGHTS = {
   hasDateLabel: 2,
   hasOtherLabel: -4,
   isInSentence: -1,
+  isBesidePrice: -1,
   hasTime: 1.5,
   isRepeated: 1,
   isInLocalOrder: 2,
@@ -91,7 +92,7 @@ function rankReadings(
   analysis: Analysis,
   tense: Tense
 ): DateCandidate[] {
-  const { document, today } = analysis;
+  const { document, prices, today } = analysis;
   const { row, hasYear, hasOtherLabel, localReading } = source;
   const candidates = source.readings.map(reading => {
     const isYearRight = hasYear || isInTense(reading.date, today, tense);
@@ -108,6 +109,7 @@ function rankReadings(
       ),
       hasOtherLabel,
       isInSentence: /(?:\p{L}+ ){4}$/u.test(row.text.slice(0, source.start)),
+      isBesidePrice: prices.some(price => price.row === row),
       hasTime: row.times.length > 0,
       isRepeated: printedDates.some(
         other => other !== source && other.readings.some(({ date }) => date === reading.date)

@@ -10,7 +10,7 @@ import {
   type Document,
   type Row,
 } from '../document';
-import { getBoxes, getTextHeight } from '../layout';
+import { getBoxes, getTextSize } from '../layout';
 import { buildField, isDecisive, rankCandidates, scoreFeatures } from '../ranking';
 import { hasTimeLabel } from './timeLabels';
 
@@ -24,12 +24,12 @@ const TIME_WEIGHTS = {
 const TITLE_WEIGHTS = {
   isLabelled: 3,
   topness: 2,
-  relativeHeight: 2,
+  relativeSize: 2,
   termCoverage: -2.5,
   isDetail: -4,
 };
 const TOPNESS_DECAY = 0.7;
-const MAX_RELATIVE_HEIGHT = 3;
+const MAX_RELATIVE_SIZE = 3;
 const MIN_TIME_SCORE = -2;
 const CONFIDENCE = { minScore: 1.5, minMargin: 1 };
 
@@ -57,7 +57,7 @@ export function extractStartTime(
   return buildField(ranked, isDecisive(ranked, CONFIDENCE), null);
 }
 
-export function extractEventTitle({ rows, textHeight }: Document): DraftField<string | null> {
+export function extractEventTitle({ rows, textSize }: Document): DraftField<string | null> {
   const labelledNames = findLabelledNames(rows, ['eventTitle']).filter(({ row }) =>
     row.text.includes(':')
   );
@@ -66,7 +66,7 @@ export function extractEventTitle({ rows, textHeight }: Document): DraftField<st
     const score = scoreFeatures(TITLE_WEIGHTS, {
       isLabelled: labelledNames.includes(name),
       topness: TOPNESS_DECAY ** row.index,
-      relativeHeight: Math.min(MAX_RELATIVE_HEIGHT, getTextHeight(row, span) / textHeight),
+      relativeSize: Math.min(MAX_RELATIVE_SIZE, getTextSize(row, span) / textSize),
       termCoverage: measureTermCoverage(row, span),
       isDetail: row.dates.length > 0 || row.times.length > 0 || text.includes(':'),
     });

@@ -13,7 +13,7 @@ import {
   type Name,
   type Row,
 } from '../document';
-import { getConfidence, getTextHeight } from '../layout';
+import { getConfidence, getTextSize } from '../layout';
 import type { Price } from '../prices';
 import {
   buildField,
@@ -29,7 +29,7 @@ type Source = keyof typeof SOURCE_SCORES;
 
 const POSITION_WEIGHTS = {
   topness: 3,
-  relativeHeight: 1.6,
+  relativeSize: 1.6,
   isAboveAddress: 1.5,
   isBeforeRegistrationNumber: 1.5,
   isStreet: -4,
@@ -39,7 +39,7 @@ const POSITION_WEIGHTS = {
 };
 const WORDING_WEIGHTS = {
   hasLegalForm: 3,
-  hasBusinessType: 1.5,
+  hasBusinessType: 1.8,
   isAddress: -4,
   isBoilerplate: -4,
   isOnlyVocabulary: -4,
@@ -54,7 +54,7 @@ const REPETITION_WEIGHTS = { isRepeated: 1.5, matchesDomain: 2 };
 const CONTINUATION_SCORE = 2;
 
 const TOPNESS_DECAY = 0.75;
-const MAX_RELATIVE_HEIGHT = 2;
+const MAX_RELATIVE_SIZE = 2;
 const MIN_WORD_LENGTH = 4;
 const MAX_NAME_WORD_COUNT = 7;
 const FULL_COVERAGE = 0.9;
@@ -113,7 +113,7 @@ function scoreWording(name: Name): number {
 function scorePosition(
   { row, span }: Name,
   source: Source,
-  { rows, textHeight }: Document,
+  { rows, textSize }: Document,
   prices: readonly Price[]
 ): number {
   const textRowsAbove = rows
@@ -130,9 +130,8 @@ function scorePosition(
   return scoreFeatures(POSITION_WEIGHTS, {
     topness: TOPNESS_DECAY ** textRowsAbove.length,
     // Handwriting and pictures are tall too, and OCR is unsure of them.
-    relativeHeight:
-      Math.min(MAX_RELATIVE_HEIGHT, getTextHeight(row, span) / textHeight) *
-      getConfidence(row, span),
+    relativeSize:
+      Math.min(MAX_RELATIVE_SIZE, getTextSize(row, span) / textSize) * getConfidence(row, span),
     isAboveAddress: rowsBelow.flatMap(below => readName(below)).some(isAddress),
     isBeforeRegistrationNumber: REGISTRATION_NUMBER.test(
       row.text.slice(span.end) + (rowsBelow[0]?.text ?? '')

@@ -23,6 +23,10 @@ export function measureHeight([topLeft, topRight, bottomRight, bottomLeft]: Box)
   return Math.max(1, edgeSum / 2);
 }
 
+export function measureWidth(box: Box): number {
+  return Math.max(1, measureDistance(...getCenterLine(box)));
+}
+
 /** The distance between two boxes of one row. Negative where they overlap. */
 export function measureGap(left: Box, right: Box): number {
   const [, leftEnd] = getCenterLine(left);

@@ -2,7 +2,7 @@ import { createTextSchema, LIMITS, type Box, type OcrLine } from '@homnay/contra
 import { areSpansOverlapping, type TextSpan } from '@homnay/core';
 
 import { getMedian, sumValues } from '../ranking';
-import { joinBoxes, measureGap, measureHeight, roundBox, sliceBox } from './geometry';
+import { joinBoxes, measureGap, measureHeight, measureWidth, roundBox, sliceBox } from './geometry';
 
 interface Word extends TextSpan {
   box: Box;
@@ -105,6 +105,14 @@ export function getDigitConfidence(row: TextRow, span: TextSpan): number {
   return Math.min(1, ...numbers.map(({ confidence }) => confidence));
 }
 
-export function getTextHeight(row: TextRow, span = getRowSpan(row)): number {
-  return getMedian(getWords(row, span).map(word => measureHeight(word.box)));
+/**
+ * Estimates the font size in pixels from both sides of the characters. Height alone understates
+ * digits, which have no descenders, and width alone misses a till's double-height print.
+ */
+export function getTextSize(row: TextRow, span = getRowSpan(row)): number {
+  return getMedian(
+    getWords(row, span).map(({ box, start, end }) =>
+      Math.sqrt((measureHeight(box) * measureWidth(box)) / (end - start))
+    )
+  );
 }

@@ -14,7 +14,12 @@ export interface Locale {
   isDateOrderCertain: boolean;
 }
 
-const WEIGHTS = { regionScore: 1, usesPrintedCurrency: 1.2, isHomeRegion: 0.9 };
+const WEIGHTS = {
+  regionScore: 1,
+  usesPrintedCurrency: 1.2,
+  usesForeignCurrency: 0.7,
+  isHomeRegion: 0.9,
+};
 const MIN_REGION_SCORE = 1.5;
 const CERTAIN_REGION_SCORE = 2;
 
@@ -23,15 +28,19 @@ function selectRegion(
   currency: DraftField<CurrencyCode>,
   context: ScanContext
 ): ScoredRegion | undefined {
-  const candidates = regions.map(({ region, score }) => ({
-    region,
-    score: scoreFeatures(WEIGHTS, {
-      regionScore: score,
-      usesPrintedCurrency:
-        currency.boxes.length > 0 && REGION_PROFILES[region][0] === currency.value,
-      isHomeRegion: region === context.region,
-    }),
-  }));
+  const isPrinted = currency.boxes.length > 0;
+  const candidates = regions.map(({ region, score }) => {
+    const usesCurrency = REGION_PROFILES[region][0] === currency.value;
+    return {
+      region,
+      score: scoreFeatures(WEIGHTS, {
+        regionScore: score,
+        usesPrintedCurrency: usesCurrency && isPrinted,
+        usesForeignCurrency: usesCurrency && !isPrinted && currency.value !== context.baseCurrency,
+        isHomeRegion: region === context.region,
+      }),
+    };
+  });
   return sortByScore(candidates).find(({ score }) => score >= MIN_REGION_SCORE);
 }
 

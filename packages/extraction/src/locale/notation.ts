@@ -1,11 +1,13 @@
 import type { CurrencyCode } from '@homnay/contracts';
-import { getCurrencyExponent, isWholeUnitCurrency } from '@homnay/core';
+import { getCurrencyExponent, getDecimalSeparator, isWholeUnitCurrency } from '@homnay/core';
 
 import { hasTag, type Document, type Row } from '../document';
 import { getMedian, sortByScore } from '../ranking';
 import { THOUSANDS_CURRENCIES } from '../vocabulary';
 
 const NOTATIONS = ['cents', 'thousands', 'plain'] as const;
+const MISSING_CENTS_MISMATCH = 0.5;
+const SEPARATOR_MISMATCH = 0.3;
 
 /** How a document prints its prices: `12.50`, `45.000` or `450`. */
 export type Notation = (typeof NOTATIONS)[number];
@@ -36,17 +38,20 @@ export function detectNotation({ rows }: Document): Notation {
 /** The result measures, in [0, 1], how unlikely the document's prices are in a currency. */
 export function createMismatchMeasure(document: Document): (currency: CurrencyCode) => number {
   const notation = detectNotation(document);
-  const values = document.rows
+  const numbers = document.rows
     .filter(row => countVotes(row, notation) > 0)
-    .map(row => Number(row.numbers.at(-1)?.readings[0]))
-    .filter(value => value > 0);
+    .flatMap(row => row.numbers.slice(-1));
+  const values = numbers.map(({ readings }) => Number(readings[0])).filter(value => value > 0);
   // Some tills print `135,000.00` even in a currency without cents.
   const hasSmallPrices = values.length > 0 && getMedian(values) < 1000;
+  const hasDecimalCommas = numbers.every(({ literal }) => literal.at(-3) === ',');
 
   return currency => {
-    if (notation === 'cents') return Number(hasSmallPrices && isWholeUnitCurrency(currency));
     if (notation === 'plain')
       return Number(hasSmallPrices && THOUSANDS_CURRENCIES.includes(currency));
-    return isWholeUnitCurrency(currency) || getCurrencyExponent(currency) === 3 ? 0 : 0.5;
+    if (isWholeUnitCurrency(currency)) return Number(notation === 'cents' && hasSmallPrices);
+    if (notation === 'thousands')
+      return getCurrencyExponent(currency) === 3 ? 0 : MISSING_CENTS_MISMATCH;
+    return hasDecimalCommas && getDecimalSeparator(currency) === '.' ? SEPARATOR_MISMATCH : 0;
   };
 }

@@ -36,7 +36,11 @@ const REGIONS = Object.keys(REGION_PROFILES) as Region[];
 function createRegionFinder(phrases: Record<string, PhraseList>): (document: Document) => string[] {
   const matchPhrases = createPhraseMatcher(Object.entries(phrases), { isFuzzy: false });
   return ({ rows }) => {
-    const matches = rows.flatMap(row => removeOverlaps(matchPhrases(row.text)));
+    const matches = rows.flatMap(row =>
+      removeOverlaps(matchPhrases(row.text)).filter(
+        ({ end }) => !STREET_TYPE.test(row.text.slice(end))
+      )
+    );
     return [...new Map(matches.map(({ skeleton, keys }) => [skeleton, keys])).values()].flat();
   };
 }
@@ -44,6 +48,8 @@ function createRegionFinder(phrases: Record<string, PhraseList>): (document: Doc
 const findNamedRegions = createRegionFinder(REGION_NAMES);
 const findHintedRegions = createRegionFinder(REGION_HINTS);
 
+/** A `London Road` is anywhere but in London. */
+const STREET_TYPE = /^ (?:street|st|road|rd|avenue|ave)\b/i;
 const CALLING_CODE_PATTERN = /(?:\+|\(\+?(?=85\d\))|(?<=^|[\s:])00(?=\d\d ))\(?(\d[\d ()./-]{8,})/g;
 const DOMAIN_PATTERN = /(?:www\.|@|\/\/)[\w.-]{2,60}\.([a-z]{2})(?![\w.])|\.com?\.([a-z]{2})\b/g;
 

@@ -31,8 +31,9 @@ const MAX_ADJUSTMENT_COUNT = 6;
 const MAX_ADJUSTMENT_DISTANCE = 8;
 const MAX_PAYMENT_ROW_COUNT = 3;
 
+/** Returns what `price` can add to a sum, the likelier first. */
 function listSignedValues({ role, value, isNegative }: Price): number[] {
-  if (role === 'rounding') return [value, -value];
+  if (role === 'rounding') return isNegative ? [-value] : [value, -value];
   return role === 'discount' || isNegative ? [-value] : [value];
 }
 
@@ -117,6 +118,23 @@ export function findSettlements(column: readonly Price[]): Settlement[] {
         };
       });
     return settlements.find(({ isPrinted }) => isPrinted) ?? settlements.slice(0, 1);
+  });
+}
+
+/** Finds the prices that equal the sum of a column minus the row between, an unlabelled discount. */
+export function findDiscountedSums(
+  column: readonly Price[],
+  columnSums: readonly Price[]
+): AdjustedSum[] {
+  return columnSums.flatMap(base => {
+    const [discount, result] = column.slice(column.indexOf(base) + 1);
+    if (!discount || !result || [base, discount, result].some(({ role }) => role !== null))
+      return [];
+    const isDiscounted =
+      discount.value < result.value && base.value - discount.value === result.value;
+    return isDiscounted && discount.value > 0
+      ? [{ baseValue: base.value, adjustments: [discount], value: result.value }]
+      : [];
   });
 }
 

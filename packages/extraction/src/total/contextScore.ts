@@ -23,15 +23,15 @@ const WEIGHTS = {
   isUnprinted: -1,
 };
 
-/** Among unlabelled numbers a sum can be a coincidence, so its terms or its result need a label. */
-function isLabelledSum(sum: AdjustedSum, evidence: Evidence): boolean {
-  if (evidence.settlements.some(({ value }) => value === sum.value)) return true;
+/** Among unlabelled numbers a sum can be a coincidence, so something else has to agree with it. */
+function isCorroborated(sum: AdjustedSum, evidence: Evidence): boolean {
+  const results = findResults(sum, evidence).filter(({ isLastInRow }) => isLastInRow);
+  if (results.length > 1 || evidence.settlements.some(({ value }) => value === sum.value))
+    return true;
   const addsLabelledTerms =
     sum.value > sum.baseValue && sum.adjustments.every(({ role }) => role !== null);
-  return findResults(sum, evidence).some(
-    price =>
-      hasRole(price, [...TOTAL_ROLES, 'paid', 'amount', 'rounding']) ||
-      (addsLabelledTerms && price.isLastInRow)
+  return results.some(
+    price => addsLabelledTerms || hasRole(price, [...TOTAL_ROLES, 'paid', 'amount', 'rounding'])
   );
 }
 
@@ -67,7 +67,8 @@ export function scoreContext({ value, printings, sum }: Hypothesis, evidence: Ev
       prices.every(price => !isGreater(price.value) || hasRole(price, NON_TOTAL_ROLES)),
     isBelowAnItem: !isScreenshot && !sum && items.some(item => isGreater(item.amountMinor)),
     isAdjustedFurther:
-      !isSettled && sums.some(other => other.baseValue === value && isLabelledSum(other, evidence)),
+      !isSettled &&
+      sums.some(other => other.baseValue === value && isCorroborated(other, evidence)),
     isAboveFinalTotal:
       labelledPrintings.length > 0 &&
       labelledPrintings.every(price => isAboveFinalTotal(price, evidence)),

@@ -8,6 +8,7 @@ import { sumValues } from '../ranking';
 import {
   findAdjustedSums,
   findColumnSums,
+  findDiscountedSums,
   findSettlements,
   type AdjustedSum,
   type Settlement,
@@ -91,6 +92,7 @@ export function collectEvidence(input: TotalInput): Evidence {
     .filter(price => hasRole(price, TOTAL_ROLES))
     .slice(0, MAX_SUMMARY_ROW_COUNT);
   const settlements = findSettlements(column).slice(-MAX_SUMMARY_ROW_COUNT);
+  const columnSums = findColumnSums(column);
   const knownValues = new Set([...prices, ...settlements].map(({ value }) => value));
   const roundings = column.filter(({ role, value }) => role === 'rounding' && value > 0);
   const isRelevant = ({ value, adjustments }: AdjustedSum): boolean =>
@@ -102,9 +104,12 @@ export function collectEvidence(input: TotalInput): Evidence {
   return {
     ...input,
     column,
-    sums: findAdjustedSums(column, items).filter(isRelevant),
+    sums: [
+      ...findAdjustedSums(column, items).filter(isRelevant),
+      ...findDiscountedSums(column, columnSums),
+    ],
     settlements,
-    columnSums: findColumnSums(column),
+    columnSums,
     spelledValues: spelledNumbers.map(number => number * 10 ** getCurrencyExponent(currency)),
     itemSum: sumValues(items.map(item => item.amountMinor)),
     grossValue: sumValues(

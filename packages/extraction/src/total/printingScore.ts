@@ -1,5 +1,5 @@
 import { hasTag } from '../document';
-import { getDigitConfidence, getTextHeight } from '../layout';
+import { getDigitConfidence, getTextSize } from '../layout';
 import { hasRole, type Price, type Role } from '../prices';
 import { scoreFeatures } from '../ranking';
 import { NON_TOTAL_ROLES, type TotalInput } from './evidence';
@@ -35,24 +35,28 @@ const WEIGHTS = {
 const SCREEN_WEIGHTS = {
   isHeadline: 3,
   isFirst: 1.5,
+  isOnlyAmount: 2,
   isLabelledAmount: 1,
   isOtherField: -2,
   isBalance: -6,
 };
 const LARGE_TEXT_RATIO = 1.3;
 
-function scoreOnScreen(price: Price, isLarge: boolean, isFirst: boolean): number {
+function scoreOnScreen(price: Price, prices: readonly Price[], isLarge: boolean): number {
   const { row, number, role, isRoleCertain } = price;
   // A till prints the amount due as the balance, and a bank prints what is left.
-  const isBalance = role === 'balance';
-  const isEligible = !isBalance && !hasRole(price, NON_TOTAL_ROLES);
+  const eligiblePrices = prices.filter(
+    other => other.role !== 'balance' && !hasRole(other, NON_TOTAL_ROLES)
+  );
+  const isEligible = eligiblePrices.includes(price);
   const isHeadline = isEligible && (isLarge || number.sign !== null);
   return scoreFeatures(SCREEN_WEIGHTS, {
     isHeadline,
-    isFirst: isEligible && isFirst,
+    isFirst: price === eligiblePrices[0],
+    isOnlyAmount: isEligible && eligiblePrices.every(({ value }) => value === price.value),
     isLabelledAmount: role === 'amount' && isRoleCertain && hasTag(row, ['amount']),
     isOtherField: !isHeadline && !isRoleCertain && row.cells.length > 1,
-    isBalance,
+    isBalance: role === 'balance',
   });
 }
 
@@ -62,9 +66,8 @@ export function scorePrinting(
   { document, prices, currency, isScreenshot }: TotalInput
 ): number {
   const { row, number, role, isRoleCertain } = price;
-  const isLarge = getTextHeight(row, number) >= LARGE_TEXT_RATIO * document.textHeight;
-  const index = prices.indexOf(price);
-  const next = price.isLastInRow ? undefined : prices[index + 1];
+  const isLarge = getTextSize(row, number) >= LARGE_TEXT_RATIO * document.textSize;
+  const next = price.isLastInRow ? undefined : prices[prices.indexOf(price) + 1];
   const score = scoreFeatures(WEIGHTS, {
     roleScore: role ? ROLE_SCORES[role] * (isRoleCertain ? 1 : UNCERTAIN_ROLE_FACTOR) : 0,
     isLarge,
@@ -73,5 +76,5 @@ export function scorePrinting(
     lacksDecimals: price.lacksDecimals,
     ocrDoubt: 1 - getDigitConfidence(row, number),
   });
-  return isScreenshot ? score + scoreOnScreen(price, isLarge, index === 0) : score;
+  return isScreenshot ? score + scoreOnScreen(price, prices, isLarge) : score;
 }

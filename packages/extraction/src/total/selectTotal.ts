@@ -18,7 +18,7 @@ const CHECKING_ROLES: readonly Role[] = [...PAYMENT_ROLES, 'subtotal', 'change']
 const MIN_ALTERNATIVE_SCORE = -2;
 const CONFIRMED_CONFIDENCE = { minScore: 5, minMargin: 2.5 };
 const UNCONFIRMED_CONFIDENCE = { minScore: 3.2, minMargin: 3 };
-const MIN_LEGIBLE_DIGIT_CONFIDENCE = 0.85;
+const MIN_LEGIBLE_DIGIT_CONFIDENCE = 0.8;
 
 /** A total with nothing to check it against has to be clearly legible. */
 function isConfident(ranked: readonly TotalCandidate[], { prices, items }: TotalInput): boolean {

@@ -62,5 +62,7 @@ export function isSupported(best: TotalCandidate, input: TotalInput): boolean {
   const isOnlyValue = input.prices.every(
     ({ value, role }) => [0, best.value].includes(value) || role === 'informational'
   );
-  return isOnlyValue || hasIllegibleLabel(best, input);
+  // In a script that OCR cannot read, only the date tells a receipt from a menu.
+  const isDated = input.document.rows.some(row => row.dates.length > 0);
+  return isOnlyValue || (isDated && hasIllegibleLabel(best, input));
 }

@@ -59,10 +59,10 @@ export const REGION_PROFILES = {
   TH: ['THB', 66, []],
   KH: ['KHR', 855, []],
   LA: ['LAK', 856, []],
-  CN: ['CNY', 86, ['zh']],
-  HK: ['HKD', 852, ['en', 'zh']],
-  TW: ['TWD', 886, ['zh']],
-  JP: ['JPY', 81, ['ja']],
+  CN: ['CNY', 86, []],
+  HK: ['HKD', 852, ['en']],
+  TW: ['TWD', 886, []],
+  JP: ['JPY', 81, []],
   KR: ['KRW', 82, []],
   IN: ['INR', 91, ['en']],
   LK: ['LKR', 94, ['en']],
@@ -151,10 +151,10 @@ export const REGION_NAMES: Record<Region, PhraseList> = {
   TH: 'thailand, bangkok, chiang mai, phuket, pattaya, promptpay, tax invoice abb',
   KH: 'cambodia, phnom penh, siem reap',
   LA: 'vientiane, luang prabang',
-  CN: 'beijing, shanghai, shenzhen, 北京, 上海, 深圳, 广州',
-  HK: 'hong kong, kowloon, tsim sha tsui, wan chai, causeway bay, mong kok, hk, 香港, 九龍, 八達通',
-  TW: 'taiwan, taipei, 台北, 統一編號, 電子發票',
-  JP: 'japan, tokyo, osaka, kyoto, 東京, 大阪',
+  CN: 'beijing, shanghai, shenzhen, guangzhou',
+  HK: 'hong kong, kowloon, tsim sha tsui, wan chai, causeway bay, mong kok, hk, g/f, octopus',
+  TW: 'taiwan, taipei',
+  JP: 'japan, tokyo, osaka, kyoto',
   KR: 'korea, seoul, busan, incheon',
   IN: 'delhi, mumbai, bengaluru, bangalore, chennai, kolkata, gstin, cgst, sgst, fssai, upi',
   LK: 'sri lanka, colombo',
@@ -187,9 +187,9 @@ export const REGION_HINTS: Partial<Record<Region, PhraseList>> = {
   MY: 'gst, jalan, rounding',
 };
 
-const NORTH_AMERICAN_PHONE = /(?<![\d-])(?:\([2-9]\d\d\)[ -]?|[2-9]\d\d[ .-])[2-9]\d\d[.-]\d{4}\b/;
+const NORTH_AMERICAN_PHONE = /(?<![\d-])(?:\([2-9]\d\d\)[ -]?|[2-9]\d\d[ .-])[2-9]\d\d[ .-]\d{4}\b/;
 const US_STATE_AND_ZIP_CODE =
-  /(?<![A-Z])(?:A[KLRZ]|C[AOT]|DC|FL|GA|HI|I[ALN]|K[SY]|LA|M[ADEINOST]|N[CDEHJMVY]|O[HKR]|PA|RI|S[CD]|T[NX]|UT|V[AT]|W[AIVY])[ .,]{0,2}\d{5}(?:-\d{4})?$/;
+  /(?<![A-Z])(?:A[KLRZ]|C[AO0T]|DC|FL|GA|HI|I[ALN]|K[SY]|LA|M[ADEINO0ST]|N[CDEHJMVY]|[O0][HKR]|PA|RI|S[CD]|T[NX]|UT|V[AT]|W[AIVY])[ .,]{0,2}\d{5}(?:-\d{4})?$/;
 
 /** Formats of postal codes, phone numbers and tax numbers. */
 export const REGION_PATTERNS: Partial<Record<Region, readonly RegExp[]>> = {

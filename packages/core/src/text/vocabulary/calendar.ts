@@ -52,6 +52,6 @@ export const DAY_PERIODS: readonly (readonly [DayPeriod, PhraseList])[] = [
 ];
 
 /** Words after the hour, as in `19h30` or `19 Uhr`. */
-export const HOUR_WORDS: PhraseList = "h, giờ, gio, uhr, uur, o'clock, 時, 时, 시";
+export const HOUR_WORDS: PhraseList = "h, giờ, gio, uhr, uur, o'clock";
 
-export const MINUTE_WORDS: PhraseList = 'phút, phut, p, 分, 분';
+export const MINUTE_WORDS: PhraseList = 'phút, phut, p';

@@ -1,4 +1,4 @@
-import { CHINESE, JAPANESE, MALAY, TAGALOG, TURKISH } from './asian';
+import { MALAY, TAGALOG, TURKISH } from './asian';
 import { BALTIC, CROATIAN, CZECH, FINNISH, HUNGARIAN, POLISH, SLOVAK } from './easternEuropean';
 import { ENGLISH } from './english';
 import { DANISH, DUTCH, GERMAN, NORWEGIAN, SWEDISH } from './germanic';
@@ -28,8 +28,6 @@ export const VOCABULARIES = {
   tr: TURKISH,
   ms: MALAY,
   tl: TAGALOG,
-  zh: CHINESE,
-  ja: JAPANESE,
 };
 
 export type VocabularyLanguage = keyof typeof VOCABULARIES;
