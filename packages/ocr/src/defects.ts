@@ -1,4 +1,4 @@
-import { imageDefectSchema, type ImageDefect, type OcrResult } from '@homnay/contracts';
+import type { ImageDefect, OcrResult } from '@homnay/contracts';
 
 import type { Region } from './geometry';
 import { getLuminanceRange, type GrayscaleImage, type ImageSampler } from './image';
@@ -21,24 +21,21 @@ export function findDefects(
   textRegions: Region[],
   text: RecognizedText
 ): ImageDefect[] {
-  const isLegible = computeMean(text.lines.map(line => line.confidence)) >= LEGIBLE_CONFIDENCE;
-  const samples = isLegible ? [] : sampleContent(image, textRegions);
-  const brightness = computeMedian(samples.map(sample => getLuminanceRange(sample).max));
-  const hasDefect: Record<ImageDefect, boolean> = {
-    blurred: !isLegible && computeMedian(samples.map(measureEdgeWidth)) > MAX_SHARP_EDGE_WIDTH,
-    dark: !isLegible && brightness < MAX_DARK_LUMINANCE,
-    cropped: hasAmountAtBottomEdge(text),
-  };
-  return imageDefectSchema.options.filter(defect => hasDefect[defect]);
+  const defects: ImageDefect[] = hasAmountAtBottomEdge(text) ? ['cropped'] : [];
+  if (computeMean(text.lines.map(line => line.confidence)) >= LEGIBLE_CONFIDENCE) return defects;
+
+  // Heavy blur hides lines from detection, and light blur disappears in a thumbnail.
+  const thumbnail = image.sampleRegion(image.bounds, THUMBNAIL_SIZE);
+  const lineEdgeWidths = textRegions.map(region => measureEdgeWidth(sampleLine(image, region)));
+  const edgeWidth = Math.max(measureEdgeWidth(thumbnail), computeMedian(lineEdgeWidths));
+  if (edgeWidth > MAX_SHARP_EDGE_WIDTH) defects.push('blurred');
+  if (getLuminanceRange(thumbnail).max < MAX_DARK_LUMINANCE) defects.push('dark');
+  return defects;
 }
 
-/** Returns the detected lines, or a thumbnail if there is none. */
-function sampleContent(image: ImageSampler, textRegions: Region[]): GrayscaleImage[] {
-  if (textRegions.length === 0) return [image.sampleRegion(image.bounds, THUMBNAIL_SIZE)];
-  return textRegions.map(region => {
-    const width = Math.ceil((LINE_SAMPLE_HEIGHT * region.width) / region.height);
-    return image.sampleRegion(region, { width, height: LINE_SAMPLE_HEIGHT });
-  });
+function sampleLine(image: ImageSampler, region: Region): GrayscaleImage {
+  const width = Math.ceil((LINE_SAMPLE_HEIGHT * region.width) / region.height);
+  return image.sampleRegion(region, { width, height: LINE_SAMPLE_HEIGHT });
 }
 
 /** Returns the number of pixels that the steepest edge needs to cross the luminance range. */

@@ -10,10 +10,8 @@ const SAMPLE_ASPECT_RATIO = 8;
 const UPRIGHT_CONFIDENCE = 0.9;
 /** Logos, barcodes and other scripts produce lines below this confidence. */
 const MIN_LINE_CONFIDENCE = 0.5;
-const MIN_CERTAIN_CONFIDENCE = 0.75;
-const MIN_CERTAIN_GLYPH_COUNT = 3;
 
-export interface RecognizedPage {
+interface RecognizedPage {
   /** From top to bottom. */
   lines: RecognizedLine[];
   /** The reading direction. */
@@ -44,20 +42,11 @@ export async function recognizePage(
     : [...sampleLines, ...(await recognizeLines(regions))];
   const getY = ({ region }: RecognizedLine): number => rotatePoint(region.center, -angle)[1];
   const legibleLines = lines.filter(line => getLineConfidence(line) >= MIN_LINE_CONFIDENCE);
-  // Textures in a photo without text yield a few doubtful characters.
-  if (!legibleLines.some(isCertainText)) return { lines: [], angle: 0 };
   return { lines: applyContext(legibleLines).sort((a, b) => getY(a) - getY(b)), angle };
 }
 
 function getSampleDistance({ width, height }: Region): number {
   return Math.abs(Math.log(width / height / SAMPLE_ASPECT_RATIO));
-}
-
-function isCertainText(line: RecognizedLine): boolean {
-  return (
-    line.glyphs.length >= MIN_CERTAIN_GLYPH_COUNT &&
-    getLineConfidence(line) >= MIN_CERTAIN_CONFIDENCE
-  );
 }
 
 function scoreLegibility(lines: RecognizedLine[]): number {
