@@ -134,5 +134,6 @@ export async function processNextScan(session: QueueSession): Promise<void> {
     await runScanCommand(session, scan.id, (...target) =>
       failScan(...target, toScanFailure(error))
     );
+    if (!(error instanceof ApiError)) throw error;
   }
 }

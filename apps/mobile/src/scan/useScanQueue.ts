@@ -28,6 +28,6 @@ export function useScanQueue(): void {
           TRIGGER_TABLES.some(table => tables.has(table))
         ),
       ]
-    ).start();
+    ).start(session.taskErrors.emit);
   }, [session]);
 }
