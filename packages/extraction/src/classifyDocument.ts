@@ -1,7 +1,14 @@
 import type { ScanDraft } from '@homnay/contracts';
 
 import type { Analysis } from './analysis';
-import { countLetters, countTaggedRows, isStatusBar } from './document';
+import {
+  countLetters,
+  countTaggedRows,
+  hasTag,
+  isStatusBar,
+  measureTermCoverage,
+  type Row,
+} from './document';
 import { findPrintedDates } from './fields';
 import { getNotation } from './locale';
 import { hasCertainRole, hasRole, TOTAL_ROLES, type Price, type Role } from './prices';
@@ -11,9 +18,10 @@ import type { Tag } from './vocabulary';
 const RECEIPT_WEIGHTS = {
   hasMoney: 2,
   hasTotal: 3,
+  hasFadedTotal: 1.2,
   tillRoleCount: 1,
   receiptWordCount: 0.7,
-  menuWordCount: -2,
+  menuHeadingCount: -2.5,
   isPriceList: -2,
   isBareScreen: -2,
 };
@@ -37,6 +45,7 @@ const EVENT_WEIGHTS = {
 const TEXT_SCORE = 1.5;
 
 const MAX_WORD_COUNT = 3;
+const MIN_HEADING_COVERAGE = 0.3;
 const MIN_LIST_LENGTH = 5;
 const MAX_SCREEN_ROW_COUNT = 30;
 const TILL_ROLES: readonly Role[] = ['subtotal', 'tax', 'cash', 'paid', 'change', 'rounding'];
@@ -75,6 +84,14 @@ function hasMoney(prices: readonly Price[]): boolean {
   );
 }
 
+function isMenuHeading(row: Row): boolean {
+  return (
+    hasTag(row, ['menu']) &&
+    row.numbers.length === 0 &&
+    measureTermCoverage(row) >= MIN_HEADING_COVERAGE
+  );
+}
+
 function scoreReceipt(analysis: Analysis): number {
   const { document, prices } = analysis;
   const hasTotal = prices.some(price => hasCertainRole(price, TOTAL_ROLES));
@@ -87,16 +104,19 @@ function scoreReceipt(analysis: Analysis): number {
     'itemHeading',
     'quantity',
   ]);
+  const isDated = findPrintedDates(analysis).length > 0;
   const isFromTill =
     isSettled ||
-    wordCount + findPrintedDates(analysis).length > 0 ||
+    isDated ||
+    wordCount > 0 ||
     prices.filter(({ row }) => QUANTITY_OR_TAX_CLASS.test(row.text)).length >= 2;
   return scoreFeatures(RECEIPT_WEIGHTS, {
     hasMoney: hasMoney(prices),
     hasTotal,
+    hasFadedTotal: !hasTotal && isDated && countWords(analysis, ['total', 'amountDue']) > 0,
     tillRoleCount,
     receiptWordCount: prices.length + countWords(analysis, ['receiptTitle']) > 0 ? wordCount : 0,
-    menuWordCount: isSettled ? 0 : countWords(analysis, ['menu']),
+    menuHeadingCount: isSettled ? 0 : document.rows.filter(isMenuHeading).length,
     isPriceList: !isFromTill && prices.length >= MIN_LIST_LENGTH,
     isBareScreen: !isFromTill && document.rows.some(isStatusBar),
   });

@@ -3,13 +3,12 @@ import type { TextDraft, TransactionDraft } from '@homnay/contracts';
 import type { Analysis } from './analysis';
 import {
   extractCategoryKey,
-  extractCounterparty,
   extractDates,
-  extractMerchant,
   extractPaymentMethod,
   extractTransactionType,
 } from './fields';
 import { extractLineItems, reconcileItems } from './items';
+import { extractCounterparty, extractMerchant } from './merchant';
 import { hasRole, toCandidate, TOTAL_ROLES } from './prices';
 import { extractBreakdown, listItemSums, selectTotal } from './total';
 

@@ -30,19 +30,28 @@ const MIN_CONFUSED_LENGTH = 5;
 const LOOKALIKES: Partial<Record<string, string>> = { 0: 'o', 6: 'o', l: 'i', ß: 'b' };
 const SIMILAR_LETTERS = ['hmn', 'fit', 'aceos', '8be', 'cg', 'uv', '1i', '5s'];
 const WORD_PATTERN = /\p{Lu}?\p{Ll}+|\p{Lu}+(?!\p{Ll})|\d+|\p{L}/gu;
+const NUMBER_PATTERN = /(?<![\p{L}\d])\d+(?![\p{L}\d])|\d{3,}/gu;
 
 function readLetter(character: string): string {
   const letter = character <= 'z' ? character.toLowerCase() : foldText(character);
   return LOOKALIKES[letter] ?? letter;
 }
 
-function splitGlyphs(text: string): Glyph[] {
+function splitGlyphs(text: string, textStart = 0): Glyph[] {
   return [...text.matchAll(WORD_PATTERN)].flatMap(match =>
     Array.from(match[0], (character, offset) => ({
       letter: readLetter(character),
-      index: match.index + offset,
+      index: textStart + match.index + offset,
       isWordStart: offset === 0,
     }))
+  );
+}
+
+/** A digit inside a word can be a misread letter, while a number is never part of a phrase. */
+function splitAtNumbers(text: string): Glyph[][] {
+  const textWithoutNumbers = text.replace(NUMBER_PATTERN, digits => '\n'.repeat(digits.length));
+  return Array.from(textWithoutNumbers.matchAll(/.+/g), match =>
+    splitGlyphs(match[0], match.index)
   );
 }
 
@@ -138,10 +147,8 @@ export function createPhraseMatcher<Key>(
   const getQuality = (match: PhraseMatch<Key>): number =>
     match.skeleton.length - (match.isExact ? 0 : 1.5);
 
-  return text => {
-    const glyphs = splitGlyphs(text);
-    return glyphs
-      .flatMap((_, start) => matchAt(root, glyphs, start, isFuzzy))
+  return text =>
+    splitAtNumbers(text)
+      .flatMap(glyphs => glyphs.flatMap((_, start) => matchAt(root, glyphs, start, isFuzzy)))
       .sort((first, second) => getQuality(second) - getQuality(first));
-  };
 }

@@ -69,7 +69,7 @@ export const SPANISH: Vocabulary = {
   excluding: 'sin',
   legalForm: 's.l., s.a., s.l.u., s.a.u., s.a. de c.v., s.a.s., s.a.c.',
   businessType: 'restaurante, cafetería, supermercado, farmacia, panadería, taberna, tienda',
-  seller: 'bienvenido a, bienvenidos a, razón social',
+  seller: 'bienvenido a, bienvenidos a, razón social, gracias por comprar en',
   buyer: 'cliente',
   payee: 'para, destinatario, beneficiario, enviaste a, pagaste a, comercio',
   payer: 'remitente, ordenante, recibiste de',

@@ -22,9 +22,10 @@ import {
   scoreFeatures,
   type ScoredCandidate,
 } from '../ranking';
+import { findBrands, findDomains } from './domains';
 
 /** A logo is often illegible, while the name also follows `Welcome to` or `www.`. */
-const SOURCE_SCORES = { label: 4, domain: 2, cell: 0 };
+const SOURCE_SCORES = { label: 4, brand: 3.5, domain: 2, cell: 0 };
 type Source = keyof typeof SOURCE_SCORES;
 
 const POSITION_WEIGHTS = {
@@ -63,7 +64,6 @@ const MAX_ROW_COUNT = 150;
 const MIN_SCORE = 2;
 const CONFIDENCE = { minScore: 5.5, minMargin: 1.5 };
 
-const DOMAIN_PATTERN = /(?<=www\.)[a-z\d-]{3,40}(?=\.)|(?<![\w@-])[a-z\d-]{3,40}(?=\.com?\b)/gi;
 const STREET_NUMBER_OR_POSTAL_CODE =
   /^\W*(?:no\W*)?\d+[a-z]?[,/]|(?<![\d(#-])\d{4,5}(?![\d)-])|,.*,/i;
 const STREET_ABOVE_POSTAL_CODE = /\p{L}[., ]+\d{1,3}[a-z]?\n(?:[A-Z]-)?\d{4,5} \p{L}+$/u;
@@ -84,17 +84,11 @@ function isBoilerplate({ row, span, text }: Name): boolean {
   );
 }
 
-function findDomainNames(row: Row): Name[] {
-  return [...row.text.matchAll(DOMAIN_PATTERN)]
-    .flatMap(({ 0: text, index }) => readName(row, { start: index, end: index + text.length }))
-    .map(name => ({ ...name, text: name.text.replace(/^./, letter => letter.toUpperCase()) }));
-}
-
 function scoreWording(name: Name): number {
   const { row, span, text } = name;
   return scoreFeatures(WORDING_WEIGHTS, {
     hasLegalForm: hasTag(row, ['legalForm'], span) && !hasTag(row, ['reference', 'tax'], span),
-    hasBusinessType: hasTag(row, ['businessType'], span),
+    hasBusinessType: hasTag(row, ['businessType'], span) && !hasTag(row, ['greeting'], span),
     isAddress: isAddress(name),
     isBoilerplate: isBoilerplate(name),
     isOnlyVocabulary: measureTermCoverage(row, span) > FULL_COVERAGE,
@@ -148,7 +142,7 @@ function scorePosition(
 function createRepetitionScorer(rows: readonly Row[]): (name: Name) => number {
   const skeletons = rows.map(row => getSkeleton(row.text));
   const domains = rows
-    .flatMap(findDomainNames)
+    .flatMap(findDomains)
     .map(({ row, text }) => ({ row, skeleton: getSkeleton(text) }));
   return ({ row, text }) => {
     const skeleton = getSkeleton(text);
@@ -198,7 +192,8 @@ export function extractMerchant(
   const sources: [Source, Name[]][] = [
     ['label', findLabelledNames(rows, ['seller'])],
     ['cell', rows.flatMap(readCellNames)],
-    ['domain', rows.filter(({ words }) => words.length <= 2).flatMap(findDomainNames)],
+    ['brand', findBrands(rows)],
+    ['domain', rows.filter(({ words }) => words.length <= 2).flatMap(findDomains)],
   ];
   const candidates = sources.flatMap(([source, names]) =>
     names.map(name => {
@@ -206,7 +201,7 @@ export function extractMerchant(
         SOURCE_SCORES[source] +
         scorePosition(name, source, document, prices) +
         scoreWording(name) +
-        (source === 'domain' ? 0 : scoreRepetition(name));
+        (source === 'brand' || source === 'domain' ? 0 : scoreRepetition(name));
       return completeName(name, score, rows);
     })
   );

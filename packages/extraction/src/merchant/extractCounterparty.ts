@@ -36,6 +36,7 @@ const CONFIDENCE = { minScore: 3.5, minMargin: 1.5 };
 
 // Banks fill a transfer's memo with the sender's name in capitals.
 const CAPITALIZED_NAME = /^\p{Lu}{2,}(?: \p{Lu}+(?!\p{L}))+/u;
+const PROPER_NAME_AT_END = /(?: \p{Lu}\p{L}*){2,}$/u;
 
 function findMemoNames(rows: readonly Row[]): Name[] {
   return findLabelledNames(rows, ['memo']).flatMap(({ row, span, text }) => {
@@ -47,11 +48,17 @@ function findMemoNames(rows: readonly Row[]): Name[] {
   });
 }
 
-/** Finds `Jon` in `Jon paid you`. */
-function findSubjects(rows: readonly Row[]): Name[] {
-  return rows.flatMap(row =>
-    readName(row, { start: 0, end: findTerm(row, ['received'])?.start ?? 0 })
-  );
+/** Finds `Jon` in `Jon paid you` and in `You sent money to Jon`. */
+function findNamesInSentences(rows: readonly Row[], verbTag: 'sent' | 'received'): Name[] {
+  return rows.flatMap(row => {
+    const verb = findTerm(row, [verbTag]);
+    if (!verb) return [];
+    const objectLength = PROPER_NAME_AT_END.exec(row.text.slice(verb.end))?.[0].length ?? 0;
+    return [
+      ...(verbTag === 'received' ? readName(row, { start: 0, end: verb.start }) : []),
+      ...readName(row, { start: row.text.length - objectLength, end: row.text.length }),
+    ];
+  });
 }
 
 /** Finds who was paid in a payment screenshot, or who paid if it shows income. */
@@ -84,7 +91,8 @@ export function extractCounterparty(
 
   const sources = [
     [SOURCE_SCORES.label, findLabelledNames(rows, [isIncome ? 'payer' : 'payee'])],
-    [SOURCE_SCORES.sentence, isIncome ? [...findMemoNames(rows), ...findSubjects(rows)] : []],
+    [SOURCE_SCORES.sentence, isIncome ? findMemoNames(rows) : []],
+    [SOURCE_SCORES.sentence, findNamesInSentences(rows, isIncome ? 'received' : 'sent')],
     [SOURCE_SCORES.row, rows.flatMap(row => readName(row))],
   ] as const;
   const candidates = sources.flatMap(([sourceScore, names]) =>

@@ -1,0 +1,2 @@
+export * from './extractCounterparty';
+export * from './extractMerchant';
