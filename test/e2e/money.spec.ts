@@ -112,7 +112,9 @@ test('the dashboard rolls over to the new month after a save', async ({ signIn }
   await addFoodExpense(phone.page, '50k');
   await expect(findTotal(phone.page, 'Expenses')).toHaveText('Expenses50,000 ₫');
 
+  await phone.setLifecycle('background');
   await phone.advanceClock(61 * 60_000);
+  await phone.setLifecycle('active');
 
   await expect(findText(phone.page, 'February 2027')).toBeVisible();
 });

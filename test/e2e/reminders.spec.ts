@@ -48,7 +48,9 @@ test("the calendar rolls over at midnight after today's reminder opened it", asy
   await pressReminder(phone, 'Call');
   await expect(phone.page.getByRole('heading', { name: 'Wednesday, March 10' })).toBeVisible();
 
+  await phone.setLifecycle('background');
   await phone.advanceClock(61 * 60_000);
+  await phone.setLifecycle('active');
 
   await expect(phone.page.getByRole('heading', { name: 'Thursday, March 11' })).toBeVisible();
 });

@@ -84,7 +84,7 @@ test('refuses a goal and an interval out of range, then overrides the goal', asy
   await expect(interval).toHaveAccessibleDescription(/between 30 and 240 minutes/);
 
   await goal.fill('3,000');
-  await interval.fill('240');
+  await interval.fill('4h');
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByText('Goal 3,000 ml')).toBeVisible();
 });

@@ -30,6 +30,6 @@ export function useRateRefresh(): void {
       if (isOnline.getValue()) await saveRateTable(store, await api.fetchRates());
     }
     const triggers = [triggerOnForeground(session), triggerOnReconnect(session)];
-    return createBackgroundTask(refreshRates, triggers).start();
+    return createBackgroundTask(refreshRates, triggers).start(session.taskErrors.emit);
   }, [session]);
 }

@@ -62,8 +62,8 @@ export function useBudgetAlerts(): void {
     await sendNotifications(session, messages);
   });
 
-  useEffect(
-    () => createBudgetMonitor(session.store, budgets => announceAlerts(budgets)).start(),
-    [session]
-  );
+  useEffect(() => {
+    const monitor = createBudgetMonitor(session.store, budgets => announceAlerts(budgets));
+    return monitor.start(session.taskErrors.emit);
+  }, [session]);
 }

@@ -3,7 +3,13 @@ import { Button, Sheet, StatusLine } from '@homnay/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormTextField, SelectField, useField, useValidatedForm } from '../../forms';
+import {
+  FormTextField,
+  SelectField,
+  useField,
+  useSubmitHandler,
+  useValidatedForm,
+} from '../../forms';
 import { VOLUME_UNITS } from '../unitInput';
 import { DRINK_ICONS } from './drinkIcons';
 import { createQuantitySchema } from './quantitySchema';
@@ -37,14 +43,16 @@ function DrinkForm({ drink, onClose }: DrinkFormProps): ReactElement {
     VOLUME_UNITS,
     t('hydration.volumeRange', RANGES.volumeMl)
   );
-  const { control, handleSubmit } = useValidatedForm(
-    drinkLogSchema.pick({ drinkType: true }).extend({ volumeMl }),
-    { drinkType: drink?.drinkType ?? 'water', volumeMl: String(drink?.volumeMl ?? '') }
-  );
-  const drinkType = useField(control, 'drinkType');
+  const form = useValidatedForm(drinkLogSchema.pick({ drinkType: true }).extend({ volumeMl }), {
+    drinkType: drink?.drinkType ?? 'water',
+    volumeMl: String(drink?.volumeMl ?? ''),
+  });
+  const drinkType = useField(form.control, 'drinkType');
   const mutation = useSaveDrink();
-  const submitForm = handleSubmit(values =>
-    mutation.mutate({ ...drink, ...values }, { onSuccess: onClose })
+  const submitForm = useSubmitHandler(
+    form,
+    values => mutation.mutate({ ...drink, ...values }, { onSuccess: onClose }),
+    mutation.isPending || mutation.isSuccess
   );
 
   return (
@@ -59,18 +67,14 @@ function DrinkForm({ drink, onClose }: DrinkFormProps): ReactElement {
         }))}
       />
       <FormTextField
-        control={control}
+        control={form.control}
         name="volumeMl"
         label={t('hydration.volumeLabel')}
         suffix={t('hydration.volumeUnit')}
         inputMode="numeric"
       />
       {mutation.isError && <StatusLine tone="danger" message={t('common.errors.saveFailed')} />}
-      <Button
-        label={t('common.save')}
-        loading={mutation.isPending}
-        onPress={() => void submitForm()}
-      />
+      <Button label={t('common.save')} loading={mutation.isPending} onPress={submitForm} />
     </>
   );
 }

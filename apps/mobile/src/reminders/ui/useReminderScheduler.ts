@@ -18,6 +18,6 @@ export function useReminderScheduler(): void {
   useEffect(() => schedulerRef.current?.requestRun(), [t, formatters, status]);
   useEffect(() => {
     schedulerRef.current = createReminderScheduler(session, () => getLocalization());
-    return schedulerRef.current.start();
+    return schedulerRef.current.start(session.taskErrors.emit);
   }, [session]);
 }
