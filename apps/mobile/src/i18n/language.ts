@@ -42,6 +42,8 @@ export function createI18n(language: Language): I18n {
     // React Native renders strings as text, so HTML escaping would only corrupt them.
     interpolation: { escapeValue: false },
   });
+  // `formatDate` capitalizes month names, which only English does inside a sentence.
+  i18n.services.formatter?.add('lowercase', (value: string) => value.toLowerCase());
   return i18n;
 }
 

@@ -1,11 +1,13 @@
-type SingularKey = `${string}_one`;
+type OptionalPluralKey<Key> = Key extends `${infer Stem}_other`
+  ? `${Stem}_${'one' | 'many'}`
+  : never;
 
 /**
- * Requires every key of the English `Source`, so that a missing key fails the type check. Singular
- * forms are optional because Vietnamese has none; a test checks them per language.
+ * Requires every key of the English `Source`, so that a missing key fails the type check. Plural
+ * categories besides `other` vary by language, so they are optional here and checked by a test.
  */
 export type Translation<Source> = {
-  [Key in Exclude<keyof Source, SingularKey>]: Source[Key] extends string
+  [Key in Exclude<keyof Source, OptionalPluralKey<keyof Source>>]: Source[Key] extends string
     ? string
     : Translation<Source[Key]>;
-} & Partial<Record<Extract<keyof Source, SingularKey>, string>>;
+} & Partial<Record<OptionalPluralKey<keyof Source>, string>>;

@@ -122,7 +122,7 @@ export const finance: Translation<typeof source> = {
       'Đặt hạn mức tháng cho một danh mục để được báo khi dùng đến 80% và khi vượt mức.',
     invitation: 'Đặt hạn mức tháng cho một danh mục',
     limit: 'Hạn mức tháng',
-    appliesFrom: 'Áp dụng từ {{month}} cho đến khi bạn thay đổi.',
+    appliesFrom: 'Áp dụng từ {{month, lowercase}} cho đến khi bạn thay đổi.',
     used: 'Đã dùng {{percent}}',
     exceeded: 'Vượt {{amount}}',
     noRate: 'Cần có tỷ giá',

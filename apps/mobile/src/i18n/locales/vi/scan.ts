@@ -81,7 +81,7 @@ export const scan: Translation<typeof source> = {
   dateNotices: {
     missing: 'Không thấy ngày. Đó là ngày nào?',
     uncertain: 'Ngày chưa rõ',
-    old: 'Ngày cũ, tính vào {{month}}',
+    old: 'Ngày cũ, tính vào {{month, lowercase}}',
     future: 'Ngày này chưa đến',
     pastEvent: 'Ngày này đã qua',
   },

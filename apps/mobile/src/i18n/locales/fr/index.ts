@@ -1,0 +1,16 @@
+export { actions } from './actions';
+export { assistant } from './assistant';
+export { billing } from './billing';
+export { calendar } from './calendar';
+export { chat } from './chat';
+export { common } from './common';
+export { finance } from './finance';
+export { home } from './home';
+export { hydration } from './hydration';
+export { lock } from './lock';
+export { onboarding } from './onboarding';
+export { profile } from './profile';
+export { relationship } from './relationship';
+export { reminders } from './reminders';
+export { scan } from './scan';
+export { settings } from './settings';
