@@ -23,6 +23,7 @@ import {
   EVENT_REQUEST,
   FOREIGN_COMMAND,
   FOREIGN_TOPIC,
+  GENERAL_STATEMENT,
   HYPOTHESIS,
   INTENTION,
   MEMORY_REQUEST,
@@ -45,7 +46,7 @@ const NOT_UNDERSTOOD: Interpretation = {
   isCertain: false,
 };
 
-const UNREAL = pattern`${NEGATION}|${HYPOTHESIS}|${THIRD_PARTY_ACTION}`;
+const UNREAL = pattern`${NEGATION}|${HYPOTHESIS}|${GENERAL_STATEMENT}|${THIRD_PARTY_ACTION}`;
 const DECLINED = pattern`(?:dont|do not|never|no need (?:to|for)|stop|đừng|không cần|khỏi|không phải) (?:\w+ ){0,3}$`;
 const DRINK_ENTRY = pattern`${DRINK_VERB}|${DRINK} \+`;
 const CALENDAR_MENTION = pattern`calendar|schedule|lịch|sự kiện`;

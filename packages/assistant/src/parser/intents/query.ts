@@ -74,7 +74,7 @@ function buildQuery(
 export function interpretQuery(clause: Phrase, context: ParserContext): Interpretation | null {
   const pastPeriod = extractPeriod(clause, context, -1);
   const topic = findValue(pastPeriod.rest, QUERY_TOPICS);
-  if (!topic || hasMatch(clause, GENERAL_QUESTION)) return null;
+  if (!topic || hasMatch(pastPeriod.rest, GENERAL_QUESTION)) return null;
 
   const { value: period, rest } =
     topic === 'schedule' ? extractPeriod(clause, context, 1) : pastPeriod;

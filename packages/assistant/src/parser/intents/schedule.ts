@@ -14,13 +14,15 @@ import {
   type Occurrence,
   type Timing,
 } from '../slots';
-import { findMatches, hasMatch, removeMatches, slicePhrase, type Phrase } from '../text';
+import { findMatches, hasMatch, pattern, removeMatches, slicePhrase, type Phrase } from '../text';
 import {
   ADDITION_REQUEST,
   ALARM,
   CALENDAR_WORD,
   DEFAULT_TITLES,
   EVENT_NOUN,
+  NEGATOR,
+  OBJECT_COMMAND,
   PAST_EVENT,
   REMINDER_REQUEST,
   REMINDER_WORD,
@@ -42,6 +44,8 @@ const USUAL_ALARM_TIME = '09:00';
 const MAX_IMPLIED_TITLE_WORD_COUNT = 10;
 /** Words beside the time that an answer may have, as in `5pm works`. */
 const MAX_ANSWER_EXTRA_WORD_COUNT = 2;
+
+const NOT_A_PLAN = pattern`${PAST_EVENT}|${NEGATOR}|${OBJECT_COMMAND}`;
 
 /** In `at 3pm remind me of the call at 5pm`, the time before the request is when it rings. */
 function extractEntryTiming(
@@ -158,7 +162,7 @@ export function interpretImpliedEvent(
   context: ClauseContext
 ): Interpretation | null {
   const isRequested = hasMatch(clause, ADDITION_REQUEST);
-  if ((hasMatch(clause, PAST_EVENT) && !isRequested) || hasMarkedPrice(clause)) return null;
+  if ((hasMatch(clause, NOT_A_PLAN) && !isRequested) || hasMarkedPrice(clause)) return null;
 
   const { title, timing } = extractSlots(clause, 'event', context);
   const [occurrence] = resolveOccurrences(timing, context);

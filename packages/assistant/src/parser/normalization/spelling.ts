@@ -87,6 +87,7 @@ export const SPELLING_RULES: readonly Rule<string>[] = [
   ],
   [pattern`\w+(?![$&])`, (_, word) => CORRECTIONS.get(word) ?? null],
   [pattern`^${EMOJI}(?= )`, (_, emoji) => CORRECTIONS.get(emoji) ?? null],
+  [pattern`(?<=at )half(?= (?!past|an? |price|time))`, () => 'half past'],
   [pattern`w/(?= )`, () => 'with'],
   // Elsewhere, `toi` can also be `tối` (evening).
   [pattern`(?<=(?:nhắc|nhở|giúp|cho|của|gọi|thức|chúng|với) )toi`, () => 'tôi'],

@@ -42,6 +42,7 @@ const BARE_HOUR_RULES = [
   pattern`${BARE_HOUR}(?=${RANGE_JOINER}[\d:]{1,5} ?(?:[ap]m|h)(?![a-z]))`,
   pattern`(?<=(?:(?<!\w)(?:at|by|around|lúc) |@ ?|^(?=[\d.]+$)))${BARE_HOUR}${NO_NOUN_FOLLOWS}`,
   pattern`(?<=(?:alarm|reminder|${DAY_WORD}) (?:for )?)${BARE_HOUR}(?=$|,| (?:to|${DAY_WORD})(?!\w))`,
+  pattern`(?<=^(?:schedule|set|book) .{1,80}(?<!table|dinner|lunch) for )${BARE_HOUR}(?= ${DAY_WORD})`,
   pattern`(?<!\w\w\w\w )${BARE_HOUR}(?= (?:tonight|at night|(?:in the|this|tomorrow) ${ENGLISH_DAY_PERIOD}))`,
   pattern`(?<=(?:from|between) \d[\d: apm]{1,7}${RANGE_JOINER})${BARE_HOUR}${NO_NOUN_FOLLOWS}`,
 ].map((position): Rule<string> => [position, formatBareHour]);

@@ -45,9 +45,11 @@ export const SELF_CORRECTION = anyOf`no wait, wait no, wait, i meant?, sorry, oo
   ý là`;
 
 export const EDIT_REQUEST = pattern`${REQUEST_START}${anyOf`delete, remove, erase, cancel, clear,
-  undo, reschedule, postpone, rename, get rid of, scratch that,
+  undo, reschedule, postpone, rename, get rid of, scratch that, wipe, scrap,
+  (?:take|strike|cross|bỏ|loại|gạch) .*(?:off|from|out of|khỏi) (?:of )?(?:my |the )?(?:calendar|schedule|lịch),
   (?:change|edit|move|fix|correct|make) (?:that|it|the last),
   (?:change|edit|move|push) .*(?:meeting|appointment|event|reminder|alarm|expense|transaction),
+  (?:push|shift|bump|move) (?:my|the|our|\w+s) .* to, (?:chuyển|lùi|dời|đổi) (?:giờ|lịch|cuộc|buổi) .* sang,
   (?:actually|no|sorry|oops|wait)\W+(?:(?:it|that) (?:was|is)|its|make (?:it|that)|i meant|\W?\d\S*$),
   i meant, it should be, xóa, hủy, hoàn tác, dời (?:lịch|cuộc), hoãn, loại bỏ, gỡ,
   (?:sửa|đổi|chỉnh) (?:lại|thành|lịch|giao dịch|khoản), (?:nhầm|lộn)(?: rồi)?,

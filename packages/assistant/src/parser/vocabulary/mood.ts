@@ -21,7 +21,7 @@ const VIETNAMESE_QUESTION = anyOf`bao nhiêu, nhiêu, bao lâu, bao giờ, khi n
 export const QUESTION = anyOf`${ENGLISH_QUESTION}, ${VIETNAMESE_QUESTION}, how (?:much|many)`;
 
 /** A request in the form of a question, such as `can you add...?`. */
-export const POLITE_REQUEST = pattern`${REQUEST_START}${anyOf`log, add, record, track, save, note,
+export const POLITE_REQUEST = pattern`${REQUEST_START}${anyOf`log, add, record, track, save, note, jot, write down, enter,
   put, set, create, make, schedule, book, mark, wake,
   (?:give me )?(?:an? )?(?:reminder|alarm|(?:wake|heads)[ -]up), tell me to, let me know (?:at|to|in),
   notify, alert, remind(?! me (?:what|when|where|how|who|which|if)), ghi, lưu, thêm, đặt, tạo,
@@ -35,14 +35,15 @@ const NEGATED_VERB = anyOf`buy, buying, bought, pay, paying, paid, spend, spent,
   đi, ghi, lưu, thêm, đặt, tạo, nhắc, cần, muốn, phải, bán, chuyển, thanh toán, được, đổ, lấy, họp,
   về`;
 
-const NEGATOR = anyOf`not, never, didnt, dont, doesnt, havent, hasnt, hadnt, wont, wasnt, cant,
+export const NEGATOR = anyOf`not, never, didnt, dont, doesnt, havent, hasnt, hadnt, wont, wasnt, cant,
   couldnt, no need to, forgot to(?! log| add| record), không, (?<!sữa |canh |cà |sửa |nem )chưa,
   chẳng, ${REPORT_START}(?:chả(?! \w+ \d)|đừng|khỏi|k)`;
 
 export const NEGATION = anyOf`${NEGATOR} (?:(?:actually|really|even|yet|been|end up|hề|kịp|hẳn) )?${NEGATED_VERB},
   ^no (?:\w+ )?(?:\w+ )?(?:today|tomorrow|yet|yesterday|on|at),
   (?:spent|bought|paid|drank) nothing, decided (?:not to|against), skipped, (?:for|was) free,
-  cancell?ed, called off, postponed, miễn phí, bị (?:hủy|hoãn), nghỉ (?:họp|học), nhịn`;
+  cancell?ed, called off, is off$, fell through, postponed, declined, fraud(?:ulent)?, unauthori[sz]ed, suspicious, dispute,
+  miễn phí, bị (?:hủy|hoãn), (?:hủy|hoãn) rồi, khỏi đi, nghỉ (?:họp|học), nhịn`;
 
 /** Words before `paid for` that leave the payment the user's own, or the user's income. */
 const NOT_A_PAYER = anyOf`${SPEAKER}, ${COURTESY}, \w*day, tonight, morning, \w+ly, just, already,
@@ -56,26 +57,32 @@ export const THIRD_PARTY_ACTION = pattern`^(?:he|she|they|someone|my (?:friend|b
   |^(?:nó|họ|(?:anh|cô|chị) ấy|bạn ${SPEAKER}) (?:vừa |mới )?(?:mua|tiêu|uống)
   |^(?:bé|(?:con|vợ|chồng|mẹ|bố) ${SPEAKER}) (?:vừa |mới )?uống`;
 
+/** Marks a taste, a habit or a general truth, which happened at no particular time. */
+export const GENERAL_STATEMENT = anyOf`^${SPEAKER} (?:really |rất )?(?:love|hate|like|enjoy|prefer|miss|thích|ghét),
+  ^i drink(?!.*(?:\d| an? )), (?:stopped|quit|gave up|started|keep) \w+ing, ^drinking .* (?:is|helps|makes),
+  (?:good|bad) for (?:you|me|my|your), (?:tốt|hại) cho, có hại, ${REPORT_START}(?:bỏ|ngừng|hay|thích) uống,
+  ^đi (?:uống|ăn) \D* đi$`;
+
 /** Marks what may never happen. */
 export const HYPOTHESIS = anyOf`if, unless, suppose, supposing, imagine, hypothetically, maybe,
   might, perhaps, i may, would(?! like| you), could(?! you| i), should, wish, hope, hoping,
   considering, thinking (?:about|of), thought (?:about|of), tempted, eyeing, saving (?:up|for),
   afford, (?:almost|nearly) (?:bought|spent|paid|got|ordered|drank), plan(?:ning|ned|s)? (?:to|on),
   intend,
-  (?:want|wanted|wants|like|love|looking|trying) to(?! log| add| record| track| save an?| note| enter),
+  (?:want|wanted|wants|like|love|looking|trying) to(?! log| add| record| track| save an?| note| enter| meet),
   wanna(?! log| add), i want(?! to), was (?:going to|gonna), usually, normally, used to, typically,
   nếu, giả sử, giá (?:như|mà), ước(?: gì)?, lỡ như, có lẽ, hình như, hay là, suýt,
   xém (?:mua|tiêu), phân vân, dự (?:định|tính|kiến),
   (?<!gia |cố |quy )định (?:mua|đi|ăn|uống|chi|đặt|bán|trả|đóng|sẽ|là|gửi|đổi),
   (?<!máy )tính (?:mua|đi|ăn|uống|đặt|bán|đổi), đang (?:tính|định|nghĩ|ngắm|cân nhắc),
-  thèm (?:ăn|uống) quá, muốn (?:mua|ăn|uống|đi|có|bán|đổi|tiết kiệm), nên (?:mua|uống|ăn|đi),
+  thèm (?:ăn|uống) quá, (?:muốn|đòi(?= mua)|hứa) (?:mua|ăn|uống|đi|có|bán|đổi|tiết kiệm), nên (?:mua|uống|ăn|đi),
   để dành, kế hoạch mua, thường (?:ăn|uống|đi|mua|tiêu), chắc (?:sẽ|phải|mua|hết|khoảng|tầm|tốn)`;
 
 /** Marks what has not happened yet. It can be scheduled, but not logged. */
 export const INTENTION = anyOf`will(?! you), going to, gonna, about to, must, due, gotta, later,
   soon, (?:need|needs|have|has) to(?! log| add| record| track), i need(?! to),
   next (?:week|month|year), someday, sẽ, sắp, cần (?:mua|trả|đóng|uống|phải|nộp|chi|\d\S*),
-  phải (?:uống|mua), chuẩn bị, (?:lát|tí|chút|xíu) nữa, ^(?:lát|tí|chút) (?:uống|mua|ăn|đi),
+  phải (?:uống|mua), chuẩn bị, (?:lát|tí|chút|xíu) nữa, ^(?:lát|tí|chút) (?:${SPEAKER} )?(?:ra |ghé |về )?(?:uống|mua|ăn|đi),
   ^drink (?:more|less|some), (?:tuần|tháng|năm) (?:sau|tới)(?= (?:\w+ )?(?:mua|đóng|trả|nhận|đi))`;
 
 export const PAST_EVENT = anyOf`was, were, had, went, did, took, ate, got, saw, met, missed, came,
@@ -90,9 +97,11 @@ export const FOREIGN_COMMAND = pattern`${REQUEST_START}${anyOf`play(?! (?:tennis
   calculate, translate, define, spell, roll, flip, tweet, post, email, text, reply, send, transfer,
   move, wire, give, tell, brew, prepare, cook, recommend, suggest, rate, repeat, rewind, set,
   change, snooze, disable, split, divide, multiply, subtract, apply, report, freeze, reserve,
-  request, exchange, bring, sell,
+  request, exchange, bring, sell, use, message, inform, write to, withdraw,
+  deposit .* (?:in)?to, nhắn(?! \S*\d| tiền| lương| được)(?=.* (?:là|rằng) ), báo (?:cả|mọi|với|cho) .* (?:là|rằng),
   (?:make|get|buy|call|book|order|rent|grab) (?:me|us|an?|some|the|my),
-  (?:make|order|book) \d+ \w+, pay (?:.* )?(?:my|off), pay the,
+  (?:make|order|book) \d+ \w+, order \D+ at \d\S*, đặt \D+ giao (?:lúc|đến|tới),
+  pay (?:.* )?(?:my|off), pay the,
   (?:add|put) .*(?:list|playlist|cart), i (?:need|want|would like) an?,
   add \d+ (?:and|to|plus) \d+, bật, tắt (?:đèn|nhạc|tv|tivi|máy|âm), mở,
   phát (?:nhạc|bài|lại|danh|podcast|radio|đài|sách|tập|kênh), chơi (?:bài|nhạc|trò), tìm, tra cứu,
@@ -106,7 +115,8 @@ export const FOREIGN_COMMAND = pattern`${REQUEST_START}${anyOf`play(?! (?:tennis
 /** Subjects whose numbers and times are not the user's records. */
 export const FOREIGN_TOPIC = anyOf`weather, forecast, rain(?:ing|y)?(?! jacket| coat| boots),
   snow(?:ing)?, sunny, temperature, degrees, traffic, news, stocks?, exchange rate, time ?zone,
-  timer, lights, born, square root, some (?:jazz|music), \d+ (?:cộng|trừ|nhân|chia) \d+$, call \d+,
+  timer, lights, born, (?:train|bus|flight|movie|show) ?times, time in \w+, movies playing,
+  see you, happy birthday, phim chiếu, square root, some (?:jazz|music), \d+ (?:cộng|trừ|nhân|chia) \d+$, call \d+,
   volume, songs?, playlist, radio, podcast, channel, episode, recipe, score, opens, closes, ran,
   walked, weighs?, credit limit, times \d+, \d+ (?:plus|minus) \d+, divided,
   (?:in|to|into) (?:dollars|euros|pounds|yen|usd|eur|vnd), thời tiết, dự báo, trời(?! ơi), (?:đóng|mở) cửa(?= lúc), nhiệt độ,

@@ -67,13 +67,14 @@ export const QUERY_TOPICS: Lexicon<QueryTopic> = [
 /** Makes a question one about the world, or a request for advice. */
 export const GENERAL_QUESTION = anyOf`(?<!more (?:water )?)should, recommend(?:ed)?, how (?:do|can|to|does(?! my)),
   tips?, advice, average (?:person|american|salary), people, near(?:by| me),
-  in (?:town|my area|the area|the city), local, current events, world, what is an?, why,
+  in (?:town|my area|the area|the city), local, current events,
+  (?:going on|happening|events) in (?!my|our|the (?:morning|afternoon|evening|next))[a-z]+, world, what is an?, why,
   credit (?:score|limit), vacation days, points, rewards, nên, làm sao, làm thế nào, cách,
   gần (?:đây có|${SPEAKER}|nhà), khu vực, thành phố, địa phương, thế giới`;
 
 /** Words that a query without a question word may have beside its topic and period. */
 export const QUERY_FILLER = anyOf`total, all, current, remaining, left, status, summary, report,
-  overview, upcoming, next, wallet, account, so far, tổng, còn lại, hiện tại, sắp tới, các, ví,
+  overview, upcoming, pending, active, next, wallet, account, so far, tổng, còn lại, hiện tại, sắp tới, các, ví,
   tình hình, trình`;
 
 /** Asks the previous question about another period, as in `and yesterday?`. */

@@ -2,6 +2,7 @@ import type { Language } from '@homnay/contracts';
 
 import { anyOf, pattern } from '../text';
 import {
+  COURTESY,
   FOR_ME,
   LOG_VERB,
   REQUEST_START,
@@ -86,14 +87,18 @@ const ACTIVITY = anyOf`dentist, doctors?, dr, vet, therapy, physio, haircut, mas
 
 export const EVENT_NOUN = pattern`${OCCASION}|${ACTIVITY}`;
 
-export const EVENT_REQUEST = pattern`${REQUEST_START}(?:schedule|pencil in|block (?:off|out)|đánh dấu|mark
+export const EVENT_REQUEST = pattern`${REQUEST_START}(?:schedule|pencil in|block (?:off|out)|keep .{1,40} free|đánh dấu|mark
   |(?:event|calendar|sự kiện|lịch)(?= ?:)
   |(?!i |id |${SPEAKER} |new )${SCHEDULING_VERB} .{0,200}?(?<!\w)(?:${CALENDAR}|${OCCASION})
   |${SCHEDULING_VERB} (?:an? |1 )?(?:\w+ )?${OCCASION})
   |(?:to|on|in|into|vào|lên) (?:my |the |our )?${CALENDAR}`;
 
-export const BOOKING_REQUEST = pattern`${REQUEST_START}(?:set(?: up)?|book|đặt) (?:an? |1 |my )?(?:\w+ )?
+export const BOOKING_REQUEST = pattern`${REQUEST_START}(?:set(?: up)?|book(?: me in for)?|đặt) (?:an? |1 |my )?(?:\w+ )?
   (?!flight|trip|chuyến|bay|movie)${ACTIVITY}`;
+
+/** A command about something that exists, such as `drop the lunch` or `run my vacuum`. */
+export const OBJECT_COMMAND = pattern`${REQUEST_START}(?!(?:${COURTESY}|${EVENT_NOUN}|${SCHEDULING_VERB}
+  |\w+ing|\w*day|tomorrow|tonight|on|at|in|its|got|see|attend|take) )[a-z]+ (?:the|my|our|all|that)(?! \d| \w*day)`;
 
 /** Asks to add something, which is an event if it has a future day or time. */
 export const ADDITION_REQUEST = pattern`${REQUEST_START}(?:add|put|plan|set up|create|arrange|thêm|tạo|sắp xếp)
@@ -107,6 +112,7 @@ const MEMORY_VERB = anyOf`${LOG_VERB}, create, make, keep, store, mark, capture,
 
 export const MEMORY_REQUEST = pattern`${REQUEST_START}(?:${MEMORY_VERB} (?:\S+ ){0,4})?${MEMORY_NOUN}
   |(?:as|to|in|into|vào|làm|thành) (?:an? |our |my |the |1 )?(?:\w+ )?${MEMORY_NOUN}
+  |^hôm (?:nay|qua) (?:là )?kỷ niệm(?=.*${TRAILING_REQUEST})
   |${MEMORY_VERB} (?:this |that |an? |1 )?${MEMORY_NOUN}
   |${REQUEST_START}(?:remember|ghi nhớ)(?= today| (?:this|the) day| .{0,40}(?:we|our|2 đứa|(?:bọn|tụi|chúng) mình) )`;
 
@@ -118,7 +124,7 @@ export const MEMORY_WORD = pattern`${REQUEST_START}(?:${MEMORY_VERB}|remember)(?
 
 /** Turning points of a relationship, which are memories even without a request. */
 export const MILESTONE = anyOf`our 1st (?:date|kiss|trip|home|apartment),
-  we (?:got (?:engaged|married)|moved in together|1st met), (?:he|she|i) proposed, nụ hôn đầu,
+  we (?:celebrated|got (?:engaged|married)|moved in together|1st met), (?:he|she|i) proposed, nụ hôn đầu,
   hẹn hò (?:lần )?đầu, cầu hôn, đính hôn, dọn về ở chung`;
 
 export const MILESTONE_NOUN = anyOf`milestones?, cột mốc, dấu mốc`;
