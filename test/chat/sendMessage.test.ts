@@ -106,6 +106,17 @@ it.each([
   expect(await sendText(question)).toContain(expectedAnswer);
 });
 
+it('says that a total is incomplete when a rate is missing', async () => {
+  await sendText('lunch 45k');
+  await saveProfile(phone.store, {
+    ...buildDefaultProfile('en', phone.getDeviceLocale()),
+    baseCurrency: 'USD',
+  });
+  expect(await sendText('how much did I spend today?')).toContain(
+    phone.t('finance.rate.incompleteTotals')
+  );
+});
+
 it('words a reply differently in each personality', async () => {
   const replies = new Set<string>();
   for (const personality of PERSONALITIES) {

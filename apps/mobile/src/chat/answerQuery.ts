@@ -1,5 +1,12 @@
 import type { CalendarDate, DataQuery } from '@homnay/contracts';
-import { addTotals, getMonthRange, getYearMonth, negateTotal, type DateRange } from '@homnay/core';
+import {
+  addTotals,
+  getMonthRange,
+  getYearMonth,
+  negateTotal,
+  type DateRange,
+  type Total,
+} from '@homnay/core';
 import type { TFunction } from 'i18next';
 
 import { createEventFormatters, listOccurrences } from '../calendar';
@@ -37,6 +44,11 @@ function formatPeriod({ formatDate, formatMonth }: Formatters, { from, to }: Dat
     : `${formatDate(from)} – ${formatDate(to)}`;
 }
 
+function appendRateWarning(t: TFunction, answer: string, totals: readonly Total[]): string {
+  const isIncomplete = totals.some(({ hasMissingRate }) => hasMissingRate);
+  return isIncomplete ? `${answer}\n${t('finance.rate.incompleteTotals')}` : answer;
+}
+
 async function describeTotal(
   { db, t, formatters }: AnswerContext,
   { transactionType, categoryId, ...range }: QueryOf<'transaction_total'>
@@ -45,14 +57,15 @@ async function describeTotal(
   const period = formatPeriod(formatters, range);
   if (categoryId === null) {
     const amount = formatTotal(formatters, total, currency);
-    return t(`chat.answers.${transactionType}`, { period, amount });
+    return appendRateWarning(t, t(`chat.answers.${transactionType}`, { period, amount }), [total]);
   }
   const categoryTotal = addTotals(total.categories.filter(item => item.categoryId === categoryId));
-  return t(`chat.answers.${transactionType}InCategory`, {
+  const answer = t(`chat.answers.${transactionType}InCategory`, {
     period,
     amount: formatTotal(formatters, categoryTotal, currency),
     category: getCategoryName(t, await findRecord(db, 'category', categoryId)),
   });
+  return appendRateWarning(t, answer, [categoryTotal]);
 }
 
 async function describeBudgets(
@@ -60,35 +73,39 @@ async function describeBudgets(
   query: QueryOf<'budget_remaining'>
 ): Promise<string> {
   const categories = await listCategories(db);
-  const lines = (await listBudgetStatuses(db, getYearMonth(today)))
-    .filter(({ categoryId }) => query.categoryId === null || categoryId === query.categoryId)
-    .map(({ categoryId, currency, limitMinor, remaining }) => {
-      const isExceeded = remaining.amountMinor < 0;
-      return t(isExceeded ? 'chat.answers.budgetExceeded' : 'chat.answers.budgetLeft', {
-        category: getCategoryName(
-          t,
-          categories.find(({ id }) => id === categoryId)
-        ),
-        amount: formatTotal(formatters, isExceeded ? negateTotal(remaining) : remaining, currency),
-        limit: formatters.formatMoney(limitMinor, currency),
-      });
+  const budgets = (await listBudgetStatuses(db, getYearMonth(today))).filter(
+    ({ categoryId }) => query.categoryId === null || categoryId === query.categoryId
+  );
+  const lines = budgets.map(({ categoryId, currency, limitMinor, remaining }) => {
+    const isExceeded = remaining.amountMinor < 0;
+    return t(isExceeded ? 'chat.answers.budgetExceeded' : 'chat.answers.budgetLeft', {
+      category: getCategoryName(
+        t,
+        categories.find(({ id }) => id === categoryId)
+      ),
+      amount: formatTotal(formatters, isExceeded ? negateTotal(remaining) : remaining, currency),
+      limit: formatters.formatMoney(limitMinor, currency),
     });
-  return lines.join('\n') || t('chat.answers.noBudget');
+  });
+  const totals = budgets.map(({ remaining }) => remaining);
+  return appendRateWarning(t, lines.join('\n') || t('chat.answers.noBudget'), totals);
 }
 
 async function describeBalances(
   { db, t, formatters }: AnswerContext,
   { walletId }: QueryOf<'wallet_balance'>
 ): Promise<string> {
-  const lines = (await listWalletBalances(db))
-    .filter(({ wallet }) => (walletId === null ? !wallet.archived : wallet.id === walletId))
-    .map(({ wallet, balance }) =>
-      t('chat.answers.labelledValue', {
-        label: wallet.name,
-        value: formatTotal(formatters, balance, wallet.currency),
-      })
-    );
-  return lines.join('\n') || t('chat.answers.noWallet');
+  const balances = (await listWalletBalances(db)).filter(({ wallet }) =>
+    walletId === null ? !wallet.archived : wallet.id === walletId
+  );
+  const lines = balances.map(({ wallet, balance }) =>
+    t('chat.answers.labelledValue', {
+      label: wallet.name,
+      value: formatTotal(formatters, balance, wallet.currency),
+    })
+  );
+  const totals = balances.map(({ balance }) => balance);
+  return appendRateWarning(t, lines.join('\n') || t('chat.answers.noWallet'), totals);
 }
 
 async function describeWaterIntake(

@@ -40,24 +40,24 @@ export async function applyResponse(
 ): Promise<Pick<ChatMessage, 'text' | 'template' | 'actions'>> {
   const { reply, actions, draftUpdate } = turn.response;
   const results: ActionResult[] = [];
-  const notices: string[] = [];
+  const notices = new Set<string>();
 
   for (const action of actions) {
     try {
       results.push(await executeAction(transaction, session, action));
     } catch (error) {
       if (!(error instanceof ConversionError)) throw error;
-      notices.push(session.t('chat.notConverted', { currency: error.currency }));
+      notices.add(session.t('chat.notConverted', { currency: error.currency }));
     }
   }
   if (draftUpdate && turn.scanId !== null) {
     const outcome = await applyDraftUpdate(transaction, session, turn.scanId, draftUpdate);
-    if (outcome !== 'updated') notices.push(session.t(`scan.outcomes.${outcome}`));
+    if (outcome !== 'updated') notices.add(session.t(`scan.outcomes.${outcome}`));
   }
 
   return {
-    text: notices.join('\n') || (await renderReply(transaction.db, session, turn)),
-    template: notices.length === 0 && 'messageKey' in reply ? reply : null,
+    text: [...notices].join('\n') || (await renderReply(transaction.db, session, turn)),
+    template: notices.size === 0 && 'messageKey' in reply ? reply : null,
     actions: results,
   };
 }
