@@ -156,6 +156,30 @@ test('without consent the chat offers only to turn it on', async ({ signIn }) =>
   await expect(getActionCards(page)).toContainText('Water 300 ml');
 });
 
+test('the message field grows with its text, and the chat reads oldest first', async ({
+  signIn,
+}) => {
+  const { page } = await signIn();
+  await openChat(page);
+  const getFieldHeight = async () => (await getMessageField(page).boundingBox())?.height ?? 0;
+  const emptyHeight = await getFieldHeight();
+
+  await getMessageField(page).fill('lunch 45k\ntaxi 80k\ndrank 300 ml water');
+  expect(await getFieldHeight()).toBeGreaterThan(emptyHeight * 1.5);
+  await getMessageField(page).press('Enter');
+
+  await expect(getActionCards(page)).toHaveCount(3);
+  expect(await getFieldHeight()).toBe(emptyHeight);
+  // Playwright derives its own snapshots from the DOM order, so this reads Chromium's tree.
+  const devtools = await page.context().newCDPSession(page);
+  const { nodes } = await devtools.send('Accessibility.getFullAXTree');
+  const readNode = (id?: string): string => {
+    const node = nodes.find(({ nodeId }) => nodeId === id);
+    return [node?.name?.value, ...(node?.childIds ?? []).map(readNode)].join(' ');
+  };
+  expect(readNode(nodes[0]?.nodeId)).toMatch(/lunch 45k.*All set!.*Expense 45,000/s);
+});
+
 test('voice sends once, after a silence or when the button is released', async ({ signIn }) => {
   const { page, dictateText } = await signIn();
   const requests = await openChat(page);

@@ -7,15 +7,21 @@ import { buildChatRequest } from './chatRequest';
 import type { ChatSession } from './chatSession';
 import { removeOutgoingMessage, type OutgoingMessage } from './outgoingMessages';
 
-/** Commits the message, its reply and their effects together. A repeated call writes nothing. */
-export async function sendMessage(session: ChatSession, message: OutgoingMessage): Promise<void> {
+/**
+ * Commits the message, its reply and their effects together, and resolves with the reply's text.
+ * A repeated call writes nothing and resolves with null.
+ */
+export async function sendMessage(
+  session: ChatSession,
+  message: OutgoingMessage
+): Promise<string | null> {
   const { id, text, createdAt, scanId } = message;
   const request = await buildChatRequest(session, message);
   const response = await session.api.sendChatRequest(request);
 
-  await session.store.runTransaction(async transaction => {
+  return session.store.runTransaction(async transaction => {
     const { db, writeRecords } = transaction;
-    if (await findRecord(db, 'chatMessage', id)) return;
+    if (await findRecord(db, 'chatMessage', id)) return null;
     const reply = await applyResponse(transaction, session, { ...request, scanId, response });
     await writeRecords([
       buildUpsert('chatMessage', {
@@ -46,5 +52,6 @@ export async function sendMessage(session: ChatSession, message: OutgoingMessage
     }
     await saveAccount(db, response.account);
     await removeOutgoingMessage(db, id);
+    return reply.text;
   });
 }

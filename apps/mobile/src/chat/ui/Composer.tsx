@@ -50,7 +50,7 @@ export function Composer({ sender, text, onChangeText }: ComposerProps): ReactEl
       {isTooLong(text) && (
         <StatusLine tone="danger" message={t('chat.tooLong', { max: LIMITS.messageLength })} />
       )}
-      <Row gap="xs">
+      <Row gap="xs" align="flex-end">
         <IconButton
           icon={Camera}
           tone="accent"

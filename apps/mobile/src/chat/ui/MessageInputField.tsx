@@ -1,7 +1,11 @@
-import { fontFamilies, radii, sizes, spacing, typeScale, useTheme } from '@homnay/design';
+import { fontFamilies, sizes, spacing, typeScale, useTheme } from '@homnay/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+const MAX_HEIGHT = 132;
+/** A phone's return key starts a line, as in other messengers. A browser's Enter sends. */
+const SUBMIT_BEHAVIOR = Platform.OS === 'web' ? 'submit' : 'newline';
 
 type MessageInputFieldProps = Pick<
   TextInputProps,
@@ -19,8 +23,8 @@ export function MessageInputField(props: MessageInputFieldProps): ReactElement {
       placeholder={t('chat.placeholder')}
       placeholderTextColor={colors.muted}
       cursorColor={colors.accent}
-      enterKeyHint="send"
-      submitBehavior="submit"
+      multiline
+      submitBehavior={SUBMIT_BEHAVIOR}
       maxFontSizeMultiplier={typeScale.bodyLarge.maxScale}
       style={[
         styles.input,
@@ -32,13 +36,17 @@ export function MessageInputField(props: MessageInputFieldProps): ReactElement {
 
 const styles = StyleSheet.create({
   input: {
-    borderRadius: radii.full,
+    borderRadius: sizes.touchTarget / 2,
     borderWidth: 1,
     flex: 1,
     fontFamily: fontFamilies.regular,
     fontSize: typeScale.bodyLarge.fontSize,
+    maxHeight: MAX_HEIGHT,
     minHeight: sizes.touchTarget,
     minWidth: 0,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    // A native field grows with its text by itself.
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
   },
 });

@@ -1,6 +1,6 @@
 import { spacing } from '@homnay/design';
 import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { QueryContent } from '../../components';
 import { ScanEntry } from '../../scan/ui';
@@ -51,8 +51,14 @@ export function Timeline({ sender, emptyState }: TimelineProps): ReactElement {
           <FlatList
             ref={listRef}
             inverted
+            role="log"
             data={entries}
-            renderItem={({ item }) => renderEntry(item)}
+            renderItem={({ item }) => <View id={item.id}>{renderEntry(item)}</View>}
+            // Browsers read the DOM, where an inverted list has its newest entry first.
+            aria-owns={entries
+              .map(({ id }) => id)
+              .reverse()
+              .join(' ')}
             onEndReached={() => {
               if (entries.length === entryCount) setEntryCount(entryCount + PAGE_SIZE);
             }}

@@ -1,6 +1,7 @@
 import { CREDIT_COSTS } from '@homnay/contracts';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import { hasErrorCode } from '../../api';
 import { useSaveMutation } from '../../components';
@@ -32,6 +33,9 @@ export function useMessageSender(): MessageSender {
 
   const delivery = useMutation({
     mutationFn: (message: OutgoingMessage) => sendMessage(session, message),
+    onSuccess: replyText => {
+      if (replyText) AccessibilityInfo.announceForAccessibility(replyText);
+    },
     onError: error => {
       // Both refusals show that the cached account is outdated.
       if (hasErrorCode(error, 'insufficient_credits', 'consent_required')) recordTask.requestRun();
