@@ -1,6 +1,5 @@
 export { CaffeineNotice } from './CaffeineNotice';
 export { DrinkGrid } from './DrinkGrid';
-export { DRINK_ICONS } from './drinkIcons';
 export { DrinkList } from './DrinkList';
 export { DrinkSheet } from './DrinkSheet';
 export { useWaterProgress } from './useWaterProgress';
