@@ -12,13 +12,13 @@ interface SignInTexts {
 export const SIGN_IN_TEXTS: Record<Language, SignInTexts> = {
   en: {
     title: 'Sign in to Homnay',
-    instruction: 'Open this link on the phone where you entered your email address.',
+    instruction: 'Open this link on the phone where you entered your e-mail address.',
     buttonLabel: 'Open Homnay',
     notice: `The link works once and expires after ${SIGN_IN_LINK_MINUTES} minutes. If you didn’t ask for it, you can ignore it.`,
   },
   vi: {
     title: 'Đăng nhập vào Homnay',
-    instruction: 'Hãy mở liên kết này trên điện thoại mà bạn đã nhập địa chỉ email.',
+    instruction: 'Hãy mở liên kết này trên điện thoại mà bạn đã nhập địa chỉ e-mail.',
     buttonLabel: 'Mở Homnay',
     notice: `Liên kết chỉ dùng được một lần và hết hạn sau ${SIGN_IN_LINK_MINUTES} phút. Nếu bạn không yêu cầu, hãy bỏ qua.`,
   },

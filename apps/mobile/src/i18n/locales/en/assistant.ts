@@ -22,7 +22,7 @@ export const assistant = {
   },
   professional: {
     actionsDone: 'This has been recorded.',
-    queryAnswered: 'According to your records:\n{{answer}}',
+    queryAnswered: 'According to your entries:\n{{answer}}',
     imageScanned: 'The image has been read. Please review the result.',
     draftUpdated: 'The draft has been updated.',
     askAmount: 'Please state the amount.',

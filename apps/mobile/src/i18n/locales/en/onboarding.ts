@@ -27,8 +27,8 @@ export const onboarding = {
       'Link expired. It was already used, is too old or is for another address. Send a new one.',
   },
   restore: {
-    title: 'Getting your data',
-    failed: 'Your data could not be fetched',
+    title: 'Loading your data',
+    failed: 'Your data could not be loaded',
   },
   profile: {
     title: 'About you',

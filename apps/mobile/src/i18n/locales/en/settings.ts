@@ -23,12 +23,12 @@ export const settings = {
     synced: 'Everything is synced',
     running: 'Syncing',
     offline: 'Offline. Syncing resumes when you reconnect.',
-    failed: 'The server could not be reached. Homnay keeps trying.',
+    failed: 'Syncing did not work. Homnay keeps trying.',
     pending_one: '{{count, number}} change is only on this phone',
     pending_other: '{{count, number}} changes are only on this phone',
     outdated: 'Update Homnay to see everything from your other phones.',
     now: 'Sync now',
-    rejected: 'The server refused this. It is kept on this phone: edit it, or tap Sync now.',
+    rejected: 'This could not be synced. It is kept on this phone: edit it, or tap Sync now.',
   },
   entities: {
     profile: 'Profile',
@@ -46,7 +46,7 @@ export const settings = {
   },
   export: {
     json: 'Export everything',
-    jsonHint: 'All your records as a JSON file, without photos',
+    jsonHint: 'All your entries as a JSON file, without photos',
     csv: 'Export transactions',
     baseAmount: 'Amount in base currency',
     csvHint: 'A CSV file for spreadsheets',
@@ -64,7 +64,7 @@ export const settings = {
     action: 'Delete account',
     title: 'Delete your account?',
     message:
-      'All your records, photos and credits are deleted from the server and from every phone. This cannot be undone.',
+      'All your entries, photos and credits are deleted from the server and from every phone. This cannot be undone.',
     confirm: 'Delete everything',
   },
   version: 'Homnay {{version}}',

@@ -12,7 +12,7 @@ export const chat: Translation<typeof source> = {
   tooLong: 'El mensaje es demasiado largo. Máximo {{max, number}} caracteres.',
   empty: {
     title: '¿Qué tal tu día?',
-    message: 'Escanea un recibo o cuéntame tus gastos, bebidas y planes. Prueba con esto:',
+    message: 'Escanea un recibo o cuéntame tus gastos, bebidas y planes. Prueba:',
     examples: {
       expense: 'Almuerzo {{amount}}',
       drink: 'He bebido 500 ml de agua',

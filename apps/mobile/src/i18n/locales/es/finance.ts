@@ -32,7 +32,7 @@ export const finance: Translation<typeof source> = {
   },
   rate: {
     title: 'Tipo de cambio',
-    estimatedTitle: 'Cambio estimado',
+    estimatedTitle: 'Cambio aprox.',
     placeholder: 'Indica el cambio',
     countsAs: 'Equivale a {{amount}}',
     modes: { rate: 'Cambio', charged: 'Importe cobrado' },

@@ -24,7 +24,7 @@ export const relationship: Translation<typeof source> = {
     startDate: 'Fecha de inicio',
     futureStartDate: 'La fecha de inicio no puede ser futura',
     notify: 'Recordatorios de aniversario',
-    notifyHint: 'Cada año y cada 100 días, a las {{time}}.',
+    notifyHint: 'A las {{time}}, cada año y cada 100 días.',
     deleteTitle: '¿Eliminar el contador de amor?',
     deleteMessage: 'Tus recuerdos se conservan.',
   },

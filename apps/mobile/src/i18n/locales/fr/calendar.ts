@@ -10,10 +10,10 @@ export const calendar: Translation<typeof source> = {
   dayLabel_other: '{{date}}, {{count, number}} événements',
   repeatRules: {
     none: 'Une seule fois',
-    daily: 'Tous les jours',
-    weekly: 'Toutes les semaines',
-    monthly: 'Tous les mois',
-    yearly: 'Tous les ans',
+    daily: 'Chaque jour',
+    weekly: 'Chaque semaine',
+    monthly: 'Chaque mois',
+    yearly: 'Chaque année',
   },
   reminderOffsets: {
     none: 'Aucun rappel',

@@ -12,7 +12,7 @@ export const chat: Translation<typeof source> = {
   tooLong: 'Ce message est trop long : {{max, number}} caractères au maximum.',
   empty: {
     title: 'Quoi de neuf aujourd’hui ?',
-    message: 'Scannez un reçu, ou parlez-moi de vos dépenses, boissons et projets. Par exemple :',
+    message: 'Scannez un reçu, ou parlez-moi de vos dépenses, boissons et projets. Essayez :',
     examples: {
       expense: 'Déjeuner {{amount}}',
       drink: 'J’ai bu 500 ml d’eau',

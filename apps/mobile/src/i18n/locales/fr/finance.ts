@@ -56,7 +56,7 @@ export const finance: Translation<typeof source> = {
     expense: 'Dépenses',
     net: 'Bilan',
     summary: 'Résumé',
-    allWallets: 'Tous les portefeuilles',
+    allWallets: 'Tous',
     spendingChart: 'Dépenses par catégorie',
     remainingCategories: 'Tout le reste',
     manage: 'Gérer',

@@ -18,7 +18,7 @@ export const hydration: Translation<typeof source> = {
   volumeUnit: 'ml',
   volumeRange: 'Saisissez un nombre entier entre {{min, number}} et {{max, number}} ml',
   progress: 'Progression vers l’objectif du jour',
-  ofGoal: 'sur {{goalMl, number}} ml',
+  ofGoal: '/ {{goalMl, number}} ml',
   remaining: 'Reste à boire',
   goalMet: 'Objectif atteint',
   caffeine: 'Caféine',

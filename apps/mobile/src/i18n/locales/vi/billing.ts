@@ -16,15 +16,15 @@ export const billing: Translation<typeof source> = {
   packBenefits: 'Không bao giờ hết hạn',
   monthlyPrice: '{{price}}/tháng',
   buy: 'Mua {{product}} với giá {{price}}',
-  restore: 'Khôi phục giao dịch mua',
+  restore: 'Khôi phục gói đã mua',
   storeUnavailable:
     'Hiện chưa thể mua trong ứng dụng. Lượt dùng của gói được làm mới vào đầu mỗi tháng.',
   offline: 'Cần có mạng để mua.',
   outcomes: {
     purchased: 'Cảm ơn bạn! Lượt dùng đã sẵn sàng.',
-    restored: 'Đã khôi phục các giao dịch mua',
-    nothingToRestore: 'Không có giao dịch mua nào để khôi phục',
-    failed: 'Giao dịch không thành công và bạn chưa bị trừ tiền. Hãy thử lại.',
-    unverified: 'Chưa xác nhận được giao dịch. Hãy chạm Khôi phục giao dịch mua để thử lại.',
+    restored: 'Đã khôi phục các gói đã mua',
+    nothingToRestore: 'Không có gói đã mua nào để khôi phục',
+    failed: 'Thanh toán không thành công và bạn chưa bị trừ tiền. Hãy thử lại.',
+    unverified: 'Chưa xác nhận được thanh toán. Hãy chạm Khôi phục gói đã mua để thử lại.',
   },
 };

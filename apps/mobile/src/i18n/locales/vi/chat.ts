@@ -47,9 +47,9 @@ export const chat: Translation<typeof source> = {
     noWallet: 'Bạn chưa có ví nào. Bạn có thể thêm trong Thu chi.',
     labelledValue: '{{label}}: {{value}}',
     water: '{{period}}: {{hydrationMl, number}} trên {{goalMl, number}} ml.',
-    noEvents: '{{period}}: không có lịch nào.',
+    noEvents: '{{period}}: không có sự kiện nào.',
     moreEvents_other: 'và {{count, number}} sự kiện khác',
     daysTogether_other: 'Bạn và {{name}} đã bên nhau {{count, number}} ngày.',
-    noLoveCounter: 'Bạn chưa bật đếm ngày yêu. Bạn có thể bắt đầu từ Trang chủ.',
+    noLoveCounter: 'Bạn chưa thiết lập Đếm ngày yêu. Bạn có thể bắt đầu từ Trang chủ.',
   },
 };

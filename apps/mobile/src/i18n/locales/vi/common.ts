@@ -2,7 +2,6 @@ import type { common as source } from '../en/common';
 import type { Translation } from '../translation';
 
 export const common: Translation<typeof source> = {
-  add: 'Thêm',
   back: 'Quay lại',
   cancel: 'Hủy',
   close: 'Đóng',

@@ -2,17 +2,17 @@ import type { finance as source } from '../en/finance';
 import type { Translation } from '../translation';
 
 export const finance: Translation<typeof source> = {
-  unassigned: 'Chưa gán',
+  unassigned: 'Không xác định',
   archived: 'Đã lưu trữ',
   types: { expense: 'Khoản chi', income: 'Khoản thu' },
   fields: {
     type: 'Loại',
     amount: 'Số tiền',
-    currency: 'Tiền tệ',
+    currency: 'Loại tiền',
     wallet: 'Ví',
     category: 'Danh mục',
     date: 'Ngày',
-    merchant: 'Cửa hàng',
+    merchant: 'Nơi bán',
     payer: 'Nhận từ',
     note: 'Ghi chú',
     name: 'Tên',
@@ -24,7 +24,7 @@ export const finance: Translation<typeof source> = {
       empty: 'Hãy nhập số tiền',
       invalid: 'Hãy nhập một số, như 45.000 hoặc 30k',
       ambiguous: 'Số này có hai cách hiểu. Hãy bỏ dấu phân cách hàng nghìn.',
-      tooManyDecimals: 'Quá nhiều số lẻ đối với {{currency}}',
+      tooManyDecimals: 'Quá nhiều chữ số thập phân đối với {{currency}}',
       tooLarge: 'Số tiền quá lớn',
       otherCurrency: 'Số tiền này không phải {{currency}}. Hãy kiểm tra loại tiền.',
       notPositive: 'Hãy nhập số tiền lớn hơn 0',
@@ -46,7 +46,7 @@ export const finance: Translation<typeof source> = {
       tooLarge: 'Số tiền sau quy đổi quá lớn. Hãy kiểm tra số tiền và tỷ giá.',
       invalid: 'Hãy nhập tỷ giá lớn hơn 0',
       ambiguous:
-        'Số này có hai cách hiểu. Hãy bỏ dấu phân cách hàng nghìn, hoặc thêm số 0 sau phần lẻ.',
+        'Số này có hai cách hiểu. Hãy bỏ dấu phân cách hàng nghìn, hoặc thêm số 0 sau phần thập phân.',
       noAmount: 'Hãy nhập số tiền của giao dịch trước',
     },
   },
@@ -60,11 +60,11 @@ export const finance: Translation<typeof source> = {
     remainingCategories: 'Các mục còn lại',
     manage: 'Quản lý',
     emptyTitle: 'Tháng này chưa có giao dịch',
-    emptyMessage: 'Nhấn + để thêm, hoặc gửi ảnh hóa đơn cho trợ lý.',
+    emptyMessage: 'Chạm + để thêm, hoặc quét hóa đơn trong Trợ lý.',
   },
   search: {
     label: 'Tìm giao dịch',
-    placeholder: 'Cửa hàng, ghi chú, hóa đơn',
+    placeholder: 'Nơi bán, ghi chú, hóa đơn',
     close: 'Đóng tìm kiếm',
     promptTitle: 'Tìm trong mọi tháng',
     promptMessage: 'Gõ một từ bất kỳ trong ghi chú hoặc hóa đơn, có dấu hay không dấu đều được.',
@@ -128,7 +128,7 @@ export const finance: Translation<typeof source> = {
     noRate: 'Cần có tỷ giá',
     spentOfLimit: '{{spent}} trên {{limit}}',
     alerts: {
-      nearLimit: 'Ngân sách {{category}}: đã chạm 80%',
+      nearLimit: 'Ngân sách {{category}}: đã dùng 80%',
       overLimit: 'Ngân sách {{category}}: đã vượt 100%',
       body: '{{month}}: bạn đã chi {{spent}} trên hạn mức {{limit}}.',
       view: 'Xem',

@@ -56,7 +56,7 @@ export const hydration: Translation<typeof source> = {
     interval: 'Nhắc sau mỗi',
     intervalUnit: 'phút',
     intervalRange: 'Hãy nhập số nguyên từ {{min}} đến {{max}} phút',
-    quiet: 'Im lặng khi đi ngủ',
+    quiet: 'Không nhắc khi ngủ',
     quietHint: 'Không nhắc từ {{sleepTime}} đến {{wakeTime}}, theo giờ trong hồ sơ của bạn.',
   },
 };

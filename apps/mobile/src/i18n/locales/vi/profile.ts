@@ -10,7 +10,7 @@ export const profile: Translation<typeof source> = {
   activityLevels: { low: 'Ít', medium: 'Vừa', high: 'Nhiều' },
   wakeTime: 'Giờ thức dậy',
   sleepTime: 'Giờ đi ngủ',
-  baseCurrency: 'Tiền tệ chính',
+  baseCurrency: 'Loại tiền chính',
   consents: {
     ai: {
       title: 'Xử lý bằng AI',

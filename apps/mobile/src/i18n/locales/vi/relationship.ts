@@ -8,7 +8,7 @@ export const relationship: Translation<typeof source> = {
   dayNumber: 'Ngày thứ {{dayCount, number}}',
   since: 'Bên nhau từ {{date}}',
   anniversaryToday: 'Hôm nay là ngày kỷ niệm',
-  anniversaryIn_other: 'Còn {{count}} ngày đến kỷ niệm',
+  anniversaryIn_other: 'Còn {{count}} ngày đến ngày kỷ niệm',
   empty: {
     title: 'Đếm những ngày bên nhau',
     message: 'Thêm tên người ấy và ngày hai bạn bắt đầu.',

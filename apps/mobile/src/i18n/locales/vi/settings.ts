@@ -26,11 +26,12 @@ export const settings: Translation<typeof source> = {
     synced: 'Mọi thứ đã được đồng bộ',
     running: 'Đang đồng bộ',
     offline: 'Không có mạng. Sẽ đồng bộ tiếp khi có kết nối.',
-    failed: 'Chưa kết nối được với máy chủ. Homnay sẽ tự thử lại.',
+    failed: 'Chưa đồng bộ được. Homnay sẽ tự thử lại.',
     pending_other: '{{count, number}} thay đổi mới chỉ có trên máy này',
     outdated: 'Hãy cập nhật Homnay để xem đủ dữ liệu từ các máy khác.',
     now: 'Đồng bộ ngay',
-    rejected: 'Máy chủ từ chối mục này. Mục vẫn còn trên máy: hãy sửa lại hoặc chạm Đồng bộ ngay.',
+    rejected:
+      'Mục này không đồng bộ được nhưng vẫn còn trên máy: hãy sửa lại hoặc chạm Đồng bộ ngay.',
   },
   entities: {
     profile: 'Hồ sơ',
@@ -48,7 +49,7 @@ export const settings: Translation<typeof source> = {
   },
   export: {
     json: 'Xuất toàn bộ dữ liệu',
-    jsonHint: 'Mọi bản ghi trong một tệp JSON, không kèm ảnh',
+    jsonHint: 'Mọi dữ liệu trong một tệp JSON, không kèm ảnh',
     csv: 'Xuất giao dịch',
     baseAmount: 'Số tiền quy đổi',
     csvHint: 'Tệp CSV để mở bằng bảng tính',
@@ -65,7 +66,7 @@ export const settings: Translation<typeof source> = {
     action: 'Xóa tài khoản',
     title: 'Xóa tài khoản của bạn?',
     message:
-      'Mọi bản ghi, ảnh và lượt dùng sẽ bị xóa khỏi máy chủ và mọi điện thoại. Không thể hoàn tác.',
+      'Mọi dữ liệu, ảnh và lượt dùng sẽ bị xóa khỏi máy chủ và mọi điện thoại. Không thể hoàn tác.',
     confirm: 'Xóa tất cả',
   },
   version: 'Homnay {{version}}',
