@@ -4,20 +4,25 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   GestureDetector,
   GestureHandlerRootView,
+  useCompetingGestures,
   usePinchGesture,
   useSimultaneousGestures,
+  useTapGesture,
 } from 'react-native-gesture-handler';
 import { IconButton, Row } from '../primitives';
-import { radii, spacing } from '../tokens';
+import { radii, sizes, spacing } from '../tokens';
 import { useTheme } from '../useTheme';
 import { useDragGesture } from './useDragGesture';
 import {
   constrainTransform,
   fitContent,
   focusRegion,
-  MAX_SCALE,
+  getMaxScale,
   MIN_SCALE,
   scaleTransform,
+  toContentTap,
+  type ContentTap,
+  type Point,
   type Region,
   type Size,
   type Transform,
@@ -25,6 +30,7 @@ import {
 
 const BUTTON_ZOOM_FACTOR = 2;
 const FOCUS_MARGIN = spacing.xl;
+const MAX_TAP_DISTANCE = 10;
 const IDENTITY_TRANSFORM: Transform = { scale: MIN_SCALE, x: 0, y: 0 };
 
 interface ZoomableViewProps {
@@ -38,6 +44,8 @@ interface ZoomableViewProps {
   style: StyleProp<ViewStyle>;
   /** Laid out in the content's box, so percentage positions follow the zoom. */
   children: ReactNode;
+  /** Receives the area under the finger, for content with targets that are smaller than it. */
+  onTap?: (tap: ContentTap) => void;
 }
 
 export function ZoomableView({
@@ -47,14 +55,16 @@ export function ZoomableView({
   zoomOutLabel,
   style,
   children,
+  onTap,
 }: ZoomableViewProps): ReactElement {
   const { colors } = useTheme();
   const [viewport, setViewport] = useState<Size>({ width: 0, height: 0 });
   const [userZoom, setUserZoom] = useState<{ focusKey: string; transform: Transform }>();
   const content = aspectRatio ? fitContent(viewport, aspectRatio) : viewport;
+  const maxScale = getMaxScale(content, viewport);
   const focusKey = JSON.stringify(focus ?? null);
   const baseTransform = focus
-    ? focusRegion(focus, content, viewport.width - 2 * FOCUS_MARGIN)
+    ? focusRegion(focus, content, viewport.width - 2 * FOCUS_MARGIN, maxScale)
     : IDENTITY_TRANSFORM;
   const { scale, x, y } = resolveTransform(userZoom);
 
@@ -68,12 +78,16 @@ export function ZoomableView({
   }
 
   function zoomContent(factor: number, focalPoint = { x: 0, y: 0 }): void {
-    updateTransform(current => scaleTransform(current, factor, focalPoint));
+    updateTransform(current => scaleTransform(current, factor, focalPoint, maxScale));
+  }
+
+  function getCenterOffset(viewportX: number, viewportY: number): Point {
+    return { x: viewportX - viewport.width / 2, y: viewportY - viewport.height / 2 };
   }
 
   const pinchGesture = usePinchGesture({
     onUpdate: ({ scaleChange, focalX, focalY }) => {
-      zoomContent(scaleChange, { x: focalX - viewport.width / 2, y: focalY - viewport.height / 2 });
+      zoomContent(scaleChange, getCenterOffset(focalX, focalY));
     },
   });
   const [dragGesture, viewRef] = useDragGesture({
@@ -84,7 +98,17 @@ export function ZoomableView({
       updateTransform(current => ({ ...current, x: current.x + changeX, y: current.y + changeY }));
     },
   });
-  const gesture = useSimultaneousGestures(pinchGesture, dragGesture);
+  const tapGesture = useTapGesture({
+    maxDistance: MAX_TAP_DISTANCE,
+    onActivate: event => {
+      const point = getCenterOffset(event.x, event.y);
+      onTap?.(toContentTap(point, sizes.touchTarget / 2, { scale, x, y }, content));
+    },
+  });
+  const gesture = useCompetingGestures(
+    useSimultaneousGestures(pinchGesture, dragGesture),
+    tapGesture
+  );
   // Laying the content out at the base scale keeps its images and borders sharp there.
   const contentStyle = {
     height: content.height * baseTransform.scale,
@@ -111,7 +135,7 @@ export function ZoomableView({
           tone="text"
           icon={ZoomIn}
           label={zoomInLabel}
-          disabled={scale >= MAX_SCALE}
+          disabled={scale >= maxScale}
           onPress={() => zoomContent(BUTTON_ZOOM_FACTOR)}
         />
         <IconButton

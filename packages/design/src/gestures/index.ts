@@ -1,2 +1,3 @@
 export { SwipeableRow } from './SwipeableRow';
 export { ZoomableView } from './ZoomableView';
+export type { ContentTap } from './zoomGeometry';

@@ -1,7 +1,8 @@
 import { clamp } from '../clamp';
 
 export const MIN_SCALE = 1;
-export const MAX_SCALE = 8;
+/** The widest that content can be zoomed, in viewport widths. */
+const MAX_WIDTH_FACTOR = 8;
 
 export interface Size {
   width: number;
@@ -9,7 +10,7 @@ export interface Size {
 }
 
 /** An offset from the centre of the viewport. */
-interface Point {
+export interface Point {
   x: number;
   y: number;
 }
@@ -24,15 +25,32 @@ export interface Region extends Size {
   top: number;
 }
 
+/** `left` and `top` are fractions of the content, and `radius` is a fraction of its width. */
+export interface ContentTap {
+  left: number;
+  top: number;
+  radius: number;
+}
+
 /** Returns the largest size with `aspectRatio` that fits inside `viewport`. */
 export function fitContent(viewport: Size, aspectRatio: number): Size {
   const width = Math.min(viewport.width, viewport.height * aspectRatio);
   return { width, height: width / aspectRatio };
 }
 
+/** Narrow content, such as a long receipt, needs a larger scale to be legible. */
+export function getMaxScale(content: Size, viewport: Size): number {
+  return content.width > 0 ? (MAX_WIDTH_FACTOR * viewport.width) / content.width : MIN_SCALE;
+}
+
 /** Multiplies the scale by `factor` while the content under `focalPoint` stays fixed. */
-export function scaleTransform(transform: Transform, factor: number, focalPoint: Point): Transform {
-  const scale = clamp(transform.scale * factor, MIN_SCALE, MAX_SCALE);
+export function scaleTransform(
+  transform: Transform,
+  factor: number,
+  focalPoint: Point,
+  maxScale: number
+): Transform {
+  const scale = clamp(transform.scale * factor, MIN_SCALE, maxScale);
   const appliedFactor = scale / transform.scale;
   return {
     scale,
@@ -53,11 +71,29 @@ export function constrainTransform(
 }
 
 /** Centres `region` at the scale that makes it `targetWidth` wide. */
-export function focusRegion(region: Region, content: Size, targetWidth: number): Transform {
-  const scale = clamp(targetWidth / (region.width * content.width), MIN_SCALE, MAX_SCALE);
+export function focusRegion(
+  region: Region,
+  content: Size,
+  targetWidth: number,
+  maxScale: number
+): Transform {
+  const scale = clamp(targetWidth / (region.width * content.width), MIN_SCALE, maxScale);
   return {
     scale,
     x: (0.5 - region.left - region.width / 2) * content.width * scale,
     y: (0.5 - region.top - region.height / 2) * content.height * scale,
+  };
+}
+
+export function toContentTap(
+  point: Point,
+  radius: number,
+  { scale, x, y }: Transform,
+  content: Size
+): ContentTap {
+  return {
+    left: 0.5 + (point.x - x) / (content.width * scale),
+    top: 0.5 + (point.y - y) / (content.height * scale),
+    radius: radius / (content.width * scale),
   };
 }
