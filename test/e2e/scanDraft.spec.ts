@@ -32,9 +32,9 @@ test.describe('draft card', { tag: '@scan' }, () => {
     await expect(getDrafts(page)).toContainText('it counts in October 2026');
     await getButton(page, 'Confirm').dblclick({ delay: 60 });
     await expect(getSavedEntries(page)).toContainText('Expense 145,000');
-    await getButton(page, 'Undo').click();
+    await getButton(page, 'Undo').dblclick({ delay: 60 });
     await getButton(page, 'Discard').click();
-    await getButton(page, 'Restore').click();
+    await getButton(page, 'Restore').dblclick({ delay: 60 });
     await expect(getDrafts(page)).toBeVisible();
 
     await page.reload();
@@ -86,6 +86,18 @@ test.describe('draft card', { tag: '@scan' }, () => {
     await expect
       .poll(() => backend.pullRecords(phone.email, 'transaction'))
       .toMatchObject([{ amountMinor: 4814, currency: 'USD', rateToBase: '25000' }]);
+  });
+
+  test('changes the type and the currency from the amount', async ({ signIn }) => {
+    const phone = await signIn({ profile: { baseCurrency: 'CAD' } });
+    const { page } = phone;
+    await scanPhotos(phone, await renderSample('cafeEur'));
+    await getButton(page, 'Expense, €15.30').click();
+    await page.getByRole('textbox', { name: 'Amount' }).fill('16');
+    await page.getByRole('tab', { name: 'Income' }).click();
+    await getButton(page, 'CAD').click();
+    await getButton(page, 'Done').click();
+    await expect(getButton(page, 'Income, CA$16.00')).toBeVisible();
   });
 
   test('marks an ambiguous date, and saves the total when the items differ from it', async ({
@@ -178,6 +190,7 @@ test.describe('draft card', { tag: '@scan' }, () => {
     ] as const) {
       await sendMessage(page, message);
       await expect(getDrafts(page)).toContainText(expectedText);
+      await expect(getDrafts(page)).toBeInViewport({ ratio: 1 });
     }
     await sendMessage(page, 'yes, save it');
     await expect

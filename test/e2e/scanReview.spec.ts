@@ -1,6 +1,7 @@
+import { CHAT_TIMEOUTS_MS } from '@homnay/contracts';
 import sharp from 'sharp';
 
-import { renderSample } from '../../dev/samples';
+import { renderReceipt, renderSample } from '../../dev/samples';
 import { expect, test } from './support';
 import { getButton, getDrafts, getSavedEntries, scanPhotos } from './support/scan';
 
@@ -53,6 +54,48 @@ test.describe('review', { tag: '@scan' }, () => {
 
     await getButton(page, 'Confirm').click();
     await expect(getSavedEntries(page)).toContainText(/\$38\.00.*418 ?Juniper/);
+  });
+
+  test('zooms a long receipt, takes the amount nearest to a tap, and keeps one item', async ({
+    signIn,
+  }) => {
+    const phone = await signIn({ profile: { baseCurrency: 'USD' } });
+    const { page } = phone;
+    const receipt = await renderReceipt(
+      [
+        'Corner Shop',
+        ...Array(120).fill(['Apple', '1.00']),
+        ['Bread', '5.00'],
+        ['Milk', '3.00'],
+        ['TOTAL', '128.00'],
+      ],
+      { rotationDegrees: 0 }
+    );
+    await scanPhotos(phone, receipt);
+    await getButton(page, 'Review').click({ timeout: CHAT_TIMEOUTS_MS.client });
+    await expect(getButton(page, 'Zoom in')).toBeEnabled();
+
+    const {
+      x = NaN,
+      y = NaN,
+      height = NaN,
+    } = (await getButton(page, 'Use $5.00').boundingBox()) ?? {};
+    await page.mouse.click(x - 15, y + height / 2);
+    await expect(getButton(page, /^Total/)).toContainText('$5.00');
+    await getButton(page, 'Use $128.00').click();
+
+    // A drag that starts on an amount only pans.
+    await page.mouse.move(x + 5, y + height / 2);
+    await page.mouse.down();
+    await page.mouse.move(x + 5, y + 60, { steps: 5 });
+    await page.mouse.up();
+    await expect(getButton(page, /^Total/)).toContainText('$128.00');
+
+    await getButton(page, 'Split').click();
+    for (const name of ['Select all', 'Milk']) await page.getByRole('checkbox', { name }).click();
+    await getButton(page, 'Not mine').dblclick({ delay: 60 });
+    await getButton(page, 'Confirm').click();
+    await expect(getSavedEntries(page)).toContainText('Expense $3.00');
   });
 
   test('splits a receipt exactly, and reverts every part with one Undo', async ({

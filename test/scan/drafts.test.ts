@@ -1,6 +1,7 @@
 import type { EventDraft } from '@homnay/contracts';
 import { beforeEach, describe, expect, it } from 'vitest';
 
+import { listTimeline } from '../../apps/mobile/src/chat/timeline';
 import { buildUpsert, selectRecords, type ScanEdits } from '../../apps/mobile/src/database';
 import { findOpenDraft } from '../../apps/mobile/src/scan';
 import { attachToDuplicate, undoSave } from '../../apps/mobile/src/scan/saveDraft';
@@ -9,21 +10,11 @@ import { buildTestTransaction, buildTestWallet } from '../support/records';
 import { buildTestField, buildTestReading } from '../support/scan';
 import { buildTestPhoto, createScanPhone } from './scanPhone';
 
-const SPLIT_EDITS: ScanEdits = {
-  itemList: {
-    currency: 'VND',
-    items: [
-      { name: 'Phở', quantity: null, amountMinor: 60_000, categoryId: null, isExcluded: false },
-      {
-        name: 'Trà',
-        quantity: null,
-        amountMinor: 27_000,
-        categoryId: 'expense:gift',
-        isExcluded: false,
-      },
-    ],
-  },
-};
+const SPLIT_ITEMS = [
+  { name: 'Phở', amountMinor: 60_000, categoryId: null },
+  { name: 'Trà', amountMinor: 27_000, categoryId: 'expense:gift' },
+].map(item => ({ ...item, quantity: null, isExcluded: false }));
+const SPLIT_EDITS: ScanEdits = { itemList: { currency: 'VND', items: SPLIT_ITEMS } };
 
 let phone: Awaited<ReturnType<typeof createScanPhone>>;
 beforeEach(async () => {
@@ -139,6 +130,42 @@ describe('duplicates', () => {
     ).toBe('saved');
   });
 
+  it('counts a split with excluded items as its printed total', async () => {
+    const scanId = await phone.addDraft();
+    const items = SPLIT_ITEMS.map(item => ({ ...item, isExcluded: item.name === 'Trà' }));
+    await phone.editDraft(scanId, { itemList: { currency: 'VND', items } });
+    await phone.confirmDraft(scanId);
+    expect(await phone.confirmDraft(await phone.addDraft())).toBe('duplicate');
+  });
+
+  it('prefers an expense to an income of the same amount', async () => {
+    await addTypedTransaction({ id: 'a-refund', amountMinor: 87_000, type: 'income' });
+    await addTypedTransaction({ id: 'b-lunch', amountMinor: 87_000 });
+    expect(await phone.readDraft(await phone.addDraft())).toMatchObject({
+      duplicate: { id: 'b-lunch' },
+    });
+  });
+
+  it.each([
+    [null, 'PHỞ HÒA'],
+    ['Quán Hòa', 'Quán Hòa'],
+  ])(
+    'attaches to the merchant %s, and restores earlier text on Undo',
+    async (merchant, expectedMerchant) => {
+      const storedFields = {
+        amountMinor: 87_000,
+        merchant,
+        receiptText: 'Text of a removed photo',
+      };
+      await addTypedTransaction(storedFields);
+      const scanId = await phone.addDraft();
+      await phone.runCommand(scanId, attachToDuplicate);
+      expect(await phone.listTransactions()).toMatchObject([{ merchant: expectedMerchant }]);
+      await Promise.all([phone.runCommand(scanId, undoSave), phone.runCommand(scanId, undoSave)]);
+      expect(await phone.listTransactions()).toEqual([buildTestTransaction(storedFields)]);
+    }
+  );
+
   it('attaches a receipt without changing a typed value, and detaches it on Undo', async () => {
     const typedFields = { amountMinor: 50_000, categoryId: 'expense:gift', note: 'For Minh' };
     await addTypedTransaction(typedFields);
@@ -227,6 +254,14 @@ describe('corrections by message', () => {
       await phone.applyUpdate(scanId, { edits: { amountMinor: 54_000 }, command: 'confirm' })
     ).toBe('duplicate');
     expect(await phone.applyUpdate(scanId, { edits: {}, command: 'confirm' })).toBe('saved');
+  });
+
+  it('moves the draft to the end of the chat, which an edit on the card does not', async () => {
+    const [firstId, secondId] = [await phone.addDraft(), await phone.addDraft()];
+    await phone.editDraft(firstId, { note: 'Lunch' });
+    expect(await listTimeline(phone.store.db, 1)).toMatchObject([{ id: secondId }]);
+    await phone.applyUpdate(firstId, { edits: { amountMinor: 54_000 }, command: null });
+    expect(await listTimeline(phone.store.db, 1)).toMatchObject([{ id: firstId }]);
   });
 
   it('restores a discarded draft', async () => {

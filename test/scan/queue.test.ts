@@ -7,8 +7,9 @@ import {
 import { expect, it, vi } from 'vitest';
 
 import { readAccount } from '../../apps/mobile/src/profile';
+import { enqueueScans } from '../../apps/mobile/src/scan/batches';
 import { processNextScan } from '../../apps/mobile/src/scan/queue';
-import { cancelScan, enqueueScans, retryScan } from '../../apps/mobile/src/scan/scans';
+import { cancelScan, retryScan } from '../../apps/mobile/src/scan/scans';
 import { buildTestReading } from '../support/scan';
 import { buildTestPhoto, createScanPhone, TEST_ACCOUNT } from './scanPhone';
 
@@ -36,13 +37,18 @@ async function createQueue() {
     async () => buildScanResponse()
   );
   const phone = await createScanPhone({
-    fetch: (_url, init) =>
-      respond(
-        JSON.parse((init?.body as FormData).get('request') as string),
-        init?.signal as AbortSignal
-      ),
+    fetch: async (_url, init) =>
+      init?.body instanceof FormData
+        ? respond(JSON.parse(init.body.get('request') as string), init.signal as AbortSignal)
+        : buildErrorResponse('upstream_failed'),
   });
-  return { ...phone, respond, processScan: () => processNextScan(phone.session) };
+  const stopController = new AbortController();
+  return {
+    ...phone,
+    respond,
+    stopQueue: () => stopController.abort(),
+    processScan: () => processNextScan(phone.session, stopController.signal),
+  };
 }
 
 it('sends nothing offline, without consent or below 2 credits, and keeps the photo queued', async () => {
@@ -112,6 +118,57 @@ it('aborts the request of a cancelled scan', async () => {
   });
 });
 
+it('aborts the request when the queue stops, and keeps the photo queued', async () => {
+  const queue = await createQueue();
+  const scanId = await queue.enqueuePhoto();
+  queue.respond.mockImplementationOnce(async (_request, signal) => {
+    queue.stopQueue();
+    signal.throwIfAborted();
+    return buildScanResponse();
+  });
+  await queue.processScan();
+  expect(await queue.findScan(scanId)).toMatchObject({ status: 'queued' });
+});
+
+it('fetches a lost reply that used the last credits, ahead of a photo that needs more', async () => {
+  const queue = await createQueue();
+  const [chargedId, unsentId] = [await queue.enqueuePhoto(), await queue.enqueuePhoto()];
+  queue.respond.mockRejectedValueOnce(new TypeError('Network request failed'));
+  await queue.processScan();
+  await queue.setAccount({ credits: 0 });
+  await queue.runCommand(chargedId, retryScan);
+  await queue.processScan();
+  expect(await queue.findScan(chargedId)).toMatchObject({ status: 'scanned' });
+  expect(await queue.findScan(unsentId)).toMatchObject({ status: 'queued' });
+});
+
+it.each([
+  [0, 'queued'],
+  [10, 'failed'],
+])(
+  'does not resend after a 402 and a failed pull, with %d cached credits',
+  async (credits, expectedStatus) => {
+    const queue = await createQueue();
+    const scanId = await queue.enqueuePhoto();
+    queue.respond.mockImplementation(async () => {
+      await queue.setAccount({ credits });
+      return buildErrorResponse('insufficient_credits');
+    });
+    await expect(queue.processScan()).rejects.toMatchObject({ code: 'upstream_failed' });
+    await queue.processScan();
+    expect(queue.respond).toHaveBeenCalledOnce();
+    expect(await queue.findScan(scanId)).toMatchObject({ status: expectedStatus });
+  }
+);
+
+it('fails an oversized photo without sending it', async () => {
+  const queue = await createQueue();
+  const scanId = await queue.enqueuePhoto('', { ...buildTestPhoto(), isOversized: true });
+  await queue.processScan();
+  expect(queue.respond).not.toHaveBeenCalled();
+  expect(await queue.findScan(scanId)).toMatchObject({ failure: { reason: 'tooLarge' } });
+});
+
 it('reads a caption as of the day of the photo, and ignores its command', async () => {
   const queue = await createQueue();
   const scanId = await queue.enqueuePhoto('50k yesterday, save it');
@@ -129,13 +186,20 @@ it('carries typed values over to a retake', async () => {
   const queue = await createQueue();
   const scanId = await queue.addDraft();
   await queue.editDraft(scanId, { total: { amountMinor: 50_000, currency: 'VND' } });
-  const replacedScan = (await queue.findScan(scanId)) ?? undefined;
   const [retakeId = ''] = await enqueueScans(queue.session, {
     photos: [buildTestPhoto()],
     caption: '',
-    replacedScan,
+    replacedScanId: scanId,
   });
   await queue.processScan();
   expect(await queue.findScan(scanId)).toMatchObject({ status: 'discarded' });
   expect(await queue.readDraft(retakeId)).toMatchObject({ total: { value: 50_000 } });
+});
+
+it('keeps a draft that was saved while its retake was being taken', async () => {
+  const queue = await createQueue();
+  const replacedScanId = await queue.addDraft();
+  await queue.confirmDraft(replacedScanId);
+  await enqueueScans(queue.session, { photos: [buildTestPhoto()], caption: '', replacedScanId });
+  expect(await queue.findScan(replacedScanId)).toMatchObject({ status: 'saved' });
 });

@@ -14,11 +14,11 @@ import { createI18n } from '../../apps/mobile/src/i18n';
 import type { Services } from '../../apps/mobile/src/native';
 import { saveAccount } from '../../apps/mobile/src/profile';
 import { applyDraftUpdate } from '../../apps/mobile/src/scan';
+import { enqueueScans } from '../../apps/mobile/src/scan/batches';
 import { readDraft } from '../../apps/mobile/src/scan/readDraft';
 import { confirmDraft } from '../../apps/mobile/src/scan/saveDraft';
 import {
   editScan,
-  enqueueScans,
   findScan,
   runScanCommand,
   updateScan,
@@ -41,6 +41,7 @@ export function buildTestPhoto(content: string = randomUUID()) {
   return {
     mediaUrl: buildMediaUrl(randomUUID()),
     sha256: createHash('sha256').update(content).digest('hex'),
+    isOversized: false,
   };
 }
 

@@ -40,12 +40,11 @@ async function pickPhoto(bytes: Buffer) {
   const directory = await mkdtemp(path.join(tmpdir(), 'homnay-picker-'));
   const uri = path.join(directory, 'photo.jpg');
   await writeFile(uri, bytes);
-  const photo = await importPhoto(phone, { uri }).finally(() => rm(directory, { recursive: true }));
-  return photo.mediaUrl;
+  return importPhoto(phone, { uri }).finally(() => rm(directory, { recursive: true }));
 }
 
 async function attachPhoto(bytes: Buffer) {
-  const receiptUrl = await pickPhoto(bytes);
+  const { mediaUrl: receiptUrl } = await pickPhoto(bytes);
   const transaction = buildTestTransaction({ id: phone.generateId(), receiptUrl });
   await phone.store.writeRecords([buildUpsert('transaction', transaction)]);
   return receiptUrl;
@@ -69,7 +68,7 @@ it('uploads a photo once after it was attached offline and the app restarted', a
 });
 
 it('never uploads a photo that no record shows, and deletes it at launch', async () => {
-  const unusedUrl = await pickPhoto(image);
+  const { mediaUrl: unusedUrl } = await pickPhoto(image);
   const attachedUrl = await attachPhoto(image);
 
   await uploadPendingPhotos(phone);
@@ -83,7 +82,7 @@ it('keeps a photo that is imported during the clean-up', async () => {
   const { listMediaIds } = phone.photoStore;
   let importedUrl = '';
   phone.photoStore.listMediaIds = () =>
-    listMediaIds().finally(async () => (importedUrl = await pickPhoto(image)));
+    listMediaIds().finally(async () => (importedUrl = (await pickPhoto(image)).mediaUrl));
 
   await deleteUnusedPhotos(phone);
 
@@ -91,7 +90,7 @@ it('keeps a photo that is imported during the clean-up', async () => {
 });
 
 it('serves a photo whose record is undone during the upload and then saved again', async () => {
-  const receiptUrl = await pickPhoto(image);
+  const { mediaUrl: receiptUrl } = await pickPhoto(image);
   const saveTransaction = (id: string) =>
     phone.store.writeRecords([
       buildUpsert('transaction', buildTestTransaction({ id, receiptUrl })),
@@ -122,9 +121,9 @@ it('reports a file that the server refuses and uploads the others', async () => 
   });
 });
 
-it('refuses a photo above the size limit and stores nothing', async () => {
-  await expect(pickPhoto(Buffer.alloc(LIMITS.imageBytes + 1))).rejects.toMatchObject({
-    code: 'image_too_large',
-  });
-  expect(await phone.photoStore.listMediaIds()).toEqual([]);
+it.each([
+  [LIMITS.imageBytes, false],
+  [LIMITS.imageBytes + 1, true],
+])('imports a photo of %d bytes with isOversized %s', async (sizeBytes, isOversized) => {
+  expect(await pickPhoto(Buffer.alloc(sizeBytes))).toMatchObject({ isOversized });
 });

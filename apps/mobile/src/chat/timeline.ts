@@ -20,8 +20,8 @@ export async function listTimeline(
   const outgoingMessages = await db.selectFrom('outgoingMessage').selectAll().execute();
   const scans = await db
     .selectFrom('scan')
-    .select(['id', 'createdAt'])
-    .orderBy('createdAt', 'desc')
+    .select(['id', 'postedAt as createdAt'])
+    .orderBy('postedAt', 'desc')
     .limit(entryCount)
     .execute();
   return [

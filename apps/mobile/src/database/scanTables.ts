@@ -6,6 +6,7 @@ import type {
   LineItem,
   ScanDraft,
   TimeOfDay,
+  Transaction,
 } from '@homnay/contracts';
 import type { Money, RateQuote } from '@homnay/core';
 
@@ -43,6 +44,11 @@ export interface ScanFailure {
   defects: ImageDefect[];
 }
 
+export interface ScanResult extends ActionResult {
+  /** Present when the receipt was attached to an existing transaction. Undo restores them. */
+  replacedFields?: Partial<Transaction>;
+}
+
 export interface ScanTables {
   scan: {
     /** Also the `requestId` of every attempt, so that the server charges a photo once. */
@@ -52,9 +58,13 @@ export interface ScanTables {
     caption: string;
     createdAt: number;
     updatedAt: number;
-    status: 'queued' | 'failed' | 'scanned' | 'saved' | 'attached' | 'discarded';
+    /** Orders the scan in the chat. A correction by message moves it below the reply. */
+    postedAt: number;
+    /** The time of the last request. Null when the server cannot have charged for the photo. */
+    sentAt: number | null;
+    status: 'queued' | 'failed' | 'scanned' | 'saved' | 'discarded';
     failureJson: JsonColumn<ScanFailure | null>;
-    resultJson: JsonColumn<ActionResult | null>;
+    resultJson: JsonColumn<ScanResult | null>;
     editsJson: JsonColumn<ScanEdits>;
     /** What the server read. It is written once. */
     readingJson: JsonColumn<ScanDraft | null>;

@@ -1,6 +1,5 @@
 import { buildMediaUrl, getMediaId, LIMITS } from '@homnay/contracts';
 
-import { ApiError } from '../api';
 import type { PickedPhoto } from '../native';
 import type { Session } from '../state';
 import { selectReferencedMediaUrls } from './references';
@@ -8,6 +7,8 @@ import { selectReferencedMediaUrls } from './references';
 export interface ImportedPhoto {
   mediaUrl: string;
   sha256: string;
+  /** True when the server would refuse the file for its size. */
+  isOversized: boolean;
 }
 
 /**
@@ -20,18 +21,11 @@ export async function importPhoto(
 ): Promise<ImportedPhoto> {
   const mediaId = generateId();
   const { sizeBytes, sha256 } = await photoStore.importPhoto(mediaId, photo);
-  if (sizeBytes > LIMITS.imageBytes) {
-    await photoStore.deletePhoto(mediaId);
-    throw new ApiError(
-      'image_too_large',
-      `sizeBytes must be <= ${LIMITS.imageBytes}, received ${sizeBytes}`
-    );
-  }
   const mediaUrl = buildMediaUrl(mediaId);
   await store.runTransaction(({ db }) =>
     db.insertInto('pendingUpload').values({ mediaUrl }).execute()
   );
-  return { mediaUrl, sha256 };
+  return { mediaUrl, sha256, isOversized: sizeBytes > LIMITS.imageBytes };
 }
 
 /** Resolves with a URI for `<Image>`, after downloading the photo if this phone lacks it. */

@@ -48,6 +48,7 @@ export async function findOpenDraft(
   return draft && { scanId: scan.id, openDraft: toOpenDraft(draft) };
 }
 
+/** Also moves the draft to the end of the chat, where the user sees what the message changed. */
 export async function applyDraftUpdate(
   storeTransaction: StoreTransaction,
   { t, ...services }: Omit<ScanSession, 'store'> & { t: TFunction },
@@ -61,7 +62,7 @@ export async function applyDraftUpdate(
 
   const currency = draft.kind === 'transaction' ? draft.currency.value : null;
   const edits = { ...scan.edits, ...toScanEdits(update.edits, currency) };
-  await updateScan(transaction, scan, { edits });
+  await updateScan(transaction, scan, { edits, postedAt: services.clock.now().getTime() });
   if (update.command === null) return 'updated';
   if (update.command === 'discard') {
     await discardScan(transaction, scan);

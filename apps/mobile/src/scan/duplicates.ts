@@ -1,33 +1,48 @@
 import type { CalendarEvent, Transaction } from '@homnay/contracts';
+import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 
-import { selectRecords, type DatabaseReader } from '../database';
+import { selectRecords, type DatabaseReader, type Tables } from '../database';
 import { sumAmounts, type EventValues, type TransactionValues } from './draft';
 
-/** Prefers a match on the image, and then one without a photo, to which the receipt can be attached. */
+/**
+ * A split counts as the sum of its parts. That omits the excluded items, so a receipt that this phone
+ * scanned also counts as its printed total.
+ */
+function buildTotalFilter(totalsMinor: number[]): Expression<SqlBool> {
+  const builder = expressionBuilder<Tables, 'transaction'>();
+  const splitTotal = builder
+    .selectFrom('transaction as part')
+    .select(({ fn }) => fn.sum<number>('part.amountMinor').as('totalMinor'))
+    .whereRef('part.splitId', '=', 'transaction.splitId');
+  const printedTotal = builder
+    .selectFrom('scan')
+    .select(sql<number>`json_extract(readingJson, '$.total.value')`.as('totalMinor'))
+    .whereRef('scan.mediaUrl', '=', 'transaction.receiptUrl');
+  return builder.or([
+    builder(builder.fn.coalesce(splitTotal, 'transaction.amountMinor'), 'in', totalsMinor),
+    builder(printedTotal.$asScalar(), 'in', totalsMinor),
+  ]);
+}
+
+/**
+ * Prefers a match on the image, then one of the same type, and then one without a photo, to which
+ * the receipt can be attached.
+ */
 export async function findDuplicateTransaction(
   db: DatabaseReader,
   imageHash: string,
-  { currency, date, parts, total }: TransactionValues
+  { currency, date, parts, total, transactionType }: TransactionValues
 ): Promise<Transaction | null> {
   const transactions = selectRecords(db, 'transaction').limit(1);
   const imageMatch = await transactions.where('imageHash', '=', imageHash).executeTakeFirst();
   if (imageMatch || total.value === null) return imageMatch ?? null;
 
-  const amountsMinor = [total.value, sumAmounts(parts)];
+  const totalsMinor = [total.value, sumAmounts(parts)];
   const amountMatch = await transactions
     .where('date', '=', date.value)
     .where('currency', '=', currency.value)
-    .where(builder => {
-      const splitTotal = builder
-        .selectFrom('transaction as part')
-        .select(part => part.fn.sum<number>('part.amountMinor').as('totalMinor'))
-        .whereRef('part.splitId', '=', 'transaction.splitId');
-      return builder(
-        builder.fn.coalesce(splitTotal, 'transaction.amountMinor'),
-        'in',
-        amountsMinor
-      );
-    })
+    .where(buildTotalFilter(totalsMinor))
+    .orderBy(builder => builder('type', '=', transactionType.value), 'desc')
     .orderBy('receiptUrl')
     .executeTakeFirst();
   return amountMatch ?? null;

@@ -10,7 +10,7 @@ import { toLocalDateTime } from '@homnay/core';
 import { ApiError, hasErrorCode, type ApiErrorCode } from '../api';
 import type { DatabaseReader, ScanFailure } from '../database';
 import { readAccount, saveAccount } from '../profile';
-import type { Session } from '../state';
+import { runSteps, type Session } from '../state';
 import { synchronizeRecords } from '../sync';
 import { toScanEdits } from './draft';
 import {
@@ -18,17 +18,18 @@ import {
   findFirstScan,
   findScan,
   runScanCommand,
+  runScanTransaction,
   updateScan,
   type Scan,
   type ScanSession,
   type ScanTransaction,
 } from './scans';
 
-export interface QueueSession extends ScanSession, Pick<Session, 'api' | 'appInfo' | 'photoStore'> {
+interface QueueSession extends ScanSession, Pick<Session, 'api' | 'appInfo' | 'photoStore'> {
   readContext: () => Promise<ChatContext>;
 }
 
-export type QueueBlocker = 'offline' | 'consent' | 'credits';
+type QueueBlocker = 'offline' | 'consent' | 'credits';
 
 const FAILURE_REASONS: Partial<Record<ApiErrorCode, ScanFailure['reason']>> = {
   image_corrupt: 'corrupt',
@@ -41,20 +42,41 @@ const FAILURE_REASONS: Partial<Record<ApiErrorCode, ScanFailure['reason']>> = {
   unreachable: 'unreachable',
 };
 
-export function getQueueBlocker(account: Account | null, isOnline: boolean): QueueBlocker | null {
+export function getQueueBlocker(
+  { sentAt }: Pick<Scan, 'sentAt'>,
+  account: Account | null,
+  isOnline: boolean
+): QueueBlocker | null {
   if (!isOnline) return 'offline';
   if (!account?.consents.ai) return 'consent';
-  return account.credits < CREDIT_COSTS.ocr ? 'credits' : null;
+  // A lost reply may have used the last credits, and the server repeats it whatever the balance.
+  return sentAt === null && account.credits < CREDIT_COSTS.ocr ? 'credits' : null;
 }
 
+/** Scans that were sent come first, so that one that waits for credits does not block them. */
 export function findNextScan(db: DatabaseReader): Promise<Scan | null> {
   return findFirstScan(
-    db.selectFrom('scan').where('status', '=', 'queued').orderBy('updatedAt').orderBy('createdAt')
+    db
+      .selectFrom('scan')
+      .where('status', '=', 'queued')
+      .orderBy('sentAt', 'desc')
+      .orderBy('postedAt')
   );
 }
 
-async function isQueueBlocked({ isOnline, store }: QueueSession): Promise<boolean> {
-  return getQueueBlocker(await readAccount(store.db), isOnline.getValue()) !== null;
+async function isScanBlocked(
+  { db, isOnline }: ScanTransaction,
+  scan: Pick<Scan, 'sentAt'>
+): Promise<boolean> {
+  return getQueueBlocker(scan, await readAccount(db), isOnline.getValue()) !== null;
+}
+
+/** Sets `sentAt` before the request, since the app can be terminated during it. */
+async function claimNextScan(transaction: ScanTransaction): Promise<Scan | null> {
+  const scan = await findNextScan(transaction.db);
+  if (!scan || (await isScanBlocked(transaction, scan))) return null;
+  await updateScan(transaction, scan, { sentAt: transaction.clock.now().getTime() });
+  return scan;
 }
 
 function toScanFailure(error: unknown): ScanFailure {
@@ -62,22 +84,26 @@ function toScanFailure(error: unknown): ScanFailure {
   return { reason: FAILURE_REASONS[error.code] ?? 'server', defects: error.defects };
 }
 
-/** Aborts the request as soon as the scan leaves the queue. */
+/** Aborts the request as soon as the scan leaves the queue, or `stopSignal` aborts. */
 async function sendScan(
   { api, photoStore, readContext, store }: QueueSession,
-  scan: Scan
+  scan: Scan,
+  stopSignal: AbortSignal
 ): Promise<ChatResponse> {
   const controller = new AbortController();
-  async function abortIfDequeued(): Promise<void> {
-    if ((await findScan(store.db, scan.id))?.status !== 'queued') controller.abort();
+  const abortRequest = (): void => controller.abort();
+  async function abortIfCancelled(): Promise<void> {
+    if (stopSignal.aborted || (await findScan(store.db, scan.id))?.status !== 'queued')
+      abortRequest();
   }
+  stopSignal.addEventListener('abort', abortRequest);
   const unsubscribe = store.commits.subscribe(({ tables }) => {
-    if (tables.has('scan')) void abortIfDequeued();
+    if (tables.has('scan')) void abortIfCancelled();
   });
   try {
     // "Yesterday" in a caption counts from the day of the photo, however long it has been queued.
     const context = { ...(await readContext()), now: toLocalDateTime(new Date(scan.createdAt)) };
-    await abortIfDequeued();
+    await abortIfCancelled();
     return await api.sendChatRequest(
       {
         requestId: scan.id,
@@ -96,10 +122,14 @@ async function sendScan(
     );
   } finally {
     unsubscribe();
+    stopSignal.removeEventListener('abort', abortRequest);
   }
 }
 
-/** A caption only edits the draft. Its command is ignored, since the user has not seen the draft. */
+/**
+ * A response is paid for, so it is kept even if Cancel came just before it. A caption only edits the
+ * draft: its command is ignored, since the user has not seen the draft.
+ */
 async function saveResponse(
   transaction: ScanTransaction,
   scan: Scan,
@@ -119,21 +149,38 @@ async function saveResponse(
   });
 }
 
+async function saveFailure(
+  transaction: ScanTransaction,
+  scan: Scan,
+  error: unknown
+): Promise<void> {
+  // The server checks the balance only for a photo that it has not charged for.
+  const sentAt = hasErrorCode(error, 'insufficient_credits') ? null : scan.sentAt;
+  await updateScan(transaction, scan, { sentAt });
+  if (!(await isScanBlocked(transaction, { sentAt })))
+    await failScan(transaction, scan, toScanFailure(error));
+}
+
 /** Sends the first queued photo. It stays queued for as long as there is a `QueueBlocker`. */
-export async function processNextScan(session: QueueSession): Promise<void> {
-  const scan = await findNextScan(session.store.db);
-  if (!scan || (await isQueueBlocked(session))) return;
+export async function processNextScan(
+  session: QueueSession,
+  stopSignal: AbortSignal
+): Promise<void> {
+  const scan = await runScanTransaction(session, claimNextScan);
+  if (!scan) return;
   try {
-    const response = await sendScan(session, scan);
+    const response = await sendScan(session, scan, stopSignal);
     await runScanCommand(session, scan.id, (...target) => saveResponse(...target, response));
   } catch (error) {
-    // The cached account is outdated, and a pull refreshes it.
-    if (hasErrorCode(error, 'insufficient_credits', 'consent_required'))
-      await synchronizeRecords(session);
-    if (hasErrorCode(error, 'cancelled') || (await isQueueBlocked(session))) return;
-    await runScanCommand(session, scan.id, (...target) =>
-      failScan(...target, toScanFailure(error))
-    );
+    if (hasErrorCode(error, 'cancelled')) return;
+    const isAccountOutdated = hasErrorCode(error, 'insufficient_credits', 'consent_required');
+    // The failure is saved even if the pull fails, or the photo would be uploaded again at once.
+    await runSteps([
+      async () => {
+        if (isAccountOutdated) await synchronizeRecords(session);
+      },
+      () => runScanCommand(session, scan.id, (...target) => saveFailure(...target, error)),
+    ]);
     if (!(error instanceof ApiError)) throw error;
   }
 }

@@ -1,9 +1,9 @@
-import { LIMITS, type ActionResult, type Transaction } from '@homnay/contracts';
+import { LIMITS, type Transaction } from '@homnay/contracts';
 import type { TFunction } from 'i18next';
 
 import { undoAction } from '../actions';
 import { buildEvent } from '../calendar';
-import { buildUpsert, findRecord } from '../database';
+import { buildUpsert, listRecordsById, type ScanResult } from '../database';
 import { buildTransaction, resolveWallet } from '../finance';
 import { getFullText } from './draft';
 import { canAttachReceipt } from './duplicates';
@@ -24,20 +24,12 @@ interface ConfirmOptions {
   acknowledgedDuplicateId: string | undefined;
 }
 
-type SavedRecords = Omit<ActionResult, 'executedAt'>;
+type SavedRecords = Omit<ScanResult, 'executedAt'>;
 
 type ReceiptFields = Pick<
   Transaction,
   'imageHash' | 'lineItems' | 'receiptText' | 'receiptUrl' | 'scannedMerchant'
 >;
-
-const EMPTY_RECEIPT_FIELDS: ReceiptFields = {
-  imageHash: null,
-  lineItems: [],
-  receiptText: null,
-  receiptUrl: null,
-  scannedMerchant: null,
-};
 
 function getReceiptFields({ items, reading, scan }: TransactionDraftView): ReceiptFields {
   return {
@@ -96,6 +88,15 @@ async function saveEvent(
   return { entity: 'event', recordIds: [event.id], createdWalletId: null };
 }
 
+function markScanSaved(
+  transaction: ScanTransaction,
+  scan: Scan,
+  records: SavedRecords
+): Promise<void> {
+  const result = { ...records, executedAt: transaction.clock.now().getTime() };
+  return updateScan(transaction, scan, { status: 'saved', result });
+}
+
 export async function confirmDraft(
   transaction: ScanTransaction,
   scan: Scan,
@@ -109,44 +110,47 @@ export async function confirmDraft(
   const records = await (draft.kind === 'event'
     ? saveEvent(transaction, draft)
     : saveTransactions(transaction, draft, t));
-  const result = { ...records, executedAt: transaction.clock.now().getTime() };
-  await updateScan(transaction, scan, { status: 'saved', result });
+  await markScanSaved(transaction, scan, records);
   return 'saved';
 }
 
 /** Adds the photo, items and text to the draft's duplicate. Every value that the user typed stays. */
 export async function attachToDuplicate(transaction: ScanTransaction, scan: Scan): Promise<void> {
   const draft = await readDraft(transaction.db, scan);
-  if (draft?.kind !== 'transaction' || !draft.duplicate || !canAttachReceipt(draft.duplicate))
-    return;
+  if (draft?.kind !== 'transaction') return;
+  const { duplicate } = draft;
+  if (!duplicate || !canAttachReceipt(duplicate)) return;
+
+  const { imageHash, lineItems, merchant, receiptText, receiptUrl, scannedMerchant } = duplicate;
   await transaction.writeRecords([
-    buildUpsert('transaction', { ...draft.duplicate, ...getReceiptFields(draft) }),
+    buildUpsert('transaction', {
+      ...duplicate,
+      ...getReceiptFields(draft),
+      merchant: merchant ?? draft.merchant.value,
+    }),
   ]);
-  await updateScan(transaction, scan, {
-    status: 'attached',
-    result: {
-      entity: 'transaction',
-      recordIds: [draft.duplicate.id],
-      createdWalletId: null,
-      executedAt: transaction.clock.now().getTime(),
-    },
+  await markScanSaved(transaction, scan, {
+    entity: 'transaction',
+    recordIds: [duplicate.id],
+    createdWalletId: null,
+    replacedFields: { imageHash, lineItems, merchant, receiptText, receiptUrl, scannedMerchant },
   });
 }
 
 async function detachReceipt(
   { db, writeRecords }: ScanTransaction,
-  { recordIds }: ActionResult
+  { recordIds, replacedFields }: ScanResult
 ): Promise<void> {
-  for (const recordId of recordIds) {
-    const record = await findRecord(db, 'transaction', recordId);
-    if (record)
-      await writeRecords([buildUpsert('transaction', { ...record, ...EMPTY_RECEIPT_FIELDS })]);
-  }
+  const records = await listRecordsById(db, 'transaction', recordIds);
+  await writeRecords(
+    records.map(record => buildUpsert('transaction', { ...record, ...replacedFields }))
+  );
 }
 
 /** Reverts Confirm or an attachment. The draft returns with its edits. */
 export async function undoSave(transaction: ScanTransaction, scan: Scan): Promise<void> {
-  if (!scan.result) return;
-  await (scan.status === 'attached' ? detachReceipt : undoAction)(transaction, scan.result);
+  const { result } = scan;
+  if (!result) return;
+  await (result.replacedFields ? detachReceipt : undoAction)(transaction, result);
   await updateScan(transaction, scan, { status: 'scanned', result: null });
 }

@@ -1,4 +1,4 @@
-import type { ActionResult, ScanDraft } from '@homnay/contracts';
+import type { ScanDraft } from '@homnay/contracts';
 import type { SelectQueryBuilder } from 'kysely';
 
 import type {
@@ -6,18 +6,18 @@ import type {
   DatabaseReader,
   ScanEdits,
   ScanFailure,
+  ScanResult,
   StoreTransaction,
   Tables,
 } from '../database';
-import type { ImportedPhoto } from '../media';
 import type { Services } from '../native';
 import type { Session } from '../state';
 
-interface ScanState extends Pick<Tables['scan'], 'status'> {
+interface ScanState extends Pick<Tables['scan'], 'status' | 'postedAt' | 'sentAt'> {
   reading: ScanDraft | null;
   edits: ScanEdits;
   failure: ScanFailure | null;
-  result: ActionResult | null;
+  result: ScanResult | null;
 }
 
 export type Scan = ScanState &
@@ -34,13 +34,6 @@ export type ScanCommand<Result = unknown> = (
 ) => Promise<Result>;
 
 export type ScanSession = Pick<Session, 'clock' | 'generateId' | 'isOnline' | 'store'>;
-
-export interface ScanBatch {
-  photos: ImportedPhoto[];
-  caption: string;
-  /** The scan that the batch is a retake of. It is discarded, and its edits carry over. */
-  replacedScan?: Scan;
-}
 
 type ScanQuery = SelectQueryBuilder<Tables, 'scan', object>;
 
@@ -64,12 +57,12 @@ export function findScan(db: DatabaseReader, scanId: string): Promise<Scan | nul
 export async function updateScan(
   { db, clock }: ScanTransaction,
   scan: Scan,
-  { status, reading, edits, failure, result }: Partial<ScanState>
+  { reading, edits, failure, result, ...columns }: Partial<ScanState>
 ): Promise<void> {
   await db
     .updateTable('scan')
     .set({
-      status,
+      ...columns,
       updatedAt: clock.now().getTime(),
       readingJson: reading && JSON.stringify(reading),
       editsJson: edits && JSON.stringify(edits),
@@ -80,15 +73,22 @@ export async function updateScan(
     .execute();
 }
 
+export function runScanTransaction<Result>(
+  session: ScanSession,
+  run: (transaction: ScanTransaction) => Promise<Result>
+): Promise<Result> {
+  return session.store.runTransaction(transaction => run({ ...session, ...transaction }));
+}
+
 export function runScanCommand<Result>(
   session: ScanSession,
   scanId: string,
   command: ScanCommand<Result>
 ): Promise<Result> {
-  return session.store.runTransaction(async transaction => {
+  return runScanTransaction(session, async transaction => {
     const scan = await findScan(transaction.db, scanId);
     if (!scan) throw new Error(`No scan has id ${scanId}`);
-    return command({ ...session, ...transaction }, scan);
+    return command(transaction, scan);
   });
 }
 
@@ -131,30 +131,4 @@ export async function restoreScan(transaction: ScanTransaction, scan: Scan): Pro
 
 export async function deleteDiscardedScans(db: Database): Promise<void> {
   await db.deleteFrom('scan').where('status', '=', 'discarded').execute();
-}
-
-/** Resolves with one scan id per photo. */
-export function enqueueScans(
-  session: ScanSession,
-  { photos, caption, replacedScan }: ScanBatch
-): Promise<string[]> {
-  const now = session.clock.now().getTime();
-  // Items belong to one reading, so they do not carry over.
-  const { itemList, ...edits } = replacedScan?.edits ?? {};
-  const rows = photos.map(({ mediaUrl, sha256 }, photoIndex) => ({
-    id: session.generateId(),
-    mediaUrl,
-    imageHash: sha256,
-    caption: caption.trim(),
-    // Distinct timestamps keep the photos in the order in which they were picked.
-    createdAt: now + photoIndex,
-    updatedAt: now,
-    status: 'queued' as const,
-    editsJson: JSON.stringify(edits),
-  }));
-  return session.store.runTransaction(async transaction => {
-    await transaction.db.insertInto('scan').values(rows).execute();
-    if (replacedScan) await discardScan({ ...session, ...transaction }, replacedScan);
-    return rows.map(row => row.id);
-  });
 }

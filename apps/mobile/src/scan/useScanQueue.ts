@@ -18,16 +18,16 @@ export function useScanQueue(): void {
   const readContext = useEffectEvent(() => readChatContext(session, { language, t }));
 
   useEffect(() => {
-    const { store } = session;
-    void store.runTransaction(({ db }) => deleteDiscardedScans(db));
+    const { store, taskErrors } = session;
+    store.runTransaction(({ db }) => deleteDiscardedScans(db)).catch(taskErrors.emit);
     return createBackgroundTask(
-      () => processNextScan({ ...session, readContext: () => readContext() }),
+      signal => processNextScan({ ...session, readContext: () => readContext() }, signal),
       [
         triggerOnReconnect(session),
         triggerOnEvent(store.commits, ({ tables }) =>
           TRIGGER_TABLES.some(table => tables.has(table))
         ),
       ]
-    ).start(session.taskErrors.emit);
+    ).start(taskErrors.emit);
   }, [session]);
 }

@@ -6,14 +6,16 @@ export const createScanTables = [
     caption text not null,
     createdAt integer not null,
     updatedAt integer not null,
+    postedAt integer not null,
+    sentAt integer,
     status text not null,
     failureJson text,
     resultJson text,
     editsJson text not null,
     readingJson text
   ) strict`,
-  `create index scanByCreatedAt on scan (createdAt)`,
+  `create index scanByPostedAt on scan (postedAt)`,
   `create index scanByUpdatedAt on scan (updatedAt)`,
   `create index scanByMediaUrl on scan (mediaUrl)`,
-  `create index scanByStatus on scan (status, createdAt)`,
+  `create index scanByStatus on scan (status)`,
 ];

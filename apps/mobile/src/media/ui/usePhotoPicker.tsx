@@ -1,11 +1,9 @@
-import { LIMITS } from '@homnay/contracts';
 import { OptionSheet, useToast } from '@homnay/design';
 import { useMutation } from '@tanstack/react-query';
 import { Camera, Images } from 'lucide-react-native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasErrorCode } from '../../api';
 import { PermissionBanner, useDisclosure } from '../../components';
 import type { PickedPhoto } from '../../native';
 import { useSession } from '../../state';
@@ -33,12 +31,8 @@ export function usePhotoPicker({ title, maxCount, onPick }: PhotoPickerOptions):
   const { open, overlayProps } = useDisclosure();
   const [isCameraDenied, setIsCameraDenied] = useState(false);
 
-  function showError(error: unknown): void {
-    showToast({
-      message: hasErrorCode(error, 'image_too_large')
-        ? t('common.photos.tooLarge', { megabytes: LIMITS.imageBytes / 2 ** 20 })
-        : t('common.photos.importFailed'),
-    });
+  function showError(): void {
+    showToast({ message: t('common.photos.importFailed') });
   }
 
   async function capturePhoto(): Promise<PickedPhoto[]> {

@@ -4,6 +4,11 @@ import { addSuggestions, resolveField, type Field } from './field';
 
 const HEADER_ROW_COUNT = 4;
 
+/** Three or more digits make a date, a phone number, a receipt number or a price. */
+function isPossibleName(text: string): boolean {
+  return /\p{L}{2}/u.test(text) && !/(\d\D*){3}/.test(text);
+}
+
 export function getFullText({ rows }: ScanDraft): string {
   return rows.map(row => row.value).join('\n');
 }
@@ -16,5 +21,8 @@ export function resolveName(
 ): Field<string | null> {
   const candidates = rows.map(row => ({ ...row, value: row.value.slice(0, LIMITS.titleLength) }));
   const headerRows = candidates.slice(0, HEADER_ROW_COUNT).map(({ value }) => value);
-  return addSuggestions(resolveField(scannedField, editedName, candidates), headerRows);
+  return addSuggestions(
+    resolveField(scannedField, editedName, candidates),
+    headerRows.filter(isPossibleName)
+  );
 }

@@ -67,6 +67,16 @@ describe('edits', () => {
   });
 });
 
+describe('merchant', () => {
+  it('suggests the header rows that can be a name', () => {
+    const rows = ['12/2/2023 9:29', 'Phở 24', 'Check: 5052404', '* * *'].map(value => ({
+      value,
+      boxes: [],
+    }));
+    expect(resolveValues({ rows }).merchant.suggestions).toEqual(['PHỞ HÒA', 'Phở 24']);
+  });
+});
+
 describe('currency correction', () => {
   const reading = {
     currency: buildTestField('USD'),

@@ -32,7 +32,7 @@ export const scan = {
     server: 'Something went wrong on our side. Your photo is kept, and no credits were used.',
     timeout: 'The scan took too long. Your photo is kept, and you never pay twice for it.',
     tooLarge:
-      'This image is too large. Use one of up to {{megapixels}} megapixels. No credits were used.',
+      'This image is too large. Use one of up to {{megabytes}} MB and {{megapixels}} megapixels. No credits were used.',
     unreachable: 'Homnay could not be reached. Your photo is kept, and you never pay twice for it.',
     unsupported:
       'This file is not an image that Homnay can read. Use a JPEG, PNG, WebP or HEIC photo. No credits were used.',
@@ -121,6 +121,7 @@ export const scan = {
     edit: 'Edit split',
     title: 'Split receipt',
     hint: 'Select items, then give them a category or leave them out. Tax, tip and discount are shared in proportion.',
+    selectAll: 'Select all',
     assign: 'Set category',
     exclude: 'Not mine',
     parts: 'Parts',

@@ -12,7 +12,7 @@ export const scan: Translation<typeof source> = {
     preview_many: '{{count}} de fotos',
     preview_other: '{{count}} fotos',
     caption: 'Comentario (opcional)',
-    captionExample: 'Ayer',
+    captionExample: 'Ayer, en efectivo',
     submit: 'Escanear ({{creditCost}} créditos)',
     offline: 'No tienes conexión. El escaneo empezará cuando vuelva.',
     lowCredits_one: 'Tienes {{count}} crédito. Las fotos que no cubra se guardan para después.',
@@ -38,7 +38,7 @@ export const scan: Translation<typeof source> = {
     timeout:
       'El escaneo ha tardado demasiado. Tu foto sigue guardada y nunca pagas dos veces por ella.',
     tooLarge:
-      'La imagen es demasiado grande. Usa una de hasta {{megapixels}} megapíxeles. No se han usado créditos.',
+      'La imagen es demasiado grande. Usa una de hasta {{megabytes}} MB y {{megapixels}} megapíxeles. No se han usado créditos.',
     unreachable:
       'No se ha podido conectar con Homnay. Tu foto sigue guardada y nunca pagas dos veces por ella.',
     unsupported:
@@ -128,6 +128,7 @@ export const scan: Translation<typeof source> = {
     edit: 'Editar división',
     title: 'Dividir recibo',
     hint: 'Elige artículos y dales una categoría o exclúyelos. Los impuestos, la propina y el descuento se reparten en proporción.',
+    selectAll: 'Seleccionar todo',
     assign: 'Categoría',
     exclude: 'No es mío',
     parts: 'Partes',

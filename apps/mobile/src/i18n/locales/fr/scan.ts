@@ -12,7 +12,7 @@ export const scan: Translation<typeof source> = {
     preview_many: '{{count}} de photos',
     preview_other: '{{count}} photos',
     caption: 'Légende (facultative)',
-    captionExample: 'Hier',
+    captionExample: 'Hier, en espèces',
     submit: 'Scanner ({{creditCost}} crédits)',
     offline: 'Vous êtes hors ligne. Le scan démarrera au retour de la connexion.',
     lowCredits_one:
@@ -41,7 +41,7 @@ export const scan: Translation<typeof source> = {
     timeout:
       'Le scan a pris trop de temps. Votre photo est conservée et ne sera jamais facturée deux fois.',
     tooLarge:
-      'Cette image est trop grande : {{megapixels}} mégapixels au maximum. Aucun crédit n’a été utilisé.',
+      'Cette image est trop grande : {{megabytes}} Mo et {{megapixels}} mégapixels au maximum. Aucun crédit n’a été utilisé.',
     unreachable:
       'Homnay est injoignable. Votre photo est conservée et ne sera jamais facturée deux fois.',
     unsupported:
@@ -110,7 +110,7 @@ export const scan: Translation<typeof source> = {
       event: 'Vérifier l’événement',
     },
     tabs: { details: 'Détails', items: 'Articles ({{itemCount}})', text: 'Texte' },
-    hint: 'Choisissez un champ, puis touchez-le sur la photo',
+    hint: 'Touchez un champ, puis sa valeur sur la photo',
     check: 'À vérifier',
     useValue: 'Utiliser {{value}}',
     editField: 'Modifier : {{field}}',
@@ -135,6 +135,7 @@ export const scan: Translation<typeof source> = {
     edit: 'Répartition',
     title: 'Répartir le reçu',
     hint: 'Choisissez des articles, puis donnez-leur une catégorie ou excluez-les. Taxes, pourboire et remise sont répartis au prorata.',
+    selectAll: 'Tout sélectionner',
     assign: 'Catégorie',
     exclude: 'Pas à moi',
     parts: 'Parts',

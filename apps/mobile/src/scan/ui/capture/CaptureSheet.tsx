@@ -14,7 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { useDisclosure } from '../../../components';
 import { useAccount } from '../../../profile';
 import { useIsOnline } from '../../../state';
-import type { ScanBatch } from '../../scans';
+import type { ScanBatch } from '../../batches';
 import { PhotoGrid } from './PhotoGrid';
 
 interface CaptureSheetProps {

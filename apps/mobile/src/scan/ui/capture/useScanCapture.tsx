@@ -5,7 +5,8 @@ import { useDisclosure, useSaveMutation } from '../../../components';
 import { usePhotoPicker } from '../../../media/ui';
 import { useRootNavigation } from '../../../routes';
 import { useSession } from '../../../state';
-import { enqueueScans, type Scan, type ScanBatch } from '../../scans';
+import { enqueueScans, type ScanBatch } from '../../batches';
+import type { Scan } from '../../scans';
 import { CaptureSheet } from './CaptureSheet';
 
 const MAX_BATCH_SIZE = 10;
@@ -29,7 +30,7 @@ export function useScanCapture(replacedScan?: Scan): ScanCapture {
     title: t('scan.capture.title'),
     maxCount,
     onPick: photos => {
-      setBatch({ photos, caption: replacedScan?.caption ?? '', replacedScan });
+      setBatch({ photos, caption: replacedScan?.caption ?? '', replacedScanId: replacedScan?.id });
       preview.open();
     },
   });

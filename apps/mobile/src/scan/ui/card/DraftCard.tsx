@@ -60,5 +60,5 @@ export function DraftCard({ draft }: { draft: DraftView }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.sm },
-  name: { flex: 1, justifyContent: 'center' },
+  name: { flex: 1, justifyContent: 'center', paddingVertical: spacing.xs },
 });

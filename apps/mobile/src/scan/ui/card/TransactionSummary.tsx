@@ -52,8 +52,8 @@ export function TransactionSummary({ draft, openEditor }: TransactionSummaryProp
       <TotalButton draft={draft} openEditor={openEditor} />
       <BreakdownStatus draft={draft} />
       {note !== '' && <StatusLine icon={StickyNote} message={note} />}
-      <DraftRateField draft={draft} />
       {isSplit && <SplitSummary draft={draft} />}
+      <DraftRateField draft={draft} />
       <ChipRow>
         {isSplit ? (
           <Chip

@@ -8,7 +8,8 @@ import { CurrencySheet } from '../../../forms';
 import { useRootNavigation } from '../../../routes';
 import type { TransactionDraftView } from '../../readDraft';
 import type { EditorProps } from './editorProps';
-import { AmountForm, TextForm } from './ValueForms';
+import { TotalSheet } from './TotalSheet';
+import { TextForm } from './ValueForms';
 import { NameSheet, ValueSheet } from './ValueSheets';
 
 function FirstWalletDialog(overlayProps: EditorProps<unknown>['overlayProps']): ReactNode {
@@ -30,15 +31,7 @@ export function TransactionFieldEditor(props: EditorProps<TransactionDraftView>)
   const type = draft.transactionType.value;
   switch (name) {
     case 'total':
-      return (
-        <ValueSheet {...props}>
-          <AmountForm
-            amountMinor={draft.total.value}
-            currency={draft.currency.value}
-            onSubmit={total => onEdit({ total })}
-          />
-        </ValueSheet>
-      );
+      return <TotalSheet {...props} />;
     case 'merchant':
       return <NameSheet {...props} name={name} value={draft.merchant.value} />;
     case 'note':

@@ -13,11 +13,13 @@ export function ValueSheet({
   choices,
   overlayProps,
   onEdit,
+  header,
   children,
-}: EditorProps<DraftView> & { children: ReactNode }): ReactElement {
+}: EditorProps<DraftView> & { header?: ReactNode; children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   return (
     <Sheet {...overlayProps} footer={children}>
+      {header}
       {choices.length > 0 && (
         <>
           <Text tone="muted">{t('scan.review.fromPhoto')}</Text>

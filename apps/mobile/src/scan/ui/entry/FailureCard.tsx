@@ -12,6 +12,11 @@ import { useScanCommands } from '../useScanCommands';
 /** Sending the same photo again cannot change these. */
 const IMAGE_REASONS: ScanFailure['reason'][] = ['corrupt', 'noText', 'tooLarge', 'unsupported'];
 
+const IMAGE_LIMITS = {
+  megabytes: LIMITS.imageBytes / 2 ** 20,
+  megapixels: LIMITS.imagePixels / 1e6,
+};
+
 interface FailureCardProps {
   scan: Scan;
   failure: ScanFailure;
@@ -26,9 +31,7 @@ export function FailureCard({
   const retake = useScanCapture(scan);
   return (
     <Card gap="md">
-      <Text role="alert">
-        {t(`scan.failures.${reason}`, { megapixels: LIMITS.imagePixels / 1e6 })}
-      </Text>
+      <Text role="alert">{t(`scan.failures.${reason}`, IMAGE_LIMITS)}</Text>
       {defects.map(defect => (
         <StatusLine key={defect} tone="warning" message={t(`scan.defects.${defect}`)} />
       ))}

@@ -17,7 +17,7 @@ export function QueueCard({ scan }: { scan: Scan }): ReactElement {
   const navigation = useRootNavigation();
   const { runCommand } = useScanCommands(scan);
   const { data: nextScan } = useStoreQuery(['nextScan'], findNextScan);
-  const blocker = getQueueBlocker(useAccount(), useIsOnline());
+  const blocker = getQueueBlocker(scan, useAccount(), useIsOnline());
   const state = blocker ?? (nextScan && nextScan.id !== scan.id ? 'waiting' : 'reading');
   return (
     <Card>

@@ -1,14 +1,14 @@
-import { Banner, Column, radii, spacing, Text, useTheme } from '@homnay/design';
+import { Banner, Column } from '@homnay/design';
 import { Trash2 } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { QueryContent } from '../../../components';
+import { MessageBubble, QueryContent } from '../../../components';
 import { PhotoThumbnail } from '../../../media/ui';
 import type { DraftView } from '../../readDraft';
 import { restoreScan, type Scan } from '../../scans';
 import { DraftCard } from '../card';
+import { TapGuard } from '../TapGuard';
 import { useScan } from '../useScan';
 import { useScanCommands } from '../useScanCommands';
 import { FailureCard } from './FailureCard';
@@ -26,7 +26,9 @@ export function ScanEntry({ scanId }: { scanId: string }): ReactElement {
         return (
           <Column gap="md">
             <SentPhoto scan={scan} />
-            <ResultCard scan={scan} draft={draft} />
+            <TapGuard key={scan.status}>
+              <ResultCard scan={scan} draft={draft} />
+            </TapGuard>
           </Column>
         );
       }}
@@ -34,18 +36,13 @@ export function ScanEntry({ scanId }: { scanId: string }): ReactElement {
   );
 }
 
-function SentPhoto({ scan }: { scan: Scan }): ReactElement {
-  const { colors } = useTheme();
+function SentPhoto({ scan: { caption, mediaUrl, reading } }: { scan: Scan }): ReactElement {
   return (
     <Column gap="xs" align="flex-end">
-      <PhotoThumbnail mediaUrl={scan.mediaUrl} />
-      {scan.caption !== '' && (
-        <Column style={[styles.caption, { backgroundColor: colors.accent }]}>
-          <Text variant="bodyLarge" tone="onAccent" selectable>
-            {scan.caption}
-          </Text>
-        </Column>
-      )}
+      <Column style={{ transform: [{ rotate: `${reading?.image.rotation ?? 0}deg` }] }}>
+        <PhotoThumbnail mediaUrl={mediaUrl} />
+      </Column>
+      {caption !== '' && <MessageBubble sender="user" text={caption} />}
     </Column>
   );
 }
@@ -70,12 +67,3 @@ function DiscardNotice({ scan }: { scan: Scan }): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  caption: {
-    borderRadius: radii.card,
-    maxWidth: '85%',
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-  },
-});

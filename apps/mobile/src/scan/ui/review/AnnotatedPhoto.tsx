@@ -6,18 +6,16 @@ import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { ScanEdits } from '../../../database';
 import { Photo } from '../../../media/ui';
+import type { DraftView } from '../../readDraft';
+import type { FieldControl } from '../editors';
 import {
+  findTappedTarget,
   getBoundingRegion,
-  getBoxFrame,
+  getHighlightFrame,
   getPhotoFrame,
   type Frame,
   type Region,
-} from '../../photoGeometry';
-import type { DraftView } from '../../readDraft';
-import type { FieldControl } from '../editors';
-
-const HIGHLIGHT_PADDING = { x: 0.15, y: 0 };
-const OUTER_TARGET_PADDING = { x: 2, y: 1 };
+} from './photoGeometry';
 
 interface AnnotatedPhotoProps {
   draft: DraftView;
@@ -69,7 +67,7 @@ export function AnnotatedPhoto({
   function getHighlightStyle(box: Box, kind: keyof typeof highlightColors): ViewStyle[] {
     const { border, fill } = highlightColors[kind];
     return [
-      getFrameStyle(getBoxFrame(box, image, HIGHLIGHT_PADDING)),
+      getFrameStyle(getHighlightFrame(box, image)),
       styles[kind],
       { backgroundColor: fill, outlineColor: border },
     ];
@@ -82,22 +80,17 @@ export function AnnotatedPhoto({
       zoomInLabel={t('common.photos.zoomIn')}
       zoomOutLabel={t('common.photos.zoomOut')}
       style={styles.viewport}
+      onTap={tap => {
+        const target = findTappedTarget(targets, tap, image);
+        if (target) onPick(target.edits);
+      }}
     >
       <Photo
         mediaUrl={draft.scan.mediaUrl}
         resizeMode="contain"
         style={getFrameStyle(getPhotoFrame(image))}
       />
-      {/* Printed text is smaller than a finger. Larger targets lie below all the exact ones. */}
-      {targets.map(({ box, edits }, targetIndex) => (
-        <Pressable
-          key={targetIndex}
-          accessible={false}
-          tabIndex={-1}
-          onPress={() => onPick(edits)}
-          style={getFrameStyle(getBoxFrame(box, image, OUTER_TARGET_PADDING))}
-        />
-      ))}
+      {/* Buttons, so that a screen reader or a keyboard reaches what `onTap` gives a finger. */}
       {targets.map(({ box, edits, label }, targetIndex) => (
         <Pressable
           key={targetIndex}

@@ -1,16 +1,15 @@
-import { Button, Card, Checkbox, Column, ListGroup, Row, Text } from '@homnay/design';
-import { useState, type ReactElement } from 'react';
+import { Button, Card, Checkbox, ListGroup, Row, Text } from '@homnay/design';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { StackScreen, useDisclosure } from '../../../components';
 import type { DraftItem } from '../../../database';
-import { CategorySheet, useFinanceLabels } from '../../../finance/ui';
-import { useFormatters } from '../../../i18n';
+import { CategorySheet } from '../../../finance/ui';
 import type { TransactionDraftView } from '../../readDraft';
 import { BreakdownStatus, ConfirmBar, SplitSummary } from '../card';
-import { useFormatItemName } from '../useFormatItemName';
+import { TapGuard } from '../TapGuard';
 import { useScanCommands } from '../useScanCommands';
+import { SplitItemRow } from './SplitItemRow';
 
 export function SplitEditor({ draft }: { draft: TransactionDraftView }): ReactElement {
   const { t } = useTranslation();
@@ -18,11 +17,11 @@ export function SplitEditor({ draft }: { draft: TransactionDraftView }): ReactEl
   const categorySheet = useDisclosure();
   const [selectedIndexes, setSelectedIndexes] = useState<number[]>([]);
 
-  function selectItem(itemIndex: number, isSelected: boolean): void {
+  const selectItem = useCallback((itemIndex: number, isSelected: boolean): void => {
     setSelectedIndexes(indexes =>
       isSelected ? [...indexes, itemIndex] : indexes.filter(index => index !== itemIndex)
     );
-  }
+  }, []);
 
   function assignSelection(assignment: Pick<DraftItem, 'categoryId' | 'isExcluded'>): void {
     const items = draft.items.map((item, itemIndex) =>
@@ -54,20 +53,32 @@ export function SplitEditor({ draft }: { draft: TransactionDraftView }): ReactEl
               <SplitSummary draft={draft} />
             </Card>
           )}
-          {selectedIndexes.length > 0 ? selectionButtons : <ConfirmBar draft={draft} />}
+          {selectedIndexes.length > 0 ? (
+            selectionButtons
+          ) : (
+            <TapGuard>
+              <ConfirmBar draft={draft} />
+            </TapGuard>
+          )}
         </>
       }
     >
       <Text tone="muted">{t('scan.split.hint')}</Text>
       <BreakdownStatus draft={draft} />
       <ListGroup>
+        <Checkbox
+          label={t('scan.split.selectAll')}
+          value={selectedIndexes.length === draft.items.length}
+          onChange={isChecked => setSelectedIndexes(isChecked ? [...draft.items.keys()] : [])}
+        />
         {draft.items.map((item, itemIndex) => (
           <SplitItemRow
             key={itemIndex}
             draft={draft}
             item={item}
+            itemIndex={itemIndex}
             isSelected={selectedIndexes.includes(itemIndex)}
-            onChange={isSelected => selectItem(itemIndex, isSelected)}
+            onSelect={selectItem}
           />
         ))}
       </ListGroup>
@@ -80,45 +91,3 @@ export function SplitEditor({ draft }: { draft: TransactionDraftView }): ReactEl
     </StackScreen>
   );
 }
-
-interface SplitItemRowProps {
-  draft: TransactionDraftView;
-  item: DraftItem;
-  isSelected: boolean;
-  onChange: (isSelected: boolean) => void;
-}
-
-function SplitItemRow({ draft, item, isSelected, onChange }: SplitItemRowProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
-  const { getCategoryName } = useFinanceLabels();
-  const formatItemName = useFormatItemName();
-  return (
-    <Row gap="sm">
-      <Column flex={1}>
-        <Checkbox
-          label={formatItemName(item)}
-          description={
-            item.isExcluded
-              ? t('scan.split.exclude')
-              : getCategoryName(item.categoryId ?? draft.categoryId)
-          }
-          value={isSelected}
-          onChange={onChange}
-        />
-      </Column>
-      <Text
-        variant="label"
-        tone={item.isExcluded ? 'muted' : 'text'}
-        tabular
-        style={item.isExcluded && styles.excluded}
-      >
-        {formatMoney(item.amountMinor, draft.currency.value)}
-      </Text>
-    </Row>
-  );
-}
-
-const styles = StyleSheet.create({
-  excluded: { textDecorationLine: 'line-through' },
-});
