@@ -1,13 +1,14 @@
+// Plain JavaScript, so that it runs after `npm ci --omit=dev`, which installs no tsx.
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
 
-import { build, type Plugin } from 'esbuild';
+import { build } from 'esbuild';
 
 const packageDirectory = path.dirname(import.meta.dirname);
 const outputDirectory = path.join(packageDirectory, 'dist');
 
 /** Workspace packages are TypeScript source and must be bundled. Node.js loads the rest. */
-const externalizeDependencies: Plugin = {
+const externalizeDependencies = {
   name: 'externalize-dependencies',
   setup(pluginBuild) {
     pluginBuild.onResolve({ filter: /^[^./]/ }, ({ path: specifier }) =>
