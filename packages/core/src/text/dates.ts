@@ -81,7 +81,8 @@ const FORMATS = [
   createFormat(String.raw`(1[01]\d)/(\d\d)/(\d\d)`, ['ymd'], MINGUO_YEAR_OFFSET),
   createFormat(`${MONTH}${GAP}${DAY} ?[,'/-] ?${SHORT_YEAR}`, ['mdy']),
   createFormat(`${DAY}${GAP}${MONTH}${GAP}${SHORT_YEAR}(?!\\p{L})`, ['dmy']),
-  // Without separators, only a time after it tells a date from any other number.
+  createFormat(String.raw`(?<![^ :])(\d\d)(\d\d)(20[1-3]\d)(?![^ ,])`, ['dmy', 'mdy']),
+  // Order numbers often start with the year too, so this form needs a time after it.
   createFormat(String.raw`(20\d\d) ?(1[0-2]|0?[1-9]) ?${NUMBER}(?=\D{1,8}\d\d?:\d\d)`, ['ymd']),
   createFormat(VIETNAMESE_MONTH, ['dmy']),
   createFormat(`${DAY}(?: of | de |[ -]?)${MONTH}`, ['dmy']),

@@ -18,11 +18,13 @@ const MIN_FREE_LABEL_LENGTH = 6;
 const LEADING_DECORATION = /^[^\p{L}\d]*/u;
 // A registration number, a store number or a phone number, and whatever follows it.
 const TRAILING_NUMBER = /(?:[([（][^()]*\d{3}|#\s?\d| \d{5}| \(?\d{3}[).-] ?\d{3}).*$/u;
+const LETTER_SPACED_WORD = /(?<![^ ])(?:\p{L}{1,2} ){3,}\p{L}(?![^ ])/gu;
 const TRAILING_DECORATION = /[^\p{L}\d).!]*$/u;
 
-/** Inside a word, as in `F00DS` or `Gri11`, OCR means letters by 0 and 1. */
-function restoreLetters(text: string): string {
+/** Turns `F O O D S` and `F00DS` into `FOODS`, and `Gri11` into `Grill`. */
+function restoreSpelling(text: string): string {
   return text
+    .replace(LETTER_SPACED_WORD, letters => letters.replaceAll(' ', ''))
     .replace(/(?<=\p{Lu})0+(?=\p{Lu})|(?<=^| )0(?=\p{L}{2})/gu, digits => 'O'.repeat(digits.length))
     .replace(/(?<=\p{L})0+(?=\p{Ll})/gu, digits => 'o'.repeat(digits.length))
     .replace(/(?<=\p{L})1+(?=\p{Ll})|(?<=\p{Ll}{2})11(?!\d)/gu, digits =>
@@ -39,7 +41,7 @@ export function readName(row: Row, span = getRowSpan(row)): Name[] {
     .replace(TRAILING_NUMBER, '')
     .replace(TRAILING_DECORATION, '');
   const nameSpan = { start: span.start + offset, end: span.start + offset + length };
-  const text = restoreLetters(getTitle(row, nameSpan));
+  const text = restoreSpelling(getTitle(row, nameSpan));
   return countLetters(text) >= MIN_LETTER_COUNT ? [{ row, span: nameSpan, text }] : [];
 }
 

@@ -11,6 +11,7 @@ const DIGIT_LOOKALIKES: Partial<Record<string, string>> = {
   o: '0',
   Q: '0',
   C: '0',
+  D: '0',
   I: '1',
   l: '1',
   S: '5',
@@ -46,6 +47,13 @@ const DATE_REPAIRS: readonly Repair[] = [
   [/(?<=\D(?:20)?\d\d)\/?\d\d?:\d\d|\d\d?:\d\d(?=\d\d?[./-]\d)/g, () => ''],
   // `Sep07′18`, `Jun26.15`
   [/(?<=[A-Z][a-z]{2} ?\d\d)[^\w\s,:/-] ?(?=\d\d(?!\.\d))/g, () => "'"],
+  // `Feb2319 10:23`, `MAY.21 19`, where an apostrophe was lost
+  [
+    /(?<=\b[A-Z][a-z]{2}\d\d)\d\d \d\d?:\d\d|(?<=\b[A-Z][A-Za-z]{2}\.?\d\d) \d\d(?= |$)/g,
+    match => `'${match.trim().slice(0, 2)}`,
+  ],
+  // `07:04:26 14:38`
+  [/(?<![\d:])\d\d[.:]\d\d[.:]\d\d(?= \d\d:\d\d)/g, unifySeparators],
   // `0ct`, `N0V`
   [/\b0(?=ct|kt)|(?<=N)0(?=V)/gi, () => 'O'],
   // `12,03.2026`, `12 03 2026`
@@ -77,7 +85,7 @@ const AMOUNT_REPAIRS: readonly Repair[] = [
   [/(?<![\d.,])[012]?\d\.[03]0( ?)[-–]\1[012]?\d\.[03]0(?!\d)/g, () => ''],
   // `1O.5O`, `45.OOO`
   [
-    /(?<!\d)(?:\d[\dOoIlSB]*|(?<![A-Za-z]{3}|\bN)[Oo]\d*)(?:[.,](?:[\dOoQCIlSB]{2}| [\dO]{2})[\dOo]?)+(?![A-Za-ce-z\d])/g,
+    /(?<!\d)(?:\d[\dOoIlSB]*|(?<![A-Za-z]{3}|\bN)[Oo]\d*)(?:[.,](?:[\dOoQCDIlSB]{2}| [\dO]{2})[\dOo]?)+(?![A-Za-ce-z\d])/g,
     replaceLookalikes,
   ],
   // `12. 50`, `12 ,50`

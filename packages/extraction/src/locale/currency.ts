@@ -35,12 +35,14 @@ function scoreMarker(row: Row, marker: CurrencyMarker): number {
   const endsRow = number?.end === row.text.length;
   const isOutsideName =
     endsRow && (number.start === 0 || (marker.end === number.end && /\D/.test(number.literal)));
-  const isTrusted = /\p{Sc}/u.test(text) || row.terms.length > 0 || isOutsideName;
+  const isTrusted =
+    /\p{Sc}/u.test(text) || row.terms.length > 0 || isOutsideName || text === row.text;
   if (!isTrusted || (!number && /^\p{L}$/u.test(text))) return 0;
+  const isOwnCell = row.cells.some(cell => getText(row, cell) === text);
   return scoreFeatures(MARKER_WEIGHTS, {
     isBesideAmount: number !== undefined && (number.literal.length > 2 || isOnTotalRow),
     isOnTotalRow,
-    isInHeading: !number && (text === row.text || hasTag(row, ['itemHeading', 'quantity'])),
+    isInHeading: !number && (isOwnCell || hasTag(row, ['itemHeading', 'quantity', 'cash'])),
   });
 }
 

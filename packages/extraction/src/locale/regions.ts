@@ -1,6 +1,6 @@
 import { getDateOrder, removeOverlaps, type DateOrder, type PhraseList } from '@homnay/core';
 
-import { createPhraseMatcher, type Document } from '../document';
+import { createPhraseMatcher, hasTag, type Document, type Row } from '../document';
 import { scoreFeatures, type Scored } from '../ranking';
 import {
   REGION_HINTS,
@@ -9,13 +9,14 @@ import {
   REGION_PROFILES,
   type Region,
 } from '../vocabulary';
+import { getNotation } from './notation';
 
 export interface ScoredRegion extends Scored {
   region: Region;
 }
 
 const WEIGHTS = {
-  nameCount: 2,
+  nameCount: 3,
   hintCount: 0.4,
   patternCount: 2.5,
   hasCallingCode: 3,
@@ -32,10 +33,12 @@ const CERTAIN_LANGUAGE_SCORE = 10;
 
 const REGIONS = Object.keys(REGION_PROFILES) as Region[];
 
-/** The finder lists a region once for each of its distinct phrases in a document. */
-function createRegionFinder(phrases: Record<string, PhraseList>): (document: Document) => string[] {
+/** The finder lists a region once for each of its distinct phrases in the rows. */
+function createRegionFinder(
+  phrases: Record<string, PhraseList>
+): (rows: readonly Row[]) => string[] {
   const matchPhrases = createPhraseMatcher(Object.entries(phrases), { isFuzzy: false });
-  return ({ rows }) => {
+  return rows => {
     const matches = rows.flatMap(row =>
       removeOverlaps(matchPhrases(row.text)).filter(
         ({ end }) => !STREET_TYPE.test(row.text.slice(end))
@@ -52,6 +55,12 @@ const findHintedRegions = createRegionFinder(REGION_HINTS);
 const STREET_TYPE = /^ (?:street|st|road|rd|avenue|ave)\b/i;
 const CALLING_CODE_PATTERN = /(?:\+|\(\+?(?=85\d\))|(?<=^|[\s:])00(?=\d\d ))\(?(\d[\d ()./-]{8,})/g;
 const DOMAIN_PATTERN = /(?:www\.|@|\/\/)[\w.-]{2,60}\.([a-z]{2})(?![\w.])|\.com?\.([a-z]{2})\b/g;
+
+/** `Singapore noodles` and `Bangkok Kitchen` say nothing about where a receipt is from. */
+function isProductOrBusiness(row: Row): boolean {
+  if (hasTag(row, ['businessType'])) return !hasTag(row, ['legalForm', 'address']);
+  return row.terms.length === 0 && getNotation(row.numbers.at(-1)?.literal ?? '') !== 'plain';
+}
 
 /** Returns the order of the numeric dates that can be read in only one of dmy and mdy. */
 export function findPrintedDateOrder({ rows }: Document): DateOrder | undefined {
@@ -70,8 +79,8 @@ export function findPrintedDateOrder({ rows }: Document): DateOrder | undefined 
 export function scoreRegions(document: Document): ScoredRegion[] {
   const { rows, languageScores } = document;
   const text = rows.map(row => row.text).join('\n');
-  const namedRegions = findNamedRegions(document);
-  const hintedRegions = findHintedRegions(document);
+  const namedRegions = findNamedRegions(rows.filter(row => !isProductOrBusiness(row)));
+  const hintedRegions = findHintedRegions(rows);
   const phoneNumbers = Array.from(text.matchAll(CALLING_CODE_PATTERN), ([, digits = '']) => digits);
   const domains = Array.from(text.toLowerCase().matchAll(DOMAIN_PATTERN), match =>
     (match[1] ?? match[2])?.toUpperCase().replace('UK', 'GB')

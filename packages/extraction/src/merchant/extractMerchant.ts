@@ -1,4 +1,5 @@
 import { LIMITS, type DraftField } from '@homnay/contracts';
+import { isCurrencyCode } from '@homnay/core';
 
 import {
   countLetters,
@@ -61,7 +62,7 @@ const MAX_NAME_WORD_COUNT = 7;
 const FULL_COVERAGE = 0.9;
 const HEADER_ROW_COUNT = 20;
 const MAX_ROW_COUNT = 150;
-const MIN_SCORE = 2;
+const MIN_SCORE = 2.3;
 const CONFIDENCE = { minScore: 5.5, minMargin: 1.5 };
 
 const STREET_NUMBER_OR_POSTAL_CODE =
@@ -91,7 +92,7 @@ function scoreWording(name: Name): number {
     hasBusinessType: hasTag(row, ['businessType'], span) && !hasTag(row, ['greeting'], span),
     isAddress: isAddress(name),
     isBoilerplate: isBoilerplate(name),
-    isOnlyVocabulary: measureTermCoverage(row, span) > FULL_COVERAGE,
+    isOnlyVocabulary: measureTermCoverage(row, span) > FULL_COVERAGE || isCurrencyCode(text),
     isBuyer: hasTag(row, ['buyer']),
     isFragment: countLetters(text) < MIN_WORD_LENGTH,
     isSentence:

@@ -8,7 +8,7 @@ export const ENGLISH: Vocabulary = {
   total:
     'total, totals, ttl, tot, totl, tota, otal, total sales, total sale, total fare, total price, net total, total net',
   amount: `amount, amt, sale, purchase, price, due, charge, charged, gross, fuel sale, withdrawal,
-    sum of, net amount, net amt`,
+    sum of, net, net amount, net amt`,
   fare: 'fare, parking fee, parking charge, entry fee, admission',
   subtotal: `subtotal, sub ttl, subttl, sub tot, subtl, sbtl, item total, items total, food total,
     merchandise, net sales, gross amount, taxable, vatable`,
