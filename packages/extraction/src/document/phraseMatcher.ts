@@ -26,6 +26,8 @@ const MIN_SUFFIX_LENGTH = 6;
 const MIN_EDITED_LENGTH = 7;
 /** A phrase of this length may have one letter replaced by a similar one. */
 const MIN_CONFUSED_LENGTH = 5;
+/** In letters, so that an exact `total` beats an inexact `totals`. */
+const ERROR_PENALTY = 1.5;
 
 const LOOKALIKES: Partial<Record<string, string>> = { 0: 'o', 6: 'o', l: 'i', ß: 'b' };
 const SIMILAR_LETTERS = ['hmn', 'fit', 'aceos', '8be', 'cg', 'uv', '1i', '5s'];
@@ -138,14 +140,14 @@ function matchAt<Key>(
   return matches;
 }
 
-/** The matcher returns overlapping matches too, the best first. `isFuzzy` allows one wrong letter. */
+/** The matcher returns overlapping matches too, best first. `isFuzzy` allows one wrong letter. */
 export function createPhraseMatcher<Key>(
   entries: Iterable<readonly [Key, PhraseList]>,
   { isFuzzy }: { isFuzzy: boolean }
 ): (text: string) => PhraseMatch<Key>[] {
   const root = buildTrie(entries);
   const getQuality = (match: PhraseMatch<Key>): number =>
-    match.skeleton.length - (match.isExact ? 0 : 1.5);
+    match.skeleton.length - (match.isExact ? 0 : ERROR_PENALTY);
 
   return text =>
     splitAtNumbers(text)

@@ -6,7 +6,7 @@ import { hasTag, measureTermCoverage, type Row } from '../document';
 /** `Table 4` is a sign of a restaurant, and `Table lamp` is not. */
 const MIN_DINING_COVERAGE = 0.7;
 
-/** The merchant's name decides before the rest of the text, since a supermarket also sells coffee. */
+/** The merchant's name decides before the items do, since a supermarket also sells coffee. */
 export function extractCategoryKey(
   rows: readonly Row[],
   merchant: string | null,

@@ -121,7 +121,7 @@ export function findSettlements(column: readonly Price[]): Settlement[] {
   });
 }
 
-/** Finds the prices that equal the sum of a column minus the row between, an unlabelled discount. */
+/** Finds three unlabelled rows that are a column's sum, a discount and their difference. */
 export function findDiscountedSums(
   column: readonly Price[],
   columnSums: readonly Price[]
