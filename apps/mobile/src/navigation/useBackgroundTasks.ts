@@ -1,5 +1,6 @@
 import { useRateRefresh } from '../finance';
 import { useBudgetAlerts } from '../finance/ui';
+import { useDiscardSignInLinks } from '../onboarding';
 import { useNotificationRouting, useReminderScheduler } from '../reminders/ui';
 import { useScanQueue } from '../scan';
 
@@ -10,4 +11,5 @@ export function useBackgroundTasks(): void {
   useScanQueue();
   useReminderScheduler();
   useNotificationRouting();
+  useDiscardSignInLinks();
 }

@@ -62,3 +62,9 @@ export function useSignInLinkListener(): LinkVerification {
   );
   return verification;
 }
+
+/** Consumes the links that arrive during a session, which would otherwise be verified after it. */
+export function useDiscardSignInLinks(): void {
+  const { deepLinks } = useServices();
+  useEffect(() => deepLinks.subscribe(() => undefined), [deepLinks]);
+}
