@@ -92,8 +92,12 @@ body {
     width: 100%;
     border-radius: 8px;
   }
+  form {
+    display: flex;
+    flex-wrap: wrap;
+    justify-content: center;
+  }
   button {
-    display: block;
     width: 100%;
     min-height: 46px;
     border: 0;
@@ -103,5 +107,27 @@ body {
     font: 16px Inter_400Regular;
     outline-offset: -4px;
     cursor: pointer;
+  }
+  &:has(img) {
+    width: 352px;
+  }
+  button:has(img) {
+    display: flex;
+    flex-direction: column;
+    gap: 4px;
+    width: 23%;
+    margin-bottom: 12px;
+    padding: 3px;
+    border: 0;
+    color: inherit;
+    font-size: 11px;
+    outline-offset: 0;
+  }
+  img {
+    width: 100%;
+    aspect-ratio: 3 / 4;
+    border-radius: 6px;
+    object-fit: cover;
+    object-position: top;
   }
 }

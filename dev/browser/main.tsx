@@ -34,6 +34,7 @@ async function mountInbox(): Promise<void> {
 }
 
 async function mountApp(): Promise<Device> {
+  showNotice('Loading Homnay…');
   const [{ App }, { createDevice }] = await Promise.all([
     import('../../apps/mobile/src/App'),
     import('./device'),

@@ -39,6 +39,17 @@ test.describe('dev panel', () => {
     );
   });
 
+  test('follows the quick start from the test login to a confirmed sample', async ({ page }) => {
+    const app = page.frameLocator('iframe');
+    await page.getByLabel('Test login address').fill(`${randomUUID()}@homnay.test`);
+    await page.getByRole('button', { name: 'Test login' }).click();
+
+    for (const name of ['Scan receipt', 'Choose from library', 'Café, 145', 'Scan for', 'Confirm'])
+      await app.getByRole('button', { name }).click();
+
+    await expect(app.getByRole('group', { name: 'Saved entry' })).toContainText('145,000');
+  });
+
   test('signs in the waiting app from the inbox', async ({ page }) => {
     const app = page.frameLocator('iframe');
     const email = `${randomUUID()}@homnay.test`;
@@ -91,6 +102,31 @@ test.describe('dev host in a narrow window', () => {
     await page.goto(mail.link);
 
     await expect(page.getByRole('heading', { name: 'About you' })).toBeVisible();
+  });
+
+  test('ignores a link that is opened while signed in', async ({ signIn }) => {
+    const { page, openSignInLink } = await signIn();
+    await openSignInLink('a'.repeat(43));
+
+    await page.getByRole('button', { name: 'Settings' }).click();
+    await page.getByRole('button', { name: 'Sign out' }).click();
+    await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+    await page.getByRole('button', { name: 'Continue' }).click();
+
+    await expect(page.getByRole('textbox', { name: 'E-mail' })).toBeVisible();
+    await expect(page.getByText('Link expired')).toHaveCount(0);
+  });
+
+  test('returns a chosen file from the library', async ({ signIn }) => {
+    const { page } = await signIn();
+    const fileChooser = page.waitForEvent('filechooser');
+
+    for (const name of ['Scan receipt', 'Choose from library', 'Choose a file'])
+      await page.getByRole('button', { name }).click();
+    const buffer = await renderSample('dinerEn');
+    await (await fileChooser).setFiles({ name: 'diner.jpg', mimeType: 'image/jpeg', buffer });
+
+    await expect(page.getByRole('button', { name: 'Scan for 2 credits' })).toBeVisible();
   });
 
   test('runs the app in one tab at a time', async ({ signIn, context }) => {

@@ -1,4 +1,13 @@
-import type { ImagePicker, MutableObservable, PickedPhoto } from '../../../apps/mobile/src/native';
+import { toCalendarDate } from '@homnay/core';
+
+import type {
+  Clock,
+  ImagePicker,
+  MutableObservable,
+  PickedPhoto,
+} from '../../../apps/mobile/src/native';
+import { SAMPLE_IDS, SAMPLE_LABELS } from '../../samples/catalog';
+import { getSampleUri } from '../paths';
 import { showSystemDialog } from './systemDialog';
 
 function chooseFiles(maxCount: number): Promise<string[]> {
@@ -20,6 +29,25 @@ function chooseFiles(maxCount: number): Promise<string[]> {
   });
 }
 
+async function chooseFromLibrary(maxCount: number, clock: Clock): Promise<string[]> {
+  const sampleButtons = SAMPLE_IDS.map(id => {
+    const uri = getSampleUri(id, toCalendarDate(clock.now()));
+    return { label: SAMPLE_LABELS[id], result: uri, imageUri: uri };
+  });
+  const result = await showSystemDialog({
+    title: 'Photos',
+    content: 'Choose a sample, or a photo of your own.',
+    buttons: [
+      ...sampleButtons,
+      { label: 'Choose a file', result: 'file' },
+      { label: 'Cancel', result: 'cancel' },
+    ],
+    dismissResult: 'cancel',
+  });
+  if (result === 'cancel') return [];
+  return result === 'file' ? chooseFiles(maxCount) : [result];
+}
+
 function captureFrame(video: HTMLVideoElement): string {
   const canvas = Object.assign(document.createElement('canvas'), {
     width: video.videoWidth,
@@ -29,12 +57,12 @@ function captureFrame(video: HTMLVideoElement): string {
   return canvas.toDataURL('image/jpeg', 0.9);
 }
 
-/** Falls back to the file chooser when no webcam is present or permitted. */
-async function captureFromWebcam(): Promise<string[]> {
+/** Falls back to the library when no webcam is present or permitted. */
+async function captureFromWebcam(clock: Clock): Promise<string[]> {
   const stream = await navigator.mediaDevices
     .getUserMedia({ video: { facingMode: 'environment', width: { ideal: 2560 } } })
     .catch(() => null);
-  if (!stream) return chooseFiles(1);
+  if (!stream) return chooseFromLibrary(1, clock);
 
   const video = Object.assign(document.createElement('video'), { srcObject: stream, muted: true });
   try {
@@ -44,20 +72,21 @@ async function captureFromWebcam(): Promise<string[]> {
       content: video,
       buttons: [
         { label: 'Take photo', result: 'capture' },
-        { label: 'Choose a file', result: 'file' },
         { label: 'Cancel', result: 'cancel' },
       ],
       dismissResult: 'cancel',
     });
-    if (result === 'cancel') return [];
-    return result === 'file' ? await chooseFiles(1) : [captureFrame(video)];
+    return result === 'capture' ? [captureFrame(video)] : [];
   } finally {
     for (const track of stream.getTracks()) track.stop();
   }
 }
 
 /** Photos in `queuedPhotoUris` are the next result of either source. */
-export function createImagePicker(queuedPhotoUris: MutableObservable<string[]>): ImagePicker {
+export function createImagePicker(
+  queuedPhotoUris: MutableObservable<string[]>,
+  clock: Clock
+): ImagePicker {
   async function takePhotos(
     maxCount: number,
     promptUser: () => Promise<string[]>
@@ -69,7 +98,7 @@ export function createImagePicker(queuedPhotoUris: MutableObservable<string[]>):
   }
 
   return {
-    capturePhoto: () => takePhotos(1, captureFromWebcam),
-    pickPhotos: maxCount => takePhotos(maxCount, () => chooseFiles(maxCount)),
+    capturePhoto: () => takePhotos(1, () => captureFromWebcam(clock)),
+    pickPhotos: maxCount => takePhotos(maxCount, () => chooseFromLibrary(maxCount, clock)),
   };
 }

@@ -101,7 +101,7 @@ export function createDevice(apiBaseUrl: string): Device {
       preferences,
       keychain: createKeyValueStore('keychain'),
       openPhotoStore: userId => createPhotoStore(userId, network.fetch),
-      imagePicker: createImagePicker(queuedPhotoUris),
+      imagePicker: createImagePicker(queuedPhotoUris, clock),
       permissions: createPermissions(settings, lifecycle),
       notifier,
       biometrics: createBiometrics(settings),

@@ -1,8 +1,15 @@
+interface DialogButton<Result> {
+  label: string;
+  result: Result;
+  /** Makes the button a tile in a grid. */
+  imageUri?: string;
+}
+
 interface SystemDialog<Result> {
   /** The accessible name. */
   title: string;
   content: string | HTMLElement;
-  buttons: { label: string; result: Result }[];
+  buttons: DialogButton<Result>[];
   /** The result of pressing Escape. */
   dismissResult: Result;
 }
@@ -16,6 +23,12 @@ function createElement<Tag extends keyof HTMLElementTagNameMap>(
   return element;
 }
 
+function createButton({ label, result, imageUri }: DialogButton<string>): HTMLButtonElement {
+  const button = Object.assign(createElement('button', label), { value: result });
+  if (imageUri) button.prepend(Object.assign(createElement('img'), { src: imageUri, alt: '' }));
+  return button;
+}
+
 /** Stands in for a prompt of the operating system, which appears outside the app's view tree. */
 export function showSystemDialog<Result extends string>({
   title,
@@ -23,12 +36,7 @@ export function showSystemDialog<Result extends string>({
   buttons,
   dismissResult,
 }: SystemDialog<Result>): Promise<Result> {
-  const form = createElement(
-    'form',
-    ...buttons.map(({ label, result }) =>
-      Object.assign(createElement('button', label), { value: result })
-    )
-  );
+  const form = createElement('form', ...buttons.map(createButton));
   form.method = 'dialog';
   const dialog = createElement(
     'dialog',

@@ -9,6 +9,7 @@ import { DeviceCard } from './DeviceCard';
 import { InboxCard } from './InboxCard';
 import { NotificationsCard } from './NotificationsCard';
 import { PhoneFrame } from './PhoneFrame';
+import { QuickStart } from './QuickStart';
 import { SamplesCard } from './SamplesCard';
 import { SpeechCard } from './SpeechCard';
 
@@ -22,6 +23,7 @@ export function DevHost(): ReactElement {
           <h1>Homnay</h1>
           <p>Development panel. Nothing outside the phone ships with the app.</p>
         </header>
+        <QuickStart />
         {device && (
           <div className="columns">
             <div>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useObservable } from '../../../apps/mobile/src/state';
 import { SAMPLE_IDS, SAMPLE_LABELS } from '../../samples/catalog';
-import { SAMPLES_PATH } from '../paths';
+import { getSampleUri } from '../paths';
 import { Card, type DeviceProps } from './controls';
 import { useDeviceTime } from './hooks';
 
@@ -17,13 +17,10 @@ export function SamplesCard({ device }: DeviceProps): ReactElement {
   }
 
   return (
-    <Card
-      title="Sample photos"
-      hint="Select one, then use the camera or the library in the app. With none selected, the webcam or a file chooser opens."
-    >
+    <Card title="Sample photos" hint="The app’s camera or library returns your selection next.">
       <div className="samples">
         {SAMPLE_IDS.map(id => {
-          const uri = `${location.origin}${SAMPLES_PATH}/${id}?date=${today}`;
+          const uri = getSampleUri(id, today);
           return (
             <button
               key={id}
@@ -36,6 +33,7 @@ export function SamplesCard({ device }: DeviceProps): ReactElement {
           );
         })}
       </div>
+      <output>{queuedUris.length > 0 && 'Now press Scan receipt in the app.'}</output>
     </Card>
   );
 }

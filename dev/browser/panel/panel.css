@@ -176,6 +176,31 @@
   border-radius: 14px;
   background: var(--surface);
 }
+.quick-start {
+  flex-flow: row wrap;
+  gap: 14px;
+  border-color: var(--accent);
+  list-style: none;
+  li {
+    position: relative;
+    flex: 1 1 170px;
+    padding-left: 32px;
+  }
+  li::before {
+    position: absolute;
+    left: 0;
+    width: 22px;
+    border-radius: 50%;
+    background: var(--accent);
+    color: var(--on-accent);
+    font: 12px/22px Inter_700Bold;
+    text-align: center;
+    content: counter(list-item);
+  }
+  h2 {
+    line-height: 22px;
+  }
+}
 .row {
   display: flex;
   align-items: center;
