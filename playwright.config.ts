@@ -1,14 +1,21 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+const CHROMIUM_COMMANDS = [
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  '/Applications/Chromium.app/Contents/MacOS/Chromium',
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+];
 const TIME_ZONE = 'Asia/Ho_Chi_Minh';
 
 function findChromium(): string {
   const path =
     process.env.CHROMIUM_PATH ??
     CHROMIUM_COMMANDS.map(command => which.sync(command, { nothrow: true })).find(Boolean);
-  if (!path) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  if (!path)
+    throw new Error('Neither Chromium nor Chrome was found. Install one, or set CHROMIUM_PATH.');
   return path;
 }
 
