@@ -58,6 +58,16 @@ describe('push', () => {
     expect(await user.pullChanges()).toEqual([older]);
   });
 
+  it.each(['profile', 'waterSettings', 'relationship', 'conversationSummary', 'budget'])(
+    'rejects a tombstone for %s, whose id must stay writable',
+    async entity => {
+      const user = await server.signIn();
+      const { body } = await user.pushItems([{ ...tombstone, entity, id: entity }]);
+      expect(body.rejected).toEqual([{ index: 0, reason: expect.stringContaining('deletedAt') }]);
+      expect(await user.pullChanges()).toEqual([]);
+    }
+  );
+
   it('stores no payload with a tombstone', async () => {
     const user = await server.signIn();
     await user.pushItems([older]);

@@ -1,4 +1,9 @@
-import type { Payload, Transaction, Wallet } from '@homnay/contracts';
+import {
+  TRANSACTION_DEFAULTS,
+  type Payload,
+  type Transaction,
+  type Wallet,
+} from '@homnay/contracts';
 
 export function buildTestWallet(overrides: Partial<Wallet> = {}): Wallet {
   return {
@@ -13,6 +18,7 @@ export function buildTestWallet(overrides: Partial<Wallet> = {}): Wallet {
 
 export function buildTestTransaction(overrides: Partial<Transaction> = {}): Transaction {
   return {
+    ...TRANSACTION_DEFAULTS,
     id: 'lunch',
     walletId: 'cash',
     categoryId: 'expense:food',
@@ -23,14 +29,6 @@ export function buildTestTransaction(overrides: Partial<Transaction> = {}): Tran
     rateToBase: '1',
     isRateEstimated: false,
     date: '2027-03-10',
-    note: '',
-    merchant: null,
-    scannedMerchant: null,
-    receiptUrl: null,
-    receiptText: null,
-    lineItems: [],
-    imageHash: null,
-    splitId: null,
     source: 'manual',
     createdAt: 0,
     ...overrides,

@@ -1,5 +1,6 @@
 import {
   getDefaultCategoryId,
+  TRANSACTION_DEFAULTS,
   type Budget,
   type CalendarDate,
   type CategoryKey,
@@ -85,6 +86,7 @@ function buildTransaction(
   const type = categoryKey === 'salary' ? 'income' : 'expense';
   const money = getSampleMoney(context, amountDong);
   return {
+    ...TRANSACTION_DEFAULTS,
     id,
     walletId,
     categoryId: getDefaultCategoryId(type, categoryKey),
@@ -95,13 +97,6 @@ function buildTransaction(
     isRateEstimated: false,
     date,
     note: selectText(context, note),
-    merchant: null,
-    scannedMerchant: null,
-    receiptUrl: null,
-    receiptText: null,
-    lineItems: [],
-    imageHash: null,
-    splitId: null,
     source: 'manual',
     createdAt: toInstant(date).getTime(),
   };

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { RANGES } from './limits';
+import { createListSchema } from './nestedSchemas';
 import {
   calendarDateSchema,
   createIntegerSchema,
@@ -23,6 +24,6 @@ export const eventSchema = z
     /** Minutes before the start. Null for no reminder. */
     reminderMin: createIntegerSchema(RANGES.reminderMin).nullable(),
     /** Start dates of the occurrences that were removed from the series. */
-    exceptions: z.array(calendarDateSchema).max(10_000),
+    exceptions: createListSchema(calendarDateSchema, 10_000),
   })
   .refine(event => event.end >= event.start, { path: ['end'], error: 'end must be >= start' });

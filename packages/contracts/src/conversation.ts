@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { LIMITS } from './limits';
+import { createListSchema } from './nestedSchemas';
 import { createTextSchema, idSchema, timestampSchema } from './primitives';
 import { templateReplySchema } from './replies';
 
@@ -8,7 +9,7 @@ import { templateReplySchema } from './replies';
 export const actionResultSchema = z.object({
   entity: z.enum(['transaction', 'drinkLog', 'event', 'memory']),
   /** One id, or one per part of a split receipt. */
-  recordIds: z.array(idSchema).min(1).max(LIMITS.lineItemCount),
+  recordIds: createListSchema(idSchema, LIMITS.lineItemCount).min(1),
   /** The wallet that the action created because the user had none. */
   createdWalletId: idSchema.nullable(),
   executedAt: timestampSchema,
@@ -20,7 +21,7 @@ export const chatMessageSchema = z.object({
   text: createTextSchema(LIMITS.messageLength),
   /** The built-in reply from which `text` was rendered. */
   template: templateReplySchema.nullable(),
-  actions: z.array(actionResultSchema).max(50),
+  actions: createListSchema(actionResultSchema, 50),
   createdAt: timestampSchema,
 });
 

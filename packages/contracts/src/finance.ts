@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { transactionTypeSchema } from './categories';
 import { LIMITS } from './limits';
 import { mediaUrlSchema } from './media';
+import { createListSchema } from './nestedSchemas';
 import {
   amountMinorSchema,
   calendarDateSchema,
@@ -53,7 +54,7 @@ export const transactionSchema = z.object({
   scannedMerchant: titleSchema.nullable(),
   receiptUrl: mediaUrlSchema.nullable(),
   receiptText: createTextSchema(LIMITS.receiptTextLength).nullable(),
-  lineItems: z.array(lineItemSchema).max(LIMITS.lineItemCount),
+  lineItems: createListSchema(lineItemSchema, LIMITS.lineItemCount),
   /** SHA-256 of the scanned photo. */
   imageHash: z.hash('sha256').nullable(),
   /** Shared by the transactions into which one receipt was split. */
@@ -61,6 +62,18 @@ export const transactionSchema = z.object({
   source: z.enum(['manual', 'chat', 'ocr']),
   createdAt: timestampSchema,
 });
+
+/** The optional fields of a transaction, with their empty values. */
+export const TRANSACTION_DEFAULTS = {
+  note: '',
+  merchant: null,
+  scannedMerchant: null,
+  receiptUrl: null,
+  receiptText: null,
+  lineItems: [],
+  imageHash: null,
+  splitId: null,
+} satisfies Partial<z.infer<typeof transactionSchema>>;
 
 export const budgetSchema = z.object({
   categoryId: idSchema,

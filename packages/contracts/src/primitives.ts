@@ -44,15 +44,13 @@ export const exchangeRateSchema = z.string().regex(/^(?=.*[1-9])\d{1,18}(\.\d{1,
 // With the `u` flag the surrogate range matches unpaired surrogates only.
 const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
 // Normalization takes quadratic time in a run of combining marks. UAX #15 limits a run to 30.
-const EXCESS_COMBINING_MARKS = /(\p{M}{30})\p{M}+/gu;
+const COMBINING_MARK_RUNS = /(\p{M}{1,30})\p{M}*/gu;
 
 /** Trimmed NFC text without NUL or unpaired surrogates, which PostgreSQL cannot store. */
 export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
-    .overwrite(text =>
-      text.replace(UNSTORABLE_CHARACTERS, '').replace(EXCESS_COMBINING_MARKS, '$1')
-    )
+    .overwrite(text => text.replace(UNSTORABLE_CHARACTERS, '').replace(COMBINING_MARK_RUNS, '$1'))
     .normalize('NFC')
     .trim()
     .max(maxLength);

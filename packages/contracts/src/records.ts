@@ -28,7 +28,7 @@ export const entitySchema = z.object(PAYLOAD_SCHEMAS).keyof();
 export type Entity = z.infer<typeof entitySchema>;
 export const ENTITIES = entitySchema.options;
 
-/** Ids of the entities that have one record per user. These records are emptied, never deleted. */
+/** Ids of the entities that have one record per user. */
 export const SINGLETON_IDS = {
   profile: 'profile',
   waterSettings: 'waterSettings',

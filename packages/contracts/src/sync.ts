@@ -2,8 +2,12 @@ import { z } from 'zod';
 
 import { accountSchema } from './account';
 import { LIMITS } from './limits';
+import { parseNestedValue } from './nestedSchemas';
 import { idSchema, timestampSchema } from './primitives';
-import { entitySchema, PAYLOAD_SCHEMAS } from './records';
+import { entitySchema, PAYLOAD_SCHEMAS, SINGLETON_IDS, type Entity, type Payload } from './records';
+
+/** A tombstone is permanent, and these entities reuse their ids, so their records are emptied. */
+const UNDELETABLE_ENTITIES = new Set(['budget', ...Object.keys(SINGLETON_IDS)]);
 
 /** One version of a record. A tombstone has a `deletedAt` and a null `payload`. */
 export const changeSchema = z
@@ -14,15 +18,14 @@ export const changeSchema = z
     deletedAt: timestampSchema.nullable(),
     payload: z.unknown(),
   })
+  .refine(({ entity, deletedAt }) => deletedAt === null || !UNDELETABLE_ENTITIES.has(entity), {
+    path: ['deletedAt'],
+    error: 'deletedAt must be null for a singleton or a budget',
+  })
   .transform((change, context) => {
     if (change.deletedAt !== null) return { ...change, payload: null };
-    const result = PAYLOAD_SCHEMAS[change.entity].safeParse(change.payload);
-    if (result.success) return { ...change, payload: result.data };
-    // One issue explains the rejection, and a payload can have thousands.
-    for (const { message, path } of result.error.issues.slice(0, 1)) {
-      context.addIssue({ code: 'custom', message, path: ['payload', ...path] });
-    }
-    return z.NEVER;
+    const schema: z.ZodType<Payload<Entity>> = PAYLOAD_SCHEMAS[change.entity];
+    return { ...change, payload: parseNestedValue(schema, change.payload, 'payload', context) };
   });
 export type Change = z.infer<typeof changeSchema>;
 

@@ -1,4 +1,4 @@
-import type { CurrencyCode, Transaction } from '@homnay/contracts';
+import { TRANSACTION_DEFAULTS, type CurrencyCode, type Transaction } from '@homnay/contracts';
 import { isConvertible, quoteRate, type RateRequest } from '@homnay/core';
 
 import type { DatabaseReader } from '../database';
@@ -6,22 +6,11 @@ import type { Services } from '../native';
 import { resolveCategoryId } from './categories';
 import { readRateContext } from './rateCache';
 
-const OPTIONAL_FIELDS = {
-  note: '',
-  merchant: null,
-  scannedMerchant: null,
-  receiptUrl: null,
-  receiptText: null,
-  lineItems: [],
-  imageHash: null,
-  splitId: null,
-} satisfies Partial<Transaction>;
-
 export interface TransactionInput
   extends
     RateRequest,
     Pick<Transaction, 'type' | 'amountMinor' | 'walletId' | 'source'>,
-    Partial<Pick<Transaction, keyof typeof OPTIONAL_FIELDS>> {
+    Partial<Pick<Transaction, keyof typeof TRANSACTION_DEFAULTS>> {
   /** Null, or a category that cannot be used, becomes "other". */
   categoryId: string | null;
 }
@@ -51,7 +40,7 @@ export async function buildTransaction(
   if (!isConvertible(input.amountMinor, quote))
     throw new ConversionError('tooLarge', input.currency);
   return {
-    ...OPTIONAL_FIELDS,
+    ...TRANSACTION_DEFAULTS,
     ...fields,
     ...quote,
     id: generateId(),
