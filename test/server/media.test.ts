@@ -3,7 +3,7 @@ import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 
 import sharp from 'sharp';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { deleteExpiredData } from '@homnay/server';
 
@@ -15,6 +15,7 @@ import {
   createBlankImage,
 } from '../support/serverFixtures';
 import { startServerForFile } from '../support/serverHooks';
+import { queueOnUserLock } from '../support/serverLocks';
 
 const server = await startServerForFile();
 const photo = await createBlankImage().png().toBuffer();
@@ -60,6 +61,17 @@ describe('upload', () => {
     expect(responses.map(({ body }) => body.url)).toEqual(Array(4).fill(`/media/${id}`));
     expect(await listFiles(user)).toHaveLength(1);
     expect((await sharp((await user.send(`GET /media/${id}`)).bytes).metadata()).width).toBe(300);
+  });
+
+  it('answers 404 for a file that is missing from the store, and accepts it again', async () => {
+    const user = await server.signIn();
+    const id = randomUUID();
+    await user.uploadPhoto(photo, id);
+    await server.services.mediaStore.deleteFile({ userId: user.id, id });
+    expect((await user.send(`GET /media/${id}`)).status).toBe(404);
+
+    await user.uploadPhoto(photo, id);
+    expect((await user.send(`GET /media/${id}`)).status).toBe(200);
   });
 
   it.each([
@@ -120,5 +132,42 @@ describe('clean-up', () => {
 
     expect((await user.send(`GET ${photoUrl}`)).status).toBe(200);
     expect(await listFiles(user)).toHaveLength(1);
+  });
+
+  it.each([
+    ['an upload', (user: TestUser, id: string) => user.uploadPhoto(photo, id)],
+    [
+      'a push',
+      (user: TestUser, id: string) =>
+        user.pushItems([buildTransactionChange({ receiptUrl: `/media/${id}` })]),
+    ],
+  ])('keeps an expired file when %s commits during the run', async (_name, sendRequest) => {
+    const user = await server.signIn();
+    const id = randomUUID();
+    await user.uploadPhoto(photo, id);
+    await runCleanupAfterDays(0);
+
+    await queueOnUserLock<unknown>(server, user.id, [
+      () => sendRequest(user, id),
+      () => runCleanupAfterDays(31),
+    ]);
+
+    expect((await user.send(`GET /media/${id}`)).status).toBe(200);
+  });
+
+  it('continues after a file that cannot be deleted, and retries it on the next run', async () => {
+    const user = await server.signIn();
+    await Promise.all(buildList(3, () => user.uploadPhoto(photo)));
+    await runCleanupAfterDays(0);
+    const { mediaStore } = server.services;
+    const deleteFile = vi.spyOn(mediaStore, 'deleteFile').mockRejectedValue(new Error('EIO'));
+    onTestFinished(() => deleteFile.mockRestore());
+
+    await runCleanupAfterDays(31);
+    expect(deleteFile.mock.calls.filter(([key]) => key.userId === user.id)).toHaveLength(3);
+
+    deleteFile.mockRestore();
+    await runCleanupAfterDays(0);
+    expect(await listFiles(user)).toEqual([]);
   });
 });

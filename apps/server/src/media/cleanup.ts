@@ -2,10 +2,11 @@ import { subDays } from 'date-fns/subDays';
 
 import { withUserLock } from '../database';
 import type { Services } from '../services';
+import type { MediaKey } from './mediaStore';
 
 const RETENTION_DAYS = 30;
 
-/** Starts the retention period of media that lost its last reference, and cancels the converse. */
+/** Sets `unreferencedSince` on media without a reference, and clears it on media with one. */
 async function markUnreferencedMedia({ database, clock }: Services): Promise<void> {
   await database.$executeRaw`
     UPDATE media
@@ -15,17 +16,35 @@ async function markUnreferencedMedia({ database, clock }: Services): Promise<voi
     )`;
 }
 
+/** Rechecks under the user's lock, because a push or an upload may have followed the marking. */
+function deleteExpiredMedia(
+  { database, mediaStore }: Services,
+  key: MediaKey,
+  cutoff: Date
+): Promise<void> {
+  const { userId, id: mediaId } = key;
+  return withUserLock(database, userId, async transaction => {
+    if (await transaction.syncRecord.findFirst({ where: { userId, mediaId } })) return;
+    const { count } = await transaction.media.deleteMany({
+      where: { ...key, unreferencedSince: { lte: cutoff } },
+    });
+    if (count > 0) await mediaStore.deleteFile(key);
+  });
+}
+
 export async function deleteUnreferencedMedia(services: Services): Promise<void> {
-  const { database, mediaStore, clock } = services;
+  const { database, clock, logger } = services;
   await markUnreferencedMedia(services);
 
-  const unreferencedSince = { lte: subDays(clock.now(), RETENTION_DAYS) };
-  for (const { userId, id } of await database.media.findMany({ where: { unreferencedSince } })) {
-    await withUserLock(database, userId, async transaction => {
-      // A push may have added a reference since the marking.
-      if (await transaction.syncRecord.findFirst({ where: { userId, mediaId: id } })) return;
-      await transaction.media.deleteMany({ where: { userId, id } });
-      await mediaStore.deleteFile(userId, id);
+  const cutoff = subDays(clock.now(), RETENTION_DAYS);
+  const expiredKeys = await database.media.findMany({
+    select: { userId: true, id: true },
+    where: { unreferencedSince: { lte: cutoff } },
+  });
+  for (const key of expiredKeys) {
+    // A file that fails on every run must not block the files after it.
+    await deleteExpiredMedia(services, key, cutoff).catch((error: unknown) => {
+      logger.warn({ error }, 'media deletion failed');
     });
   }
 }

@@ -1,34 +1,33 @@
-import { withUserLock } from '../database';
-import { ApiError } from '../errors';
+import { withUserLock, type Queryable } from '../database';
 import type { Services } from '../services';
+import type { MediaKey, MediaStore } from './mediaStore';
 
 /** Converts an image to an upright JPEG without metadata. */
 export type NormalizePhoto = (image: Uint8Array) => Promise<Uint8Array>;
 
-interface MediaKey {
-  userId: string;
-  id: string;
+/** A row commits after its file is written, so a file without a row may be partial. */
+export async function findPhoto(
+  database: Queryable,
+  mediaStore: MediaStore,
+  key: MediaKey
+): Promise<Uint8Array<ArrayBuffer> | null> {
+  const media = await database.media.findUnique({ where: { userId_id: key } });
+  return media && mediaStore.readFile(key);
 }
 
-/** The first upload of an id wins, so a retry changes nothing. */
+/** A repeated upload keeps the stored file, and restarts its retention period. */
 export async function storePhoto(
   { database, mediaStore, normalizePhoto }: Services,
   key: MediaKey,
   image: Uint8Array
 ): Promise<void> {
   const jpeg = await normalizePhoto(image);
-  // The row commits after the file is written, so a reader never finds a partial file.
   await withUserLock(database, key.userId, async transaction => {
-    const { count } = await transaction.media.createMany({ data: key, skipDuplicates: true });
-    if (count > 0) await mediaStore.writeFile(key.userId, key.id, jpeg);
+    if (!(await findPhoto(transaction, mediaStore, key))) await mediaStore.writeFile(key, jpeg);
+    await transaction.media.upsert({
+      where: { userId_id: key },
+      create: key,
+      update: { unreferencedSince: null },
+    });
   });
-}
-
-export async function readPhoto(
-  { database, mediaStore }: Services,
-  key: MediaKey
-): Promise<Uint8Array<ArrayBuffer>> {
-  const media = await database.media.findUnique({ where: { userId_id: key } });
-  if (!media) throw new ApiError('not_found', `The user has no media with id ${key.id}`);
-  return mediaStore.readFile(key.userId, key.id);
 }
