@@ -9,6 +9,7 @@ import type { TestServer } from '../support/server';
 import { readAllTables } from '../support/serverDatabase';
 import { buildTransactionChange, CRASH_REPORT, TEXT_ANSWER } from '../support/serverFixtures';
 import { startServerForTest } from '../support/serverHooks';
+import { queueOnUserLock } from '../support/serverLocks';
 
 const PRIVATE_TEXT = 'Pharmacy on Elm Street';
 
@@ -79,6 +80,40 @@ describe('DELETE /account', () => {
     expect((await user.send('DELETE /account')).status).toBe(500);
     expect(await user.pullChanges()).toHaveLength(1);
     expect((await user.send('DELETE /account')).status).toBe(204);
+  });
+
+  it('leaves no row from concurrent chats and pushes', async () => {
+    const server = await startServer();
+    const user = await server.signIn();
+
+    const responses = await queueOnUserLock(server, user.id, [
+      () => user.sendChat(),
+      () => user.send('DELETE /account'),
+      () => user.pushItems([buildTransactionChange()]),
+      () => user.sendChat(),
+    ]);
+
+    expect(responses.map(({ status }) => status)).toEqual([200, 204, 410, 410]);
+    expect(JSON.stringify(await readAllTables(server.databaseUrl))).not.toContain(user.id);
+  });
+
+  it('lets a concurrent sign-in create a new account', async () => {
+    const server = await startServer();
+    const user = await createUsedAccount(server);
+    const [{ token }] = server.inbox.listMails();
+
+    const [deletion, signIn] = await queueOnUserLock(server, user.id, [
+      () => user.send('DELETE /account'),
+      async () =>
+        server.anonymous.send(
+          'POST /auth/verify',
+          await server.dev.createTestLogin({ email: user.email })
+        ),
+    ]);
+
+    expect([deletion.status, signIn.status]).toEqual([204, 200]);
+    expect(signIn.body.account.id).not.toBe(user.id);
+    expect((await server.anonymous.send('POST /auth/verify', { token })).status).toBe(401);
   });
 
   it('leaves no file from an upload that was in progress', async () => {

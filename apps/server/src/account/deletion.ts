@@ -16,9 +16,10 @@ export async function deleteAccount(
   const { email } = await getAccount(database, userId, clock.now());
   await rateLimiters.signInMail.reset(email);
   await rateLimiters.crashReport.reset(userId);
+  // Under the user's lock this would deadlock with a sign-in, which locks its token first.
+  await database.signInToken.deleteMany({ where: { email } });
 
   await withUserLock(database, userId, async transaction => {
-    await transaction.signInToken.deleteMany({ where: { email } });
     // A store subscription outlives the account, so a new account may restore it.
     await transaction.purchase.deleteMany({
       where: { userId, productId: { in: PLAN_PRODUCT_IDS } },
