@@ -120,12 +120,15 @@ describe('a repeated requestId', () => {
 });
 
 describe('the ledger stays unchanged', () => {
-  it('after an unexpected error', async () => {
+  it.each([
+    ['an unexpected error', new Error('secret'), 500],
+    ['a timeout of the OCR worker', new DOMException('secret', 'TimeoutError'), 504],
+  ])('after %s', async (_name, error, expectedStatus) => {
     const user = await server.signIn();
-    answerChatTurn.mockRejectedValue(new Error('secret'));
+    answerChatTurn.mockRejectedValue(error);
     const { status, bytes } = await user.sendChat();
 
-    expect(status).toBe(500);
+    expect(status).toBe(expectedStatus);
     expect(bytes.toString()).not.toContain('secret');
     await expectNothingStored(server, user);
   });

@@ -77,6 +77,15 @@ it('refuses an upload while six of the maximum size are buffered, and still answ
   await expect.poll(getScanStatus, { timeout: 20_000 }).toBe(200);
 });
 
+it('refuses a push while 31 of the maximum size are buffered', async () => {
+  const pushes = buildList(32, () => openRequest('POST /sync/push', JSON_TYPE, LIMITS.pushBytes));
+  expect(await Promise.any(pushes.map(readStatus))).toBe(503);
+
+  for (const push of pushes) push.destroy();
+  const getPushStatus = async () => (await user.pushItems(['x'.repeat(3 * MIB)])).status;
+  await expect.poll(getPushStatus, { timeout: 20_000 }).toBe(200);
+});
+
 it.each([
   [LIMITS.imageBytes, 200],
   [LIMITS.imageBytes + 1, 413],

@@ -4,8 +4,6 @@ import path from 'node:path';
 
 import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 
-import { withUserLock } from '@homnay/server';
-
 import { renderReceipt } from '../../dev/samples';
 import { replaceDatabaseName } from '../../dev/server';
 import { createFakePurchase } from '../../dev/server/client';
@@ -13,6 +11,7 @@ import { generateEmail, type TestUser } from '../support/server';
 import { createApiClient } from '../support/serverClient';
 import { buildList, buildTransactionChange } from '../support/serverFixtures';
 import { startServerForFile } from '../support/serverHooks';
+import { queueOnUserLock } from '../support/serverLocks';
 import {
   buildBundle,
   buildEnvironment,
@@ -20,36 +19,23 @@ import {
   spawnBundle,
   startServerProcess,
 } from '../support/serverProcess';
+import { buildRefusedRequests, getRefusalCode } from '../support/serverRefusals';
+
+const MAX_HEAP_MIB = 256;
+const MAX_RSS_MIB = 1024;
+const RSS_REPORTER_URL = new URL('fixtures/reportMaxRss.js', import.meta.url);
 
 const server = await startServerForFile();
-const { database } = server.services;
 // At low priority a scan would wait for the test files that run in parallel.
 const environment = { ...buildEnvironment(server), OCR_LOW_PRIORITY: 'false' };
 const image = await renderReceipt(['CORNER SHOP', ['Milk', '$12.50'], ['TOTAL', '$12.50']]);
 
 beforeAll(buildBundle);
 
-async function startProcessFor(user: TestUser) {
-  const serverProcess = await startServerProcess(environment);
+async function startProcessFor(user: TestUser, overrides: NodeJS.ProcessEnv = {}) {
+  const serverProcess = await startServerProcess({ ...environment, ...overrides });
   onTestFinished(() => serverProcess.kill());
   return { ...serverProcess, ...createApiClient(serverProcess.url, user.sessionToken) };
-}
-
-/** Calls `interrupt` when the request has computed its answer and waits to commit it. */
-async function interruptBeforeCommit<Result>(
-  user: TestUser,
-  sendRequest: () => Promise<Result>,
-  interrupt: () => Promise<unknown>
-) {
-  const { result } = await withUserLock(database, user.id, async () => {
-    const result = Promise.allSettled([sendRequest()]);
-    const countBlockedQueries = () => database.$executeRaw`
-      SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
-    await vi.waitUntil(countBlockedQueries, 25_000);
-    await interrupt();
-    return { result };
-  });
-  return (await result)[0];
 }
 
 describe('the production bundle', () => {
@@ -87,6 +73,21 @@ describe('the production bundle', () => {
       draft: { total: { value: 1250 } },
       account: { credits: 28 },
     });
+  });
+
+  it(`refuses concurrent oversized requests within a heap of ${MAX_HEAP_MIB} MiB`, async () => {
+    const client = await startProcessFor(await server.signIn(), {
+      NODE_OPTIONS: `--max-old-space-size=${MAX_HEAP_MIB} --import=${RSS_REPORTER_URL}`,
+      OCR_WORKER_COUNT: '1',
+    });
+    for (const [name, expectedCode, sendRequest] of await buildRefusedRequests(client)) {
+      const responses = await Promise.all(buildList(4, sendRequest));
+      expect(responses.map(getRefusalCode), name).toEqual(Array(4).fill(expectedCode));
+    }
+    expect((await client.getAccount()).credits).toBe(30);
+
+    const { output } = await client.kill('SIGTERM');
+    expect(Number(/maxRssKib=(\d+)/.exec(output)?.[1]) / 1024).toBeLessThan(MAX_RSS_MIB);
   });
 
   it.each([
@@ -159,21 +160,25 @@ describe('two processes', () => {
     const [first, second] = await Promise.all([startProcessFor(user), startProcessFor(user)]);
     const request = { requestId: randomUUID(), image };
 
-    const killedScan = await interruptBeforeCommit(user, () => first.sendChat(request), first.kill);
-    expect(killedScan.status).toBe('rejected');
+    const killedScan = queueOnUserLock(
+      server,
+      user.id,
+      [() => first.sendChat(request)],
+      first.kill
+    );
+    await expect(killedScan).rejects.toThrow('fetch failed');
     expect((await second.getAccount()).credits).toBe(30);
 
-    const drainedScan = await interruptBeforeCommit(
-      user,
-      () => second.sendChat(request),
+    const [drainedScan] = await queueOnUserLock(
+      server,
+      user.id,
+      [() => second.sendChat(request)],
       () => {
         second.kill('SIGTERM');
         return vi.waitFor(() => expect(second.send('GET /health')).rejects.toThrow(), 10_000);
       }
     );
-    expect(drainedScan).toMatchObject({
-      value: { status: 200, body: { account: { credits: 28 } } },
-    });
+    expect(drainedScan).toMatchObject({ status: 200, body: { account: { credits: 28 } } });
     expect((await second.exit).exitCode).toBe(0);
   });
 });

@@ -28,25 +28,29 @@ export function limitBody(
   };
 }
 
-/** Limits the size of each body on a route, and the total size of the uploads that it buffers. */
-export function limitUploads(): MiddlewareHandler {
-  const limitFields = limitBody(MAX_FIELD_BYTES);
-  const limitUpload = limitBody(MAX_UPLOAD_BYTES, 'image_too_large');
+/** Limits the size of each body on a route, and the total size of those in progress. */
+export function limitLargeBody(maxBytes: number, errorCode?: ErrorCode): MiddlewareHandler {
+  const limitSize = limitBody(maxBytes, errorCode);
   let bufferedBytes = 0;
 
   return async (context, next) => {
-    if (!isMultipart(context)) return limitFields(context, next);
-
-    const declaredBytes = Number(context.req.header('content-length') ?? MAX_UPLOAD_BYTES);
-    const reservedBytes = Math.min(declaredBytes, MAX_UPLOAD_BYTES);
+    const declaredBytes = Number(context.req.header('content-length') ?? maxBytes);
+    const reservedBytes = Math.min(declaredBytes, maxBytes);
     if (bufferedBytes + reservedBytes > MAX_BUFFERED_BYTES) {
-      throw createOverloadError(`Uploads in progress exceed ${MAX_BUFFERED_BYTES} bytes`);
+      throw createOverloadError(`Request bodies in progress exceed ${MAX_BUFFERED_BYTES} bytes`);
     }
     bufferedBytes += reservedBytes;
     try {
-      return await limitUpload(context, next);
+      return await limitSize(context, next);
     } finally {
       bufferedBytes -= reservedBytes;
     }
   };
+}
+
+/** Counts bodies with and without an image separately, so that uploads cannot block text. */
+export function limitUploads(): MiddlewareHandler {
+  const limitFields = limitLargeBody(MAX_FIELD_BYTES);
+  const limitImage = limitLargeBody(MAX_UPLOAD_BYTES, 'image_too_large');
+  return (context, next) => (isMultipart(context) ? limitImage : limitFields)(context, next);
 }

@@ -12,6 +12,9 @@ function toApiError(error: Error): ApiError {
     const { code, message } = error;
     return code === 'queue_full' ? createOverloadError(message) : new ApiError(code, message);
   }
+  if (error.name === 'TimeoutError') {
+    return new ApiError('timeout', 'An operation exceeded its timeout', { cause: error });
+  }
   return new ApiError('internal_error', 'Internal server error', { cause: error });
 }
 

@@ -1,4 +1,4 @@
-export { limitBody, limitUploads } from './bodyLimits';
+export { limitBody, limitLargeBody, limitUploads } from './bodyLimits';
 export { createErrorHandler } from './errorHandler';
 export { bindHttpServer, drainHttpServer } from './httpServer';
 export { isMultipart, parseImageForm } from './multipart';

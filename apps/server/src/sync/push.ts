@@ -1,5 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
-
 import { changeSchema, getMediaId, type Change, type PushResponse } from '@homnay/contracts';
 
 import { createAccountDeletedError, type Database } from '../database';
@@ -52,23 +50,13 @@ export async function storeChanges(
 }
 
 /** An invalid item is rejected on its own, so that it cannot block the phone's queue. */
-export async function pushChanges(
-  database: Database,
-  userId: string,
-  items: unknown[]
-): Promise<PushResponse> {
+export function parsePushItems(items: unknown[]): PushResponse & { changes: Change[] } {
   const changes: Change[] = [];
   const rejected: PushResponse['rejected'] = [];
   for (const [index, item] of items.entries()) {
     const result = changeSchema.safeParse(item);
-    if (result.success) {
-      changes.push(result.data);
-    } else {
-      rejected.push({ index, reason: describeIssues(result.error) });
-      // Collecting the issues of a large item is slow, so other requests run in between.
-      await setImmediate();
-    }
+    if (result.success) changes.push(result.data);
+    else rejected.push({ index, reason: describeIssues(result.error) });
   }
-  await storeChanges(database, userId, changes);
-  return { rejected };
+  return { changes, rejected };
 }
