@@ -7,6 +7,7 @@ import {
 import { expect, it, vi } from 'vitest';
 
 import { readAccount } from '../../apps/mobile/src/profile';
+import { findOpenDraft } from '../../apps/mobile/src/scan';
 import { enqueueScans } from '../../apps/mobile/src/scan/batches';
 import { processNextScan } from '../../apps/mobile/src/scan/queue';
 import { cancelScan, retryScan } from '../../apps/mobile/src/scan/scans';
@@ -69,28 +70,40 @@ it('sends nothing offline, without consent or below 2 credits, and keeps the pho
   expect(await readAccount(queue.store.db)).toMatchObject({ credits: 8 });
 });
 
-it('continues after a failure, and retries with the same requestId', async () => {
+it('starts with the last photo, continues after a failure, and retries with the same requestId', async () => {
   const queue = await createQueue();
-  const [firstId = '', secondId] = await enqueueScans(queue.session, {
+  const [firstId, lastId = ''] = await enqueueScans(queue.session, {
     photos: [buildTestPhoto(), buildTestPhoto()],
     caption: '',
   });
   queue.respond.mockResolvedValueOnce(buildErrorResponse('timeout'));
   await queue.processScan();
   await queue.processScan();
-  expect(await queue.findScan(firstId)).toMatchObject({
+  expect(await queue.findScan(lastId)).toMatchObject({
     status: 'failed',
     failure: { reason: 'timeout' },
   });
 
-  await queue.runCommand(firstId, retryScan);
+  await queue.runCommand(lastId, retryScan);
   await queue.processScan();
   expect(queue.respond.mock.calls.map(([request]) => request.requestId)).toEqual([
+    lastId,
     firstId,
-    secondId,
-    firstId,
+    lastId,
   ]);
-  expect(await queue.findScan(firstId)).toMatchObject({ status: 'scanned', failure: null });
+  expect(await queue.findScan(lastId)).toMatchObject({ status: 'scanned', failure: null });
+});
+
+it('opens no draft until the last photo is read, and keeps it open as others arrive', async () => {
+  const queue = await createQueue();
+  await queue.addDraft();
+  const photos = [buildTestPhoto(), buildTestPhoto()];
+  const [, lastId] = await enqueueScans(queue.session, { photos, caption: '' });
+  expect(await findOpenDraft(queue.store.db)).toBeNull();
+  await queue.processScan();
+  queue.session.clock.advance(1000);
+  await queue.processScan();
+  expect(await findOpenDraft(queue.store.db)).toMatchObject({ scanId: lastId });
 });
 
 it('keeps a photo queued when the connection drops during its request', async () => {
@@ -132,11 +145,12 @@ it('aborts the request when the queue stops, and keeps the photo queued', async 
 
 it('fetches a lost reply that used the last credits, ahead of a photo that needs more', async () => {
   const queue = await createQueue();
-  const [chargedId, unsentId] = [await queue.enqueuePhoto(), await queue.enqueuePhoto()];
+  const chargedId = await queue.enqueuePhoto();
   queue.respond.mockRejectedValueOnce(new TypeError('Network request failed'));
   await queue.processScan();
   await queue.setAccount({ credits: 0 });
   await queue.runCommand(chargedId, retryScan);
+  const unsentId = await queue.enqueuePhoto();
   await queue.processScan();
   expect(await queue.findScan(chargedId)).toMatchObject({ status: 'scanned' });
   expect(await queue.findScan(unsentId)).toMatchObject({ status: 'queued' });

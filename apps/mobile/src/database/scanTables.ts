@@ -57,6 +57,7 @@ export interface ScanTables {
     imageHash: string;
     caption: string;
     createdAt: number;
+    /** The time of the user's last change. The queue leaves it as it is. */
     updatedAt: number;
     /** Orders the scan in the chat. A correction by message moves it below the reply. */
     postedAt: number;

@@ -43,8 +43,8 @@ export function enqueueScans(
       imageHash: sha256,
       caption: caption.trim(),
       createdAt: now,
-      updatedAt: now,
       // Distinct timestamps keep the photos in the order in which they were picked.
+      updatedAt: now + photoIndex,
       postedAt: now + photoIndex,
       status: isOversized ? ('failed' as const) : ('queued' as const),
       failureJson: isOversized ? JSON.stringify(OVERSIZED_FAILURE) : null,

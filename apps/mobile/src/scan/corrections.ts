@@ -31,8 +31,8 @@ async function hasActionSince(db: DatabaseReader, timestamp: number): Promise<bo
 }
 
 /**
- * Finds the draft that was last scanned or edited. Once anything else has been saved, "it was 54k"
- * could mean that record instead, so no draft is open.
+ * Finds the draft of the photo that the user last sent or edited. Once anything else has been saved,
+ * "it was 54k" could mean that record instead, so no draft is open.
  */
 export async function findOpenDraft(
   db: DatabaseReader
@@ -40,7 +40,7 @@ export async function findOpenDraft(
   const scan = await findFirstScan(
     db
       .selectFrom('scan')
-      .where('status', 'not in', ['queued', 'failed', 'discarded'])
+      .where('status', 'not in', ['failed', 'discarded'])
       .orderBy('updatedAt', 'desc')
   );
   if (!scan || (await hasActionSince(db, scan.updatedAt))) return null;

@@ -19,7 +19,7 @@ import {
   findScan,
   runScanCommand,
   runScanTransaction,
-  updateScan,
+  writeScanState,
   type Scan,
   type ScanSession,
   type ScanTransaction,
@@ -53,14 +53,17 @@ export function getQueueBlocker(
   return sentAt === null && account.credits < CREDIT_COSTS.ocr ? 'credits' : null;
 }
 
-/** Scans that were sent come first, so that one that waits for credits does not block them. */
+/**
+ * Scans that were sent come first, so that one that waits for credits does not block them. Then comes
+ * the newest: it is on screen, and the drafts that later appear above it do not move it.
+ */
 export function findNextScan(db: DatabaseReader): Promise<Scan | null> {
   return findFirstScan(
     db
       .selectFrom('scan')
       .where('status', '=', 'queued')
       .orderBy('sentAt', 'desc')
-      .orderBy('postedAt')
+      .orderBy('postedAt', 'desc')
   );
 }
 
@@ -75,7 +78,7 @@ async function isScanBlocked(
 async function claimNextScan(transaction: ScanTransaction): Promise<Scan | null> {
   const scan = await findNextScan(transaction.db);
   if (!scan || (await isScanBlocked(transaction, scan))) return null;
-  await updateScan(transaction, scan, { sentAt: transaction.clock.now().getTime() });
+  await writeScanState(transaction, scan, { sentAt: transaction.clock.now().getTime() });
   return scan;
 }
 
@@ -141,7 +144,7 @@ async function saveResponse(
     'currency' in draft ? draft.currency.value : null
   );
   await saveAccount(transaction.db, account);
-  await updateScan(transaction, scan, {
+  await writeScanState(transaction, scan, {
     status: 'scanned',
     reading: draft,
     edits: { ...captionEdits, ...scan.edits },
@@ -156,7 +159,7 @@ async function saveFailure(
 ): Promise<void> {
   // The server checks the balance only for a photo that it has not charged for.
   const sentAt = hasErrorCode(error, 'insufficient_credits') ? null : scan.sentAt;
-  await updateScan(transaction, scan, { sentAt });
+  await writeScanState(transaction, scan, { sentAt });
   if (!(await isScanBlocked(transaction, { sentAt })))
     await failScan(transaction, scan, toScanFailure(error));
 }

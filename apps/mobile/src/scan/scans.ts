@@ -13,7 +13,7 @@ import type {
 import type { Services } from '../native';
 import type { Session } from '../state';
 
-interface ScanState extends Pick<Tables['scan'], 'status' | 'postedAt' | 'sentAt'> {
+interface ScanState extends Pick<Tables['scan'], 'status' | 'updatedAt' | 'postedAt' | 'sentAt'> {
   reading: ScanDraft | null;
   edits: ScanEdits;
   failure: ScanFailure | null;
@@ -21,7 +21,7 @@ interface ScanState extends Pick<Tables['scan'], 'status' | 'postedAt' | 'sentAt
 }
 
 export type Scan = ScanState &
-  Pick<Tables['scan'], 'id' | 'mediaUrl' | 'imageHash' | 'caption' | 'createdAt' | 'updatedAt'>;
+  Pick<Tables['scan'], 'id' | 'mediaUrl' | 'imageHash' | 'caption' | 'createdAt'>;
 
 /** A store transaction with the services that a change to a scan needs. */
 export type ScanTransaction = StoreTransaction &
@@ -54,8 +54,8 @@ export function findScan(db: DatabaseReader, scanId: string): Promise<Scan | nul
   return findFirstScan(db.selectFrom('scan').where('id', '=', scanId));
 }
 
-export async function updateScan(
-  { db, clock }: ScanTransaction,
+export async function writeScanState(
+  { db }: ScanTransaction,
   scan: Scan,
   { reading, edits, failure, result, ...columns }: Partial<ScanState>
 ): Promise<void> {
@@ -63,7 +63,6 @@ export async function updateScan(
     .updateTable('scan')
     .set({
       ...columns,
-      updatedAt: clock.now().getTime(),
       readingJson: reading && JSON.stringify(reading),
       editsJson: edits && JSON.stringify(edits),
       failureJson: failure && JSON.stringify(failure),
@@ -71,6 +70,16 @@ export async function updateScan(
     })
     .where('id', '=', scan.id)
     .execute();
+}
+
+/** Writes a change that the user made. */
+export function updateScan(
+  transaction: ScanTransaction,
+  scan: Scan,
+  state: Partial<ScanState>
+): Promise<void> {
+  const updatedAt = transaction.clock.now().getTime();
+  return writeScanState(transaction, scan, { ...state, updatedAt });
 }
 
 export function runScanTransaction<Result>(

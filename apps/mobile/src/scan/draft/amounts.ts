@@ -39,7 +39,8 @@ export function resolveTotal(
   return resolveField(
     scannedTotal,
     editedTotal && rescaleTotal(editedTotal, currency),
-    rescaleCandidates(reading.amounts)
+    // Largest first, since a long receipt prints its total after hundreds of smaller amounts.
+    rescaleCandidates(reading.amounts).sort((left, right) => right.value - left.value)
   );
 }
 

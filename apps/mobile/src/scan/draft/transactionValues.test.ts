@@ -60,6 +60,12 @@ describe('edits', () => {
     expect(total).toMatchObject({ value: amountMinor, isUncertain: false, boxes });
   });
 
+  it('lists the printed amounts largest first', () => {
+    const amounts = [27_000, 100_000, 60_000].map(value => ({ value, boxes: [] }));
+    const { candidates } = resolveValues({ amounts }).total;
+    expect(candidates.map(({ value }) => value)).toEqual([100_000, 60_000, 27_000]);
+  });
+
   it('offers the sum of the items for a missing total, and does not use it', () => {
     const { total, parts } = resolveValues({ total: buildTestField(null) });
     expect(total).toMatchObject({ value: null, suggestions: [87_000] });
