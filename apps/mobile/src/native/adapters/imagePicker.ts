@@ -7,12 +7,13 @@ import {
 
 import type { ImagePicker, PickedPhoto } from '../photos';
 
-// The bounds keep a 12-megapixel photo and a long scrolling screenshot at full resolution, and
-// their product is below LIMITS.imagePixels. A quality below 1 makes both platforms re-encode,
-// which converts HEIC to JPEG and drops location data.
+// The bounds keep an upright 12-megapixel photo and a long scrolling screenshot at full resolution.
+// Their product is below LIMITS.imagePixels, and a 9:20 photo decodes to less than the 100 MB above
+// which Android throws on drawing a bitmap. A quality below 1 makes both platforms re-encode, which
+// converts HEIC to JPEG and drops location data.
 const PICKER_OPTIONS: OptionsCommon = {
   mediaType: 'photo',
-  maxWidth: 4096,
+  maxWidth: 3072,
   maxHeight: 15_000,
   quality: 0.8,
 };
