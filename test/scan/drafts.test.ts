@@ -2,10 +2,15 @@ import type { EventDraft } from '@homnay/contracts';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { listTimeline } from '../../apps/mobile/src/chat/timeline';
-import { buildUpsert, selectRecords, type ScanEdits } from '../../apps/mobile/src/database';
+import {
+  buildDelete,
+  buildUpsert,
+  selectRecords,
+  type ScanEdits,
+} from '../../apps/mobile/src/database';
 import { findOpenDraft } from '../../apps/mobile/src/scan';
 import { attachToDuplicate, undoSave } from '../../apps/mobile/src/scan/saveDraft';
-import { restoreScan } from '../../apps/mobile/src/scan/scans';
+import { deleteObsoleteScans, restoreScan } from '../../apps/mobile/src/scan/scans';
 import { buildTestTransaction, buildTestWallet } from '../support/records';
 import { buildTestField, buildTestReading } from '../support/scan';
 import { buildTestPhoto, createScanPhone } from './scanPhone';
@@ -262,6 +267,30 @@ describe('corrections by message', () => {
     expect(await listTimeline(phone.store.db, 1)).toMatchObject([{ id: secondId }]);
     await phone.applyUpdate(firstId, { edits: { amountMinor: 54_000 }, command: null });
     expect(await listTimeline(phone.store.db, 1)).toMatchObject([{ id: firstId }]);
+  });
+
+  it('keeps the number when the currency changes while the message is in flight', async () => {
+    const scanId = await phone.addDraft();
+    await phone.editDraft(scanId, { currency: 'USD' });
+    await phone.applyUpdate(scanId, { edits: { amountMinor: 54 }, command: null });
+    expect(await phone.readDraft(scanId)).toMatchObject({
+      currency: { value: 'USD' },
+      total: { value: 5400 },
+    });
+  });
+
+  it('deletes a saved scan only after its transaction is deleted', async () => {
+    const [savedId, openId] = [await phone.addDraft(), await phone.addDraft()];
+    await phone.confirmDraft(savedId);
+    await phone.store.runTransaction(({ db }) => deleteObsoleteScans(db));
+    expect(await phone.findScan(savedId)).not.toBeNull();
+
+    const [{ id }] = await phone.listTransactions();
+    await phone.store.writeRecords([buildDelete('transaction', id)]);
+    await phone.store.runTransaction(({ db }) => deleteObsoleteScans(db));
+
+    expect(await phone.findScan(savedId)).toBeNull();
+    expect(await phone.findScan(openId)).not.toBeNull();
   });
 
   it('restores a discarded draft', async () => {

@@ -37,6 +37,8 @@ export const TEST_ACCOUNT: Account = {
   consents: { ai: true, diagnostics: false },
 };
 
+const OPEN_DRAFT = { kind: 'transaction', transactionType: 'expense', currency: 'VND' } as const;
+
 export function buildTestPhoto(content: string = randomUUID()) {
   return {
     mediaUrl: buildMediaUrl(randomUUID()),
@@ -91,7 +93,9 @@ export async function createScanPhone(overrides: Partial<Pick<Services, 'fetch'>
     confirmDraft: (scanId: string, acknowledgedDuplicateId?: string) =>
       runCommand(scanId, (...target) => confirmDraft(...target, { t, acknowledgedDuplicateId })),
     applyUpdate: (scanId: string, update: DraftUpdate) =>
-      store.runTransaction(transaction => applyDraftUpdate(transaction, session, scanId, update)),
+      store.runTransaction(transaction =>
+        applyDraftUpdate(transaction, session, { scanId, openDraft: OPEN_DRAFT }, update)
+      ),
     listTransactions: () =>
       selectRecords(store.db, 'transaction').orderBy('amountMinor', 'desc').execute(),
   };

@@ -2,7 +2,7 @@ import type { ActionResult, ChatContext, ChatMessage, ChatResponse } from '@homn
 import { getDatePart } from '@homnay/core';
 
 import { executeAction } from '../actions';
-import type { DatabaseReader, StoreTransaction } from '../database';
+import type { DatabaseReader, DraftTarget, StoreTransaction } from '../database';
 import { ConversionError } from '../finance';
 import { applyDraftUpdate } from '../scan';
 import { answerQuery } from './answerQuery';
@@ -10,7 +10,7 @@ import type { ChatSession } from './chatSession';
 
 interface ChatTurn {
   context: ChatContext;
-  scanId: string | null;
+  draftTarget: DraftTarget | null;
   response: ChatResponse;
 }
 
@@ -50,8 +50,8 @@ export async function applyResponse(
       notices.add(session.t('chat.notConverted', { currency: error.currency }));
     }
   }
-  if (draftUpdate && turn.scanId !== null) {
-    const outcome = await applyDraftUpdate(transaction, session, turn.scanId, draftUpdate);
+  if (draftUpdate && turn.draftTarget) {
+    const outcome = await applyDraftUpdate(transaction, session, turn.draftTarget, draftUpdate);
     if (outcome !== 'updated') notices.add(session.t(`scan.outcomes.${outcome}`));
   }
 

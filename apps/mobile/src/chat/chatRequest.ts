@@ -3,7 +3,6 @@ import { toLocalDateTime } from '@homnay/core';
 
 import { readChatContext } from '../actions';
 import { findRecord, selectRecords, type DatabaseReader } from '../database';
-import { findOpenDraft } from '../scan';
 import type { ChatSession } from './chatSession';
 import type { OutgoingMessage } from './outgoingMessages';
 
@@ -40,9 +39,9 @@ export async function buildChatRequest(
     ({ createdAt }) => createdAt > summarizedThrough
   );
   const context = await readChatContext(session, session);
-  const draft = await findOpenDraft(db);
+  const { scanId = null, openDraft = null } = message.draftTargetJson ?? {};
   const scanReplyText = session.t(`assistant.${context.personality}.imageScanned`);
-  const history = [...recentMessages, ...(await listScanReplies(db, message.scanId, scanReplyText))]
+  const history = [...recentMessages, ...(await listScanReplies(db, scanId, scanReplyText))]
     .sort((left, right) => left.createdAt - right.createdAt)
     .slice(-LIMITS.contextMessageCount);
 
@@ -57,7 +56,7 @@ export async function buildChatRequest(
       ...context,
       // A retry keeps the meaning that "yesterday" and "it" had when the user wrote the message.
       now: toLocalDateTime(new Date(message.createdAt)),
-      openDraft: draft?.scanId === message.scanId ? draft.openDraft : null,
+      openDraft,
     },
   };
 }

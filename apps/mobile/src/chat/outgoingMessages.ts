@@ -1,8 +1,10 @@
+import type { Selectable } from 'kysely';
+
 import type { Database, Tables } from '../database';
 import { findOpenDraft } from '../scan';
 import type { Session } from '../state';
 
-export type OutgoingMessage = Tables['outgoingMessage'];
+export type OutgoingMessage = Selectable<Tables['outgoingMessage']>;
 export type MessageInput = Pick<OutgoingMessage, 'text' | 'inputMode'>;
 
 /** Stores a message before it is sent, so that a failure or a restart cannot lose it. */
@@ -11,10 +13,13 @@ export function addOutgoingMessage(
   input: MessageInput
 ): Promise<OutgoingMessage> {
   return store.runTransaction(async ({ db }) => {
-    const scanId = (await findOpenDraft(db))?.scanId ?? null;
-    const message = { ...input, id: generateId(), createdAt: clock.now().getTime(), scanId };
-    await db.insertInto('outgoingMessage').values(message).execute();
-    return message;
+    const draftTarget = await findOpenDraft(db);
+    const message = { ...input, id: generateId(), createdAt: clock.now().getTime() };
+    await db
+      .insertInto('outgoingMessage')
+      .values({ ...message, draftTargetJson: JSON.stringify(draftTarget) })
+      .execute();
+    return { ...message, draftTargetJson: draftTarget };
   });
 }
 

@@ -15,14 +15,14 @@ export async function sendMessage(
   session: ChatSession,
   message: OutgoingMessage
 ): Promise<string | null> {
-  const { id, text, createdAt, scanId } = message;
+  const { id, text, createdAt, draftTargetJson: draftTarget } = message;
   const request = await buildChatRequest(session, message);
   const response = await session.api.sendChatRequest(request);
 
   return session.store.runTransaction(async transaction => {
     const { db, writeRecords } = transaction;
     if (await findRecord(db, 'chatMessage', id)) return null;
-    const reply = await applyResponse(transaction, session, { ...request, scanId, response });
+    const reply = await applyResponse(transaction, session, { ...request, draftTarget, response });
     await writeRecords([
       buildUpsert('chatMessage', {
         id,

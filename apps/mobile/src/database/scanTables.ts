@@ -4,6 +4,7 @@ import type {
   DraftEdits,
   ImageDefect,
   LineItem,
+  OpenDraft,
   ScanDraft,
   TimeOfDay,
   Transaction,
@@ -47,6 +48,12 @@ export interface ScanFailure {
 export interface ScanResult extends ActionResult {
   /** Present when the receipt was attached to an existing transaction. Undo restores them. */
   replacedFields?: Partial<Transaction>;
+}
+
+/** The draft to which a message refers, as it was when the user wrote that message. */
+export interface DraftTarget {
+  scanId: string;
+  openDraft: OpenDraft;
 }
 
 export interface ScanTables {

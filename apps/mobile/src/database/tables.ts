@@ -4,7 +4,7 @@ import type { Generated, Kysely } from 'kysely';
 import type { DerivedColumns } from './derivedColumns';
 import type { FinanceTables } from './financeTables';
 import type { JsonColumn } from './rowCodec';
-import type { ScanTables } from './scanTables';
+import type { DraftTarget, ScanTables } from './scanTables';
 
 /** One table per synced entity, named after it. A deleted record leaves only a tombstone. */
 type RecordTables = {
@@ -31,8 +31,7 @@ export interface Tables extends RecordTables, FinanceTables, ScanTables {
   outgoingMessage: Pick<ChatRequest, 'text' | 'inputMode'> & {
     id: string;
     createdAt: number;
-    /** The scan whose draft was open when the user wrote the message. */
-    scanId: string | null;
+    draftTargetJson: JsonColumn<DraftTarget | null>;
   };
   localValue: { key: string; valueJson: JsonColumn<unknown> };
 }

@@ -1,7 +1,7 @@
 import type { DraftUpdate, OpenDraft } from '@homnay/contracts';
 import type { TFunction } from 'i18next';
 
-import type { DatabaseReader, StoreTransaction } from '../database';
+import type { DatabaseReader, DraftTarget, StoreTransaction } from '../database';
 import { toScanEdits } from './draft';
 import { readDraft, type DraftView } from './readDraft';
 import { confirmDraft, type ConfirmOutcome } from './saveDraft';
@@ -34,9 +34,7 @@ async function hasActionSince(db: DatabaseReader, timestamp: number): Promise<bo
  * Finds the draft of the photo that the user last sent or edited. Once anything else has been saved,
  * "it was 54k" could mean that record instead, so no draft is open.
  */
-export async function findOpenDraft(
-  db: DatabaseReader
-): Promise<{ scanId: string; openDraft: OpenDraft } | null> {
+export async function findOpenDraft(db: DatabaseReader): Promise<DraftTarget | null> {
   const scan = await findFirstScan(
     db
       .selectFrom('scan')
@@ -52,7 +50,7 @@ export async function findOpenDraft(
 export async function applyDraftUpdate(
   storeTransaction: StoreTransaction,
   { t, ...services }: Omit<ScanSession, 'store'> & { t: TFunction },
-  scanId: string,
+  { scanId, openDraft }: DraftTarget,
   update: DraftUpdate
 ): Promise<DraftUpdateOutcome> {
   const transaction = { ...services, ...storeTransaction };
@@ -60,7 +58,8 @@ export async function applyDraftUpdate(
   const draft = scan && (await readDraft(transaction.db, scan));
   if (!draft) return 'closed';
 
-  const currency = draft.kind === 'transaction' ? draft.currency.value : null;
+  // The amount is in the currency of the request, which the user may have changed since.
+  const currency = openDraft.kind === 'transaction' ? openDraft.currency : null;
   const edits = { ...scan.edits, ...toScanEdits(update.edits, currency) };
   await updateScan(transaction, scan, { edits, postedAt: services.clock.now().getTime() });
   if (update.command === null) return 'updated';

@@ -1,5 +1,5 @@
 import type { ScanDraft } from '@homnay/contracts';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 
 import type {
   Database,
@@ -138,6 +138,16 @@ export async function restoreScan(transaction: ScanTransaction, scan: Scan): Pro
   await updateScan(transaction, scan, { status: scan.reading ? 'scanned' : 'failed' });
 }
 
-export async function deleteDiscardedScans(db: Database): Promise<void> {
-  await db.deleteFrom('scan').where('status', '=', 'discarded').execute();
+/** Deletes the discarded scans, and the saved ones whose records have all been deleted. */
+export async function deleteObsoleteScans(db: Database): Promise<void> {
+  const hasRecord = sql<boolean>`exists (
+    select 1 from json_each(resultJson, '$.recordIds')
+    where value in (select id from "transaction") or value in (select id from event)
+  )`;
+  await db
+    .deleteFrom('scan')
+    .where(eb =>
+      eb('status', '=', 'discarded').or(eb('status', '=', 'saved').and(eb.not(hasRecord)))
+    )
+    .execute();
 }

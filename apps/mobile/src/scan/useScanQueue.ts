@@ -5,7 +5,7 @@ import { readChatContext } from '../actions';
 import { useLanguage } from '../i18n';
 import { createBackgroundTask, triggerOnEvent, triggerOnReconnect, useSession } from '../state';
 import { processNextScan } from './queue';
-import { deleteDiscardedScans } from './scans';
+import { deleteObsoleteScans } from './scans';
 
 /** The queue, and the tables of the cached account. */
 const TRIGGER_TABLES = ['scan', 'localValue', 'pendingRevocation'];
@@ -19,7 +19,7 @@ export function useScanQueue(): void {
 
   useEffect(() => {
     const { store, taskErrors } = session;
-    store.runTransaction(({ db }) => deleteDiscardedScans(db)).catch(taskErrors.emit);
+    store.runTransaction(({ db }) => deleteObsoleteScans(db)).catch(taskErrors.emit);
     return createBackgroundTask(
       signal => processNextScan({ ...session, readContext: () => readContext() }, signal),
       [

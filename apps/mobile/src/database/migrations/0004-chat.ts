@@ -20,6 +20,6 @@ export const createChatTables = [
     createdAt integer not null,
     text text not null,
     inputMode text not null,
-    scanId text
+    draftTargetJson text
   ) strict`,
 ];
