@@ -15,7 +15,7 @@ export const productIdSchema = z.enum([
 ]);
 export type ProductId = z.infer<typeof productIdSchema>;
 
-export type Entitlement =
+type Entitlement =
   { kind: 'plan'; plan: Exclude<Plan, 'free'> } | { kind: 'pack'; credits: number };
 
 export const PRODUCT_ENTITLEMENTS: Record<ProductId, Entitlement> = {

@@ -26,7 +26,7 @@ import { replySchema } from './replies';
 const summarySchema = conversationSummarySchema.shape.summary;
 
 /** The unsaved draft to which a correction such as "it was 54k" refers. */
-export const openDraftSchema = z.discriminatedUnion('kind', [
+const openDraftSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('transaction'),
     transactionType: transactionTypeSchema,
@@ -59,7 +59,7 @@ export const draftUpdateSchema = z.object({
 });
 export type DraftUpdate = z.infer<typeof draftUpdateSchema>;
 
-export const chatContextSchema = z.object({
+const chatContextSchema = z.object({
   now: localDateTimeSchema,
   language: languageSchema,
   region: regionCodeSchema.nullable(),

@@ -6,7 +6,7 @@ import { createTextSchema, idSchema, timestampSchema } from './primitives';
 import { templateReplySchema } from './replies';
 
 /** What one executed action wrote. Its card shows these records, and Undo deletes them. */
-export const actionResultSchema = z.object({
+const actionResultSchema = z.object({
   entity: z.enum(['transaction', 'drinkLog', 'event', 'memory']),
   /** One id, or one per part of a split receipt. */
   recordIds: createListSchema(idSchema, LIMITS.lineItemCount).min(1),

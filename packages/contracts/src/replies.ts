@@ -17,7 +17,7 @@ export const QUESTION_KEYS = [
   'askRephrase',
 ] as const;
 
-export const messageKeySchema = z.enum([
+const messageKeySchema = z.enum([
   ...QUESTION_KEYS,
   'actionsDone',
   'queryAnswered',
