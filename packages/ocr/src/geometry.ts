@@ -1,5 +1,7 @@
 import type { Box, Point } from '@homnay/contracts';
 
+export const QUARTER_TURN = Math.PI / 2;
+
 export interface Size {
   width: number;
   height: number;

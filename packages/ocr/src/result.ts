@@ -1,10 +1,16 @@
 import type { Box, OcrLine, OcrWord, UprightImage } from '@homnay/contracts';
 
-import { getCorners, sliceRegion, toRegionOffset, type Region, type Size } from './geometry';
+import {
+  getCorners,
+  QUARTER_TURN,
+  sliceRegion,
+  toRegionOffset,
+  type Region,
+  type Size,
+} from './geometry';
 import { getLineConfidence, joinGlyphs, type Glyph, type RecognizedLine } from './recognition';
 import { clamp } from './statistics';
 
-const QUARTER_TURN = Math.PI / 2;
 const ROTATIONS = [0, 90, 180, 270] as const;
 
 /** The coordinate system of the result: the original image, turned so that its text is upright. */

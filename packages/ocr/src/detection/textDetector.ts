@@ -35,7 +35,7 @@ export async function createTextDetector(threadCount: number): Promise<TextDetec
     async detectText(image, resolution) {
       const overview = planOverview(image.bounds, resolution);
       const layout = await detectInView(image, overview);
-      const closeUp = planCloseUp(overview, layout);
+      const closeUp = planCloseUp(overview, layout, resolution);
       return closeUp ? detectInView(image, closeUp) : layout;
     },
   };

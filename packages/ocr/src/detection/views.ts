@@ -2,6 +2,7 @@ import {
   enclosePoints,
   expandRegion,
   getCorners,
+  QUARTER_TURN,
   toImagePoint,
   toRegionOffset,
   type Region,
@@ -37,19 +38,30 @@ export function planOverview(bounds: Region, resolution: Resolution): View {
 }
 
 /** Returns an upright, enlarged view of the text, or null if `overview` was good enough. */
-export function planCloseUp(overview: View, { regions, angle }: TextLayout): View | null {
+export function planCloseUp(
+  overview: View,
+  layout: TextLayout,
+  resolution: Resolution
+): View | null {
+  const { regions } = layout;
   if (regions.length === 0) return null;
+  // Columns of tiny text look like sideways lines, which the default resolution has already tried.
+  const turnCount = resolution === 'max' ? Math.round(layout.angle / QUARTER_TURN) : 0;
+  const angle = layout.angle - turnCount * QUARTER_TURN;
   const lineHeight = computeMedian(regions.map(region => region.height));
   const textBounds = enclosePoints(regions.flatMap(getCorners), angle);
   const textArea = expandRegion(textBounds, TEXT_AREA_MARGIN * lineHeight);
-  const closeUp = createView(textArea, TARGET_LINE_HEIGHT / lineHeight);
+  const zoom =
+    getScale(textArea, DEFAULT_VIEW_PIXELS) / getScale(overview.area, DEFAULT_VIEW_PIXELS);
+  const minScale = Math.max(TARGET_LINE_HEIGHT / lineHeight, zoom * overview.scale);
 
   // In a small patch, lines merge and so measure too high, or only the headline is detected.
-  const isSmallPatch = getScale(textArea, DEFAULT_VIEW_PIXELS) >= SMALL_PATCH_ZOOM * overview.scale;
-  if (isSmallPatch) return createView(extendToColumn(textArea, overview.area), closeUp.scale);
+  if (zoom >= SMALL_PATCH_ZOOM)
+    return createView(extendToColumn(textArea, overview.area), minScale);
+  const closeUp = createView(textArea, minScale);
   const isTooSmall =
     lineHeight * overview.scale < MIN_LINE_HEIGHT && closeUp.scale > overview.scale;
-  return isTooSmall || Math.abs(angle) > MAX_SKEW ? closeUp : null;
+  return isTooSmall || Math.abs(layout.angle) > MAX_SKEW ? closeUp : null;
 }
 
 function createView(area: Region, minScale: number): View {

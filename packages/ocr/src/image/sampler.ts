@@ -2,7 +2,7 @@ import { getBendProfile, rotatePoint, toImagePoint, type Region, type Size } fro
 import { clamp } from '../statistics';
 
 /** Bilinear interpolation skips pixels, and so aliases, above this distance between samples. */
-const MAX_SAMPLE_STEP = 1.8;
+const MAX_SAMPLE_STEP = 1.6;
 
 export interface GrayscaleImage extends Size {
   /** One byte per pixel in row-major order. */
@@ -28,7 +28,7 @@ export function createImageSampler(image: GrayscaleImage): ImageSampler {
   return {
     bounds: { center: [width / 2, height / 2], width, height, angle: 0 },
     sampleRegion(region, outputSize) {
-      const step = region.width / outputSize.width;
+      const step = Math.max(region.width / outputSize.width, region.height / outputSize.height);
       const level = clamp(Math.ceil(Math.log2(step / MAX_SAMPLE_STEP)), 0, maxLevel);
       return interpolateRegion(getMipmap(level), scaleRegion(region, 2 ** -level), outputSize);
     },

@@ -1,3 +1,3 @@
 export { optimizeGraph } from './graphOptimizer';
-export { appendModel, readModel, type Model } from './model';
+export { appendModel, readDictionary, readModel, type Model } from './model';
 export { loadNetwork, type Matrix, type Network } from './network';

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 
-import { applyContext, joinGlyphs } from './context';
+import { applyContext } from './context';
+import { joinGlyphs } from './ctc';
 
 /** `[0O]` is a glyph that was read as 0 with O as its alternative, and `[ ]` a doubtful space. */
 function resolveText(pattern) {
@@ -27,6 +28,7 @@ it.each([
   ['5[O0][O0]ML', '500ML'],
   ['RM[O0].50', 'RM0.50'],
   ['85.0[C0]', '85.00'],
+  ['52[ .]00', '52.00'],
   ['THANK [¥Y]OU', 'THANK YOU'],
   ['1[ ]10,000 VND', '110,000 VND'],
   ['Th[áa]nk you and please come again', 'Thank you and please come again'],

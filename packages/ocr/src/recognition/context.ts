@@ -1,4 +1,4 @@
-import type { Glyph } from './ctc';
+import { joinGlyphs, type Glyph } from './ctc';
 
 /** On a page with a smaller share of accented letters, an accent is more often dirt than print. */
 const MIN_ACCENTED_SHARE = 0.08;
@@ -42,6 +42,8 @@ const CONTEXT_RULES: ContextRule[] = [
   },
   // THANK ¥OU, 256864-₱
   { context: /(?<!\d ?)(?!\$)\p{Sc}(?! ?-?\d)/gu, replacement: /^[ -~]?$/, minProbability: 0.02 },
+  // 52 00, 27 03 2018
+  { context: /(?<=\d) (?=\d)/g, replacement: /[.,/']/, minProbability: 0.02 },
   // 1 10,000, 12. 50, 11 :20
   { context: /(?<=\d[.,]?) (?=[.,:]?\d)/g, replacement: /^[.,]?$/, minProbability: 0.1 },
 ];
@@ -56,10 +58,6 @@ export function applyContext<Line extends { glyphs: Glyph[] }>(lines: Line[]): L
       ? [UNACCENTED_PAGE_RULE, ...CONTEXT_RULES]
       : CONTEXT_RULES;
   return lines.map(line => ({ ...line, glyphs: rules.reduce(applyRule, line.glyphs) }));
-}
-
-export function joinGlyphs(glyphs: Glyph[]): string {
-  return glyphs.map(glyph => glyph.character).join('');
 }
 
 function applyRule(

@@ -27,7 +27,7 @@ export interface Transcription {
 
 /** Greedy CTC decoding of one row of class probabilities per time step. */
 export function decodeCtc({ data, width, height }: Matrix, alphabet: string[]): Transcription {
-  const spaceClass = alphabet.indexOf(' ');
+  const spaceClass = alphabet.lastIndexOf(' ');
   const steps = Array.from({ length: height }, (_, step) =>
     data.subarray(step * width, (step + 1) * width)
   );
@@ -59,6 +59,10 @@ export function decodeCtc({ data, width, height }: Matrix, alphabet: string[]): 
     });
   });
   return { glyphs, stepCount: height, omissionProbability };
+}
+
+export function joinGlyphs(glyphs: Glyph[]): string {
+  return glyphs.map(glyph => glyph.character).join('');
 }
 
 function listAlternatives(probabilities: Float32Array, alphabet: string[]): Alternative[] {

@@ -1,4 +1,3 @@
-export { joinGlyphs } from './context';
-export type { Glyph } from './ctc';
+export { joinGlyphs, type Glyph } from './ctc';
 export { createLineRecognizer, getLineConfidence, type RecognizedLine } from './lineRecognizer';
 export { recognizePage } from './pageRecognizer';
