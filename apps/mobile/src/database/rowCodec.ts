@@ -11,14 +11,17 @@ export type JsonColumn<Value> = ColumnType<
   string | Extract<Value, null>
 >;
 
+/** Looks through wrappers such as `.nullable()` and `.default()`. */
+function getBaseType({ def }: z.ZodType): string {
+  return 'innerType' in def ? getBaseType(def.innerType as z.ZodType) : def.type;
+}
+
 function listRecordColumns(...types: string[]): Set<string> {
   const fields = Object.values(PAYLOAD_SCHEMAS).flatMap(({ shape }) =>
     Object.entries<z.ZodType>(shape)
   );
-  const getType = (field: z.ZodType): string =>
-    field.type === 'nullable' ? (field as z.ZodNullable<z.ZodType>).unwrap().type : field.type;
   return new Set(
-    fields.filter(([, field]) => types.includes(getType(field))).map(([name]) => name)
+    fields.filter(([, field]) => types.includes(getBaseType(field))).map(([name]) => name)
   );
 }
 
