@@ -26,7 +26,7 @@ async function pickValue(phone: Phone, label: string, value: string) {
 }
 
 async function startNewEvent(page: Page, title: string) {
-  await getButton(page, 'Add event').click();
+  await getButton(page, 'Add event').first().click();
   await page.getByRole('textbox', { name: 'Title' }).fill(title);
 }
 

@@ -15,7 +15,7 @@ test('shows the empty states, and each card opens its screen', async ({ signIn }
   }
 
   await page.getByRole('button', { name: 'Add your first wallet' }).click();
-  await expect(page.getByRole('heading', { name: 'Wallets' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'New wallet' })).toBeVisible();
 });
 
 test('the schedule card returns the calendar to today', async ({ signIn }) => {

@@ -1,6 +1,6 @@
-import { ToastProvider, useTheme } from '@homnay/design';
+import { ThemeProvider, ToastProvider, useTheme } from '@homnay/design';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -16,8 +16,19 @@ interface AppProps {
   services: Services;
 }
 
-export function App({ services }: AppProps): ReactElement {
+function RootView({ children }: PropsWithChildren): ReactElement {
   const { colors, isDark } = useTheme();
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider style={{ backgroundColor: colors.background }}>
+        <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+        {children}
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+export function App({ services }: AppProps): ReactElement {
   const [sessionManager] = useState(() => createSessionManager(services));
   const [queryClient] = useState(createQueryClient);
 
@@ -25,9 +36,8 @@ export function App({ services }: AppProps): ReactElement {
     <ServicesContext value={services}>
       <SessionManagerContext value={sessionManager}>
         <QueryClientProvider client={queryClient}>
-          <GestureHandlerRootView>
-            <SafeAreaProvider style={{ backgroundColor: colors.background }}>
-              <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+          <ThemeProvider>
+            <RootView>
               <I18nProvider>
                 <ToastProvider>
                   <CrashBoundary>
@@ -35,8 +45,8 @@ export function App({ services }: AppProps): ReactElement {
                   </CrashBoundary>
                 </ToastProvider>
               </I18nProvider>
-            </SafeAreaProvider>
-          </GestureHandlerRootView>
+            </RootView>
+          </ThemeProvider>
         </QueryClientProvider>
       </SessionManagerContext>
     </ServicesContext>

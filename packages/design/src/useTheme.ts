@@ -1,6 +1,7 @@
-import { useColorScheme } from 'react-native';
-import { darkTheme, lightTheme, type Theme } from './tokens';
+import { use } from 'react';
+import { ThemeContext } from './ThemeProvider';
+import type { Theme } from './tokens';
 
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return use(ThemeContext);
 }

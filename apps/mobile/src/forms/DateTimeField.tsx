@@ -35,9 +35,9 @@ export function DateTimeField({
     <>
       <PickerField
         {...{ label, placeholder, error, flex }}
-        icon={mode === 'date' ? Calendar : Clock}
+        indicator={mode === 'date' ? Calendar : Clock}
         value={value && (mode === 'date' ? formatDate(value) : formatTime(value))}
-        trailing={clear && value !== null && <IconButton icon={X} {...clear} />}
+        trailing={clear && value !== null && <IconButton icon={X} iconSize="md" {...clear} />}
         onPress={dialog.open}
       />
       <DateTimeDialog {...dialog.overlayProps} {...dialogProps} title={label} onSelect={onChange} />

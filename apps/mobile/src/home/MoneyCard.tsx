@@ -49,7 +49,7 @@ export function MoneyCard(): ReactElement {
           <Card
             title={t('home.addFirstWallet')}
             chevron
-            onPress={() => navigation.navigate('Wallets')}
+            onPress={() => navigation.navigate('WalletEditor')}
           >
             <Text tone="muted">{t('home.addFirstWalletHint')}</Text>
           </Card>

@@ -1,7 +1,8 @@
-import { Button, Row } from '@homnay/design';
+import { Button, Column, Row } from '@homnay/design';
 import { MessageCircle, ScanLine } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useRootNavigation } from '../routes';
 import { useScanCapture } from '../scan/ui';
@@ -12,16 +13,24 @@ export function QuickActions(): ReactElement {
   const capture = useScanCapture();
   const openChat = (): void => navigation.navigate('Tabs', { screen: 'Chat' });
   return (
-    <Row gap="md" align="stretch">
-      <Button icon={ScanLine} label={t('home.scanReceipt')} flex={1} onPress={capture.open} />
-      <Button
-        variant="secondary"
-        icon={MessageCircle}
-        label={t('home.chat')}
-        flex={1}
-        onPress={openChat}
-      />
+    <Row gap="md" wrap>
+      <Column style={styles.action}>
+        <Button icon={ScanLine} label={t('home.scanReceipt')} onPress={capture.open} />
+      </Column>
+      <Column style={styles.action}>
+        <Button
+          variant="secondary"
+          icon={MessageCircle}
+          label={t('home.chat')}
+          onPress={openChat}
+        />
+      </Column>
       {capture.sheet}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // Each button starts from its label's width, so that the longer label stays on one line.
+  action: { flexGrow: 1, maxWidth: '100%' },
+});

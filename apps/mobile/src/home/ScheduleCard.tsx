@@ -1,17 +1,14 @@
 import { getDatePart, getTimePart, type Occurrence } from '@homnay/core';
-import { Card, Row, Text } from '@homnay/design';
+import { Card, Row, Text, useTextWidth } from '@homnay/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useDayOccurrences } from '../calendar/ui';
 import { QueryContent } from '../components';
 import { useFormatters } from '../i18n';
 import { useRootNavigation } from '../routes';
 import { useToday } from '../state';
-
-/** An upper estimate of a time label's width per character, which aligns the titles. */
-const CHARACTER_WIDTH = 8.4;
 
 export function ScheduleCard(): ReactElement {
   const { t } = useTranslation();
@@ -39,7 +36,6 @@ export function ScheduleCard(): ReactElement {
 function ScheduleRows({ occurrences }: { occurrences: Occurrence[] }): ReactElement[] {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
-  const { fontScale } = useWindowDimensions();
   const today = useToday();
 
   function formatStart({ start, allDay }: Occurrence): string {
@@ -48,7 +44,7 @@ function ScheduleRows({ occurrences }: { occurrences: Occurrence[] }): ReactElem
   }
 
   const labels = occurrences.map(formatStart);
-  const minWidth = Math.max(...labels.map(label => label.length)) * CHARACTER_WIDTH * fontScale;
+  const minWidth = useTextWidth(Math.max(...labels.map(label => label.length)));
   return occurrences.map(({ id, start, title }, index) => (
     <Row key={id + start} gap="md" align="flex-start">
       <Text variant="label" tone="accent" tabular style={[styles.time, { minWidth }]}>

@@ -26,6 +26,14 @@ it.each([
   expect(normalizeSpaces(formatTime('15:30'))).toBe(expectedTime);
 });
 
+it.each([
+  ['en', 'Tue'],
+  ['vi', 'T3'],
+  ['es', 'Mar'],
+] as const)('abbreviates a weekday in %s as %s', (language, expectedName) => {
+  expect(createFormatters(language, null).formatWeekday('2027-03-09')).toBe(expectedName);
+});
+
 it('names a currency in the language', () => {
   expect(createFormatters('vi', null).formatCurrencyName('USD')).toBe('Đô la Mỹ');
 });

@@ -11,11 +11,15 @@ const DATE_STYLES = {
   /** Tuesday, 9 March */
   full: { weekday: 'long', day: 'numeric', month: 'long' },
   /** Tue */
-  weekday: { weekday: 'short' },
+  shortWeekday: { weekday: 'short' },
+  /** T */
+  narrowWeekday: { weekday: 'narrow' },
   /** March */
   month: { month: 'long' },
   /** March 2027 */
   monthYear: { month: 'long', year: 'numeric' },
+  /** Mar 2027 */
+  shortMonthYear: { month: 'short', year: 'numeric' },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 export type DateStyle = keyof typeof DATE_STYLES;
@@ -29,6 +33,8 @@ export interface Formatters {
   formatCurrencyName: (currency: CurrencyCode) => string;
   formatDate: (date: CalendarDate, style?: DateStyle) => string;
   formatMonth: (month: YearMonth) => string;
+  /** Returns the shortest unambiguous name: "Tue" in English, "T3" in Vietnamese. */
+  formatWeekday: (date: CalendarDate) => string;
   formatTime: (time: TimeOfDay) => string;
 }
 
@@ -99,6 +105,10 @@ export function createFormatters(language: Language, region: string | null): For
       ),
     formatDate,
     formatMonth: month => formatDate(`${month}-01`, 'monthYear'),
+    formatWeekday: date => {
+      const narrowName = formatDate(date, 'narrowWeekday');
+      return narrowName.length > 1 ? narrowName : formatDate(date, 'shortWeekday');
+    },
     formatTime: time =>
       getDateFormat({ hour: 'numeric', minute: '2-digit' }).format(new Date(`1970-01-01T${time}Z`)),
   };

@@ -1,7 +1,13 @@
 import type { ComponentType, PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { LoadError } from '../components';
-import { useSetupProgress, type SetupStep, type SetupStepProps } from '../onboarding';
+import {
+  getSetupPosition,
+  useSetupProgress,
+  type SetupStep,
+  type SetupStepProps,
+} from '../onboarding';
 import { AccountContext, ProfileContext, readAccount, readProfile } from '../profile';
 import { ConsentSetupScreen } from '../screens/ConsentSetupScreen';
 import { FirstSyncScreen } from '../screens/FirstSyncScreen';
@@ -16,6 +22,7 @@ const SETUP_SCREENS: Record<SetupStep, ComponentType<SetupStepProps>> = {
 };
 
 function SetupGate({ children }: PropsWithChildren): ReactNode {
+  const { t } = useTranslation();
   const profile = useStoreQuery(['profile'], readProfile);
   const { remainingSteps, completeStep } = useSetupProgress();
   const failedQuery = [profile, remainingSteps].find(query => query.isLoadingError);
@@ -25,7 +32,13 @@ function SetupGate({ children }: PropsWithChildren): ReactNode {
   const [step] = remainingSteps.data;
   if (step) {
     const SetupScreen = SETUP_SCREENS[step];
-    return <SetupScreen onComplete={() => completeStep(step)} />;
+    const position = getSetupPosition(remainingSteps.data);
+    return (
+      <SetupScreen
+        progressLabel={position ? t('onboarding.step', position) : undefined}
+        onComplete={() => completeStep(step)}
+      />
+    );
   }
   return profile.data && <ProfileContext value={profile.data}>{children}</ProfileContext>;
 }

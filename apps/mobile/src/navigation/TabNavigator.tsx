@@ -1,4 +1,4 @@
-import { fontFamilies, spacing, typeScale, useTheme } from '@homnay/design';
+import { spacing, Text, useTheme } from '@homnay/design';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
   Calendar,
@@ -33,6 +33,27 @@ const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
+function renderTabLabel({
+  focused,
+  children,
+}: {
+  focused: boolean;
+  children: string;
+}): ReactElement {
+  return (
+    <Text
+      variant="caption"
+      tone={focused ? 'accent' : 'muted'}
+      weight={focused ? 'semibold' : 'regular'}
+      allowFontScaling={false}
+      numberOfLines={1}
+      style={styles.label}
+    >
+      {children}
+    </Text>
+  );
+}
+
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -47,8 +68,7 @@ export function TabNavigator(): ReactElement {
         tabBarIcon: ({ color }) => createElement(TAB_ICONS[route.name], { color, size: 22 }),
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: styles.label,
-        tabBarAllowFontScaling: false,
+        tabBarLabel: renderTabLabel,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       })}
     >
@@ -62,12 +82,6 @@ export function TabNavigator(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  label: {
-    fontFamily: fontFamilies.regular,
-    fontSize: typeScale.caption.fontSize,
-    lineHeight: typeScale.caption.lineHeight,
-    // Cancels the tab's padding, without which long labels are cut at a width of 320.
-    marginHorizontal: -spacing.xs,
-    maxWidth: 'auto',
-  },
+  // Cancels the tab's padding, without which long labels are cut at a width of 320.
+  label: { marginHorizontal: -spacing.xs, maxWidth: 'auto' },
 });

@@ -8,6 +8,8 @@ const setupStepSchema = z.enum(['profile', 'notifications', 'consents']);
 export type SetupStep = z.infer<typeof setupStepSchema>;
 
 export interface SetupStepProps {
+  /** The position in the onboarding, such as "Step 2 of 3". */
+  progressLabel?: string;
   onComplete: () => void;
 }
 
@@ -23,6 +25,15 @@ export async function listRemainingSteps(
   if (storedSteps) return storedSteps;
   if (!(await readProfile(db))) return setupStepSchema.options;
   return (await notifier.permission()) === 'undetermined' ? ['notifications'] : [];
+}
+
+/** Returns null for a returning user, whose only step is not part of the full sequence. */
+export function getSetupPosition(
+  steps: SetupStep[]
+): { stepNumber: number; stepCount: number } | null {
+  const allSteps = setupStepSchema.options;
+  if (steps.at(-1) !== allSteps.at(-1)) return null;
+  return { stepNumber: allSteps.length - steps.length + 1, stepCount: allSteps.length };
 }
 
 export function saveRemainingSteps(store: Store, steps: SetupStep[]): Promise<void> {

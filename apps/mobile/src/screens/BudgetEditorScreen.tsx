@@ -12,7 +12,9 @@ export function BudgetEditorScreen({ route }: RootScreenProps<'BudgetEditor'>): 
   const { getCategoryName } = useFinanceLabels();
   const { month, categoryId } = route.params;
   const query = useStoreQuery(['budgets', month], db => listBudgetStatuses(db, month));
-  const title = categoryId ? getCategoryName(categoryId) : t('finance.budgets.newTitle');
+  const title = categoryId
+    ? t('finance.budgets.editTitle', { category: getCategoryName(categoryId) })
+    : t('finance.budgets.newTitle');
   return (
     <QueryScreen title={title} query={query}>
       {budgets => <BudgetEditor {...route.params} title={title} budgets={budgets} />}

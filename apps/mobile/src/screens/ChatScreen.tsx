@@ -1,4 +1,5 @@
-import { Screen } from '@homnay/design';
+import { EmptyState, Screen } from '@homnay/design';
+import { MessageCircle } from 'lucide-react-native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +12,11 @@ export function ChatScreen(): ReactElement {
   const { consents } = useAccount();
   const sender = useMessageSender();
   const [text, setText] = useState('');
+  const emptyState = consents.ai ? (
+    <ChatIntroduction onSelectExample={setText} />
+  ) : (
+    <EmptyState icon={MessageCircle} title={t('onboarding.welcome.headline')} />
+  );
   return (
     <Screen
       variant="tab"
@@ -26,7 +32,7 @@ export function ChatScreen(): ReactElement {
         )
       }
     >
-      <Timeline sender={sender} emptyState={<ChatIntroduction onSelectExample={setText} />} />
+      <Timeline sender={sender} emptyState={emptyState} />
     </Screen>
   );
 }

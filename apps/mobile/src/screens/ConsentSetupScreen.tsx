@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 import type { SetupStepProps } from '../onboarding';
 import { ConsentSwitch } from '../profile/ui';
 
-export function ConsentSetupScreen({ onComplete }: SetupStepProps): ReactElement {
+export function ConsentSetupScreen({ progressLabel, onComplete }: SetupStepProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen
+      overline={progressLabel}
       title={t('onboarding.consents.title')}
       footer={<Button label={t('onboarding.consents.finish')} onPress={onComplete} />}
     >

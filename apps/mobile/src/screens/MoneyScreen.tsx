@@ -2,6 +2,7 @@ import { Column, IconButton, Row, Screen } from '@homnay/design';
 import { Plus, Search, X } from 'lucide-react-native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { MonthStepper } from '../components';
 import {
@@ -13,9 +14,13 @@ import {
 } from '../finance/ui';
 import type { TabScreenProps } from '../routes';
 
+/** In a narrower window, the full name of a month wraps beside the wallet filter. */
+const FULL_MONTH_MIN_WIDTH = 375;
+
 export function MoneyScreen(props: TabScreenProps<'Money'>): ReactElement {
   const { t } = useTranslation();
   const { month, walletId, setMonth, setWalletId } = useDashboardFilter(props);
+  const { width, fontScale } = useWindowDimensions();
   const [isSearching, setIsSearching] = useState(false);
   const closeSearch = (): void => setIsSearching(false);
   const title = t('common.tabs.Money');
@@ -54,10 +59,14 @@ export function MoneyScreen(props: TabScreenProps<'Money'>): ReactElement {
         </>
       }
     >
-      <Row justify="space-between">
+      <Row gap="lg">
         <WalletFilter value={walletId} onChange={setWalletId} />
-        <Column flex={1} align="flex-end">
-          <MonthStepper month={month} onChange={setMonth} />
+        <Column flex={1}>
+          <MonthStepper
+            month={month}
+            compact={width < FULL_MONTH_MIN_WIDTH * fontScale}
+            onChange={setMonth}
+          />
         </Column>
       </Row>
       <MonthOverview month={month} walletId={walletId} />

@@ -6,11 +6,15 @@ import { useTranslation } from 'react-i18next';
 import type { SetupStepProps } from '../onboarding';
 import { useServices } from '../state';
 
-export function NotificationSetupScreen({ onComplete }: SetupStepProps): ReactElement {
+export function NotificationSetupScreen({
+  progressLabel,
+  onComplete,
+}: SetupStepProps): ReactElement {
   const { t } = useTranslation();
   const { notifier } = useServices();
   return (
     <Screen
+      overline={progressLabel}
       title={t('onboarding.notifications.title')}
       footer={
         <>

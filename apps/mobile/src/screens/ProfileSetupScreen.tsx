@@ -11,7 +11,7 @@ import { saveProfile } from '../profile';
 import { ProfileFields, useProfileForm } from '../profile/ui';
 import { useSession } from '../state';
 
-export function ProfileSetupScreen({ onComplete }: SetupStepProps): ReactElement {
+export function ProfileSetupScreen({ progressLabel, onComplete }: SetupStepProps): ReactElement {
   const { t } = useTranslation();
   const { getDeviceLocale, store } = useSession();
   const form = useProfileForm(buildDefaultProfile(useLanguage(), getDeviceLocale()));
@@ -24,6 +24,7 @@ export function ProfileSetupScreen({ onComplete }: SetupStepProps): ReactElement
 
   return (
     <Screen
+      overline={progressLabel}
       title={t('onboarding.profile.title')}
       footer={
         <Button label={t('common.continue')} loading={mutation.isPending} onPress={submitForm} />

@@ -42,6 +42,7 @@ export function SignInScreen({ navigation, route }: SignInScreenProps<'SignIn'>)
         autoCapitalize="none"
         autoComplete="email"
         autoCorrect={false}
+        autoFocus
         enterKeyHint="send"
         onSubmitEditing={submitForm}
       />

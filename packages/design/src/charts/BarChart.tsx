@@ -25,7 +25,7 @@ interface BarChartProps {
   /** The accessible name, which should summarize the values; it is not drawn. */
   label: string;
   bars: readonly Bar[];
-  goal?: { value: number; label: string };
+  goal: { value: number; label: string };
 }
 
 interface GoalLineProps {
@@ -36,7 +36,7 @@ interface GoalLineProps {
 export function BarChart({ label, bars, goal }: BarChartProps): ReactElement {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
-  const maxValue = Math.max(1, goal?.value ?? 0, ...bars.map(bar => bar.value));
+  const maxValue = Math.max(1, goal.value, ...bars.map(bar => bar.value));
   const bandWidth = width / bars.length;
   const barWidth = bandWidth * BAR_WIDTH_RATIO;
   const getCenterX = (index: number): number => (index + 0.5) * bandWidth;
@@ -47,16 +47,14 @@ export function BarChart({ label, bars, goal }: BarChartProps): ReactElement {
 
   return (
     <View onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-      {goal && (
-        <Row gap="xs" justify="flex-end">
-          <Svg width={20} height={2}>
-            <GoalLine width={20} y={1} />
-          </Svg>
-          <Text variant="caption" tone="muted">
-            {goal.label}
-          </Text>
-        </Row>
-      )}
+      <Row gap="xs" justify="flex-end">
+        <Svg width={20} height={2}>
+          <GoalLine width={20} y={1} />
+        </Svg>
+        <Text variant="caption" tone="muted">
+          {goal.label}
+        </Text>
+      </Row>
       <View accessible role="img" aria-label={label}>
         <Svg width="100%" height={BASELINE_Y + spacing.xl}>
           {bars.map(({ value }, index) => (
@@ -69,7 +67,7 @@ export function BarChart({ label, bars, goal }: BarChartProps): ReactElement {
               fill={value > 0 ? colors.accent : colors.border}
             />
           ))}
-          {goal && <GoalLine width={width} y={BASELINE_Y - getHeight(goal.value)} />}
+          <GoalLine width={width} y={BASELINE_Y - getHeight(goal.value)} />
           {selectLabelIndices(bars.length).map(index => (
             <SvgText
               key={index}

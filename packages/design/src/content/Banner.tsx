@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   // The action wraps to its own line when it would leave the message less than flexBasis.
-  message: { flexBasis: 170, flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
+  message: { flexBasis: 200, flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
 });

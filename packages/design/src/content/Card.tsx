@@ -7,8 +7,6 @@ import { useTheme } from '../useTheme';
 
 interface CardProps {
   title?: string;
-  /** Shown at the end of the title's row. */
-  trailing?: ReactNode;
   chevron?: boolean;
   /** Makes the whole card one button, so `children` must hold no other control. */
   onPress?: () => void;
@@ -21,7 +19,6 @@ interface CardProps {
 
 export function Card({
   title,
-  trailing,
   chevron,
   onPress,
   gap = 'sm',
@@ -38,10 +35,14 @@ export function Card({
   ];
   const header = title !== undefined && (
     <Row gap="sm">
-      <Text variant="subheading" headingLevel={onPress ? undefined : 2} style={styles.title}>
+      <Text
+        variant="subheading"
+        headingLevel={onPress ? undefined : 2}
+        numberOfLines={2}
+        style={styles.title}
+      >
         {title}
       </Text>
-      {trailing}
       {chevron && <Icon icon={ChevronRight} />}
     </Row>
   );
@@ -61,5 +62,5 @@ export function Card({
 
 const styles = StyleSheet.create({
   card: { borderRadius: radii.card, borderWidth: 1, padding: spacing.lg },
-  title: { flexBasis: '50%', flexGrow: 1 },
+  title: { flex: 1 },
 });

@@ -1,13 +1,12 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Column, Text } from '../primitives';
 import { spacing } from '../tokens';
 import { useTheme } from '../useTheme';
 import { Card } from './Card';
+import { Section } from './Section';
 
 interface ListGroupProps {
   title?: string;
-  divided?: boolean;
   children: ReactNode;
 }
 
@@ -16,29 +15,23 @@ export function Divider(): ReactElement {
   return <View style={[styles.divider, { backgroundColor: colors.border }]} />;
 }
 
-export function ListGroup({ title, divided = true, children }: ListGroupProps): ReactElement {
+export function ListGroup({ title, children }: ListGroupProps): ReactElement {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
-    <Column gap="sm">
-      {!!title && (
-        <Text variant="caption" tone="muted" headingLevel={2}>
-          {title}
-        </Text>
-      )}
-      <Card gap="none" style={divided ? styles.divided : styles.undivided}>
+    <Section title={title}>
+      <Card gap="none" style={styles.card}>
         {rows.map((row, rowIndex) => (
           <Fragment key={row.key}>
-            {divided && rowIndex > 0 && <Divider />}
+            {rowIndex > 0 && <Divider />}
             {row}
           </Fragment>
         ))}
       </Card>
-    </Column>
+    </Section>
   );
 }
 
 const styles = StyleSheet.create({
   divider: { height: 1 },
-  divided: { paddingVertical: spacing.none },
-  undivided: { paddingVertical: spacing.sm },
+  card: { paddingVertical: spacing.xs },
 });

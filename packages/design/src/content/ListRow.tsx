@@ -17,7 +17,7 @@ interface RowTextProps {
   valueTone?: Tone;
 }
 
-interface ListRowProps extends RowTextProps {
+interface ListRowProps extends Omit<RowTextProps, 'titleTone'> {
   icon?: LucideIcon;
   iconTone?: StatusTone;
   chevron?: boolean;

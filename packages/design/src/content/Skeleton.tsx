@@ -4,18 +4,19 @@ import { Column } from '../primitives';
 import { radii } from '../tokens';
 import { useTheme } from '../useTheme';
 
+const ROW_HEIGHT = 56;
+
 interface SkeletonProps {
   label: string;
   rowCount?: number;
-  rowHeight?: number;
 }
 
-export function Skeleton({ label, rowCount = 3, rowHeight = 56 }: SkeletonProps): ReactElement {
+export function Skeleton({ label, rowCount = 3 }: SkeletonProps): ReactElement {
   const { colors } = useTheme();
   const rowStyle = {
     backgroundColor: colors.border,
     borderRadius: radii.control,
-    height: rowHeight,
+    height: ROW_HEIGHT,
   };
   return (
     <Column accessible role="progressbar" aria-label={label} aria-busy gap="md">

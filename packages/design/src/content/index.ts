@@ -5,5 +5,6 @@ export { EmptyState } from './EmptyState';
 export { IconTile } from './IconTile';
 export { Divider, ListGroup } from './ListGroup';
 export { ListRow } from './ListRow';
+export { Section } from './Section';
 export { Skeleton } from './Skeleton';
 export { StatusLine } from './StatusLine';

@@ -1,10 +1,10 @@
-import type { LucideIcon } from 'lucide-react-native';
+import { Trash2 } from 'lucide-react-native';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from '../clamp';
 import { Icon, Text, Touchable, type Action } from '../primitives';
-import { radii, spacing, type StatusTone } from '../tokens';
+import { radii, spacing } from '../tokens';
 import { useTheme } from '../useTheme';
 import { TIMING_CONFIG } from '../useTimingAnimation';
 import { useDragGesture } from './useDragGesture';
@@ -14,23 +14,17 @@ const ACTIVATION_DISTANCE = 12;
 /** How far ahead the release velocity is extrapolated, so that a short flick opens the row. */
 const PROJECTION_SECONDS = 0.1;
 
-interface SwipeAction extends Action {
-  icon: LucideIcon;
-  tone?: StatusTone;
-}
-
 interface SwipeableRowProps {
-  /** Shortcuts revealed by a left swipe. Each must also be reachable without the gesture. */
-  actions: readonly SwipeAction[];
+  /** Revealed by a left swipe. It must also be reachable without the gesture. */
+  deleteAction: Action;
   children: ReactNode;
 }
 
-export function SwipeableRow({ actions, children }: SwipeableRowProps): ReactElement {
+export function SwipeableRow({ deleteAction, children }: SwipeableRowProps): ReactElement {
   const { tints } = useTheme();
   const [translateX] = useState(() => new Animated.Value(0));
   const [isRevealed, setIsRevealed] = useState(false);
   const restingOffsetRef = useRef(0);
-  const actionsWidth = actions.length * ACTION_WIDTH;
 
   function snapToOffset(offset: number): void {
     restingOffsetRef.current = offset;
@@ -44,11 +38,11 @@ export function SwipeableRow({ actions, children }: SwipeableRowProps): ReactEle
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     onActivate: () => setIsRevealed(true),
     onUpdate: ({ translationX }) => {
-      translateX.setValue(clamp(restingOffsetRef.current + translationX, -actionsWidth, 0));
+      translateX.setValue(clamp(restingOffsetRef.current + translationX, -ACTION_WIDTH, 0));
     },
     onDeactivate: ({ translationX, velocityX }) => {
       const offset = restingOffsetRef.current + translationX + velocityX * PROJECTION_SECONDS;
-      snapToOffset(offset < -actionsWidth / 2 ? -actionsWidth : 0);
+      snapToOffset(offset < -ACTION_WIDTH / 2 ? -ACTION_WIDTH : 0);
     },
   });
   const slideStyle = { transform: [{ translateX }] };
@@ -68,22 +62,19 @@ export function SwipeableRow({ actions, children }: SwipeableRowProps): ReactEle
           )}
         </Animated.View>
         {isRevealed && (
-          <Animated.View style={[styles.actions, { width: actionsWidth }, slideStyle]}>
-            {actions.map(({ label, icon, tone = 'accent', onPress }) => (
-              <Touchable
-                key={label}
-                onPress={() => {
-                  snapToOffset(0);
-                  onPress();
-                }}
-                style={[styles.action, { backgroundColor: tints[tone] }]}
-              >
-                <Icon icon={icon} size="sm" tone={tone} />
-                <Text variant="caption" weight="semibold" tone={tone} numberOfLines={1}>
-                  {label}
-                </Text>
-              </Touchable>
-            ))}
+          <Animated.View style={[styles.actionContainer, slideStyle]}>
+            <Touchable
+              onPress={() => {
+                snapToOffset(0);
+                deleteAction.onPress();
+              }}
+              style={[styles.action, { backgroundColor: tints.danger }]}
+            >
+              <Icon icon={Trash2} size="sm" tone="danger" />
+              <Text variant="caption" weight="semibold" tone="danger" numberOfLines={1}>
+                {deleteAction.label}
+              </Text>
+            </Touchable>
           </Animated.View>
         )}
       </View>
@@ -93,14 +84,13 @@ export function SwipeableRow({ actions, children }: SwipeableRowProps): ReactEle
 
 const styles = StyleSheet.create({
   container: { overflow: 'hidden' },
-  actions: {
+  actionContainer: {
     bottom: spacing.xs,
-    flexDirection: 'row',
-    gap: spacing.xs,
     left: '100%',
     paddingLeft: spacing.sm,
     position: 'absolute',
     top: spacing.xs,
+    width: ACTION_WIDTH,
   },
   action: { alignItems: 'center', borderRadius: radii.control, flex: 1, justifyContent: 'center' },
 });

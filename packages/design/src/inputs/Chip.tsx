@@ -10,7 +10,6 @@ interface ChipProps extends Action {
   selected?: boolean;
   /** Marks a chip that opens a list of options. */
   dropdown?: boolean;
-  disabled?: boolean;
   'aria-label'?: string;
 }
 

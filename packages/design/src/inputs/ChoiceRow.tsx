@@ -9,16 +9,15 @@ export interface ChoiceProps {
   label: string;
   description?: string;
   icon?: LucideIcon;
-  disabled?: boolean;
 }
 
-export interface ToggleProps extends ChoiceProps {
+export interface ToggleProps extends Omit<ChoiceProps, 'icon'> {
   value: boolean;
   onChange: (value: boolean) => void;
 }
 
 interface ChoiceRowProps extends ChoiceProps {
-  role: 'checkbox' | 'radio' | 'switch';
+  role: 'checkbox' | 'radio';
   checked: boolean;
   onPress: () => void;
   leading?: ReactNode;

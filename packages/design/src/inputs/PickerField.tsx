@@ -9,9 +9,10 @@ interface PickerFieldProps extends FieldProps {
   value: string | null | undefined;
   placeholder?: string;
   icon?: LucideIcon;
+  /** Shows which kind of picker opens. */
+  indicator?: LucideIcon;
   /** A control inside the field, such as a button that clears it. */
   trailing?: ReactNode;
-  disabled?: boolean;
   onPress: () => void;
 }
 
@@ -19,8 +20,8 @@ export function PickerField({
   value,
   placeholder,
   icon,
+  indicator = ChevronDown,
   trailing,
-  disabled,
   onPress,
   ...fieldProps
 }: PickerFieldProps): ReactElement {
@@ -33,7 +34,6 @@ export function PickerField({
         aria-label={text ? `${fieldProps.label}, ${text}` : fieldProps.label}
         aria-describedby={message && messageId}
         accessibilityHint={message}
-        disabled={disabled}
         onPress={onPress}
         style={styles.button}
       >
@@ -46,7 +46,7 @@ export function PickerField({
         >
           {text}
         </Text>
-        <Icon icon={ChevronDown} size="sm" />
+        <Icon icon={indicator} size="sm" />
       </Touchable>
       {trailing}
     </Field>

@@ -29,7 +29,6 @@ export function SegmentedControl<Value>({
             key={String(option.value)}
             role="tab"
             aria-selected={isSelected}
-            disabled={option.disabled}
             onPress={() => onChange(option.value)}
             style={styles.target}
           >

@@ -1,13 +1,25 @@
 import type { ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
-import { radii } from '../tokens';
+import { Row, Text, Touchable } from '../primitives';
+import { radii, spacing } from '../tokens';
 import { useTheme } from '../useTheme';
 import { useTimingAnimation } from '../useTimingAnimation';
-import { ChoiceRow, type ToggleProps } from './ChoiceRow';
+import type { ToggleProps } from './ChoiceRow';
 
 const THUMB_SIZE = 18;
 
-export function SwitchRow({ value, onChange, ...choiceProps }: ToggleProps): ReactElement {
+interface SwitchRowProps extends ToggleProps {
+  disabled?: boolean;
+}
+
+/** The whole row is the control. `description` runs below the switch, since it can be long. */
+export function SwitchRow({
+  label,
+  description,
+  value,
+  disabled,
+  onChange,
+}: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
   const translateX = useTimingAnimation(value ? THUMB_SIZE : 0);
   const trackStyle = {
@@ -19,21 +31,30 @@ export function SwitchRow({ value, onChange, ...choiceProps }: ToggleProps): Rea
     transform: [{ translateX }],
   };
   return (
-    <ChoiceRow
-      {...choiceProps}
+    <Touchable
       role="switch"
-      checked={value}
+      aria-checked={value}
+      disabled={disabled}
       onPress={() => onChange(!value)}
-      trailing={
+      style={styles.row}
+    >
+      <Row gap="md" justify="space-between">
+        <Text variant="label">{label}</Text>
         <View style={[styles.track, trackStyle]}>
           <Animated.View style={[styles.thumb, thumbStyle]} />
         </View>
-      }
-    />
+      </Row>
+      {!!description && (
+        <Text variant="caption" tone="muted">
+          {description}
+        </Text>
+      )}
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { gap: spacing.xs, paddingVertical: spacing.md },
   track: { borderRadius: radii.full, borderWidth: 1, padding: 4 },
   thumb: {
     borderRadius: radii.full,

@@ -1,7 +1,7 @@
 export { Checkbox } from './Checkbox';
 export { Chip } from './Chip';
 export { PickerField } from './PickerField';
-export { RadioGroup, RadioRow, type Option } from './RadioGroup';
+export { RadioGroup, type Option } from './RadioGroup';
 export { SegmentedControl } from './SegmentedControl';
 export { SwitchRow } from './SwitchRow';
 export { TextField, type TextFieldProps } from './TextField';

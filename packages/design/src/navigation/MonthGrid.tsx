@@ -13,7 +13,7 @@ const MAX_FONT_SCALE = 1.3;
 interface MonthGridProps {
   month: YearMonth;
   today: CalendarDate;
-  selectedDate: CalendarDate | null;
+  selectedDate: CalendarDate;
   /** Seven short names, Monday first. */
   weekdayLabels: readonly string[];
   /** Returns the accessible name of a day, which should state what its dots mean. */

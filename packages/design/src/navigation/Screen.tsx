@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../tokens';
@@ -8,7 +8,6 @@ import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 export interface ScreenProps extends ScreenHeaderProps {
   /** Set to false when `children` holds its own list or fills the screen. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
   /** Set to false when `children` reaches the left and right edges. */
   padded?: boolean;
   /** Stays visible below the body and above the keyboard. */
@@ -19,7 +18,6 @@ export interface ScreenProps extends ScreenHeaderProps {
 /** Must start at the top of the window: KeyboardAvoidingView measures from its parent. */
 export function Screen({
   scroll = true,
-  scrollRef,
   padded = true,
   footer,
   children,
@@ -45,7 +43,6 @@ export function Screen({
       <ScreenHeader {...headerProps} />
       {scroll ? (
         <ScrollView
-          ref={scrollRef}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.scrollingBody, padded && styles.padded]}

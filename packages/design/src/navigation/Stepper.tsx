@@ -2,15 +2,12 @@ import { ChevronLeft, ChevronRight } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton, Row, Text, type Action } from '../primitives';
-
-interface StepAction extends Action {
-  disabled?: boolean;
-}
+import { spacing } from '../tokens';
 
 interface StepperProps {
   label: string;
-  previous: StepAction;
-  next: StepAction;
+  previous: Action;
+  next: Action;
 }
 
 export function Stepper({ label, previous, next }: StepperProps): ReactElement {
@@ -26,5 +23,6 @@ export function Stepper({ label, previous, next }: StepperProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  stepper: { maxWidth: '100%' },
+  // Aligns the arrows, rather than their touch targets, with the edges of the content.
+  stepper: { marginHorizontal: -spacing.md },
 });

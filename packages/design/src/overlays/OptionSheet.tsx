@@ -3,7 +3,8 @@ import { SearchX } from 'lucide-react-native';
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { EmptyState, ListRow } from '../content';
-import { RadioRow, TextField, type Option } from '../inputs';
+import { TextField, type Option } from '../inputs';
+import { RadioRow } from '../inputs/RadioGroup';
 import { spacing } from '../tokens';
 import { Sheet, type SheetProps } from './Sheet';
 import { useDeferredAction } from './useDeferredAction';
@@ -53,14 +54,8 @@ function OptionList<Value>({
     return terms.every(term => text.includes(term));
   });
 
-  function renderOption({
-    value,
-    label,
-    description,
-    icon,
-    disabled,
-  }: Option<Value>): ReactElement {
-    const rowProps = { icon, disabled, onPress: (): void => onSelect(value) };
+  function renderOption({ value, label, description, icon }: Option<Value>): ReactElement {
+    const rowProps = { icon, onPress: (): void => onSelect(value) };
     return selectedValue === undefined ? (
       <ListRow {...rowProps} title={label} subtitle={description} />
     ) : (

@@ -68,7 +68,7 @@ function SheetPanel({
         ) : (
           children
         )}
-        {!!footer && <Column style={styles.section}>{footer}</Column>}
+        {!!footer && <Column style={[styles.section, styles.footer]}>{footer}</Column>}
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -88,6 +88,7 @@ const styles = StyleSheet.create({
     maxWidth: sizes.overlayMaxWidth,
     width: '100%',
   },
+  footer: { paddingTop: spacing.sm },
   header: { padding: spacing.sm, paddingLeft: spacing.lg },
   section: { gap: spacing.md, paddingBottom: spacing.lg, paddingHorizontal: spacing.lg },
 });

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { radii, sizes, type Tone } from '../tokens';
+import { radii, sizes, type iconSizes, type Tone } from '../tokens';
 import type { Action } from './Button';
 import { useButtonAppearance, type ButtonVariant } from './buttonAppearance';
 import { Icon } from './Icon';
@@ -11,6 +11,7 @@ interface IconButtonProps extends Action {
   icon: LucideIcon;
   variant?: Exclude<ButtonVariant, 'danger'>;
   tone?: Tone;
+  iconSize?: keyof typeof iconSizes;
   disabled?: boolean;
 }
 
@@ -19,6 +20,7 @@ export function IconButton({
   label,
   variant = 'ghost',
   tone = variant === 'primary' ? 'onAccent' : 'muted',
+  iconSize = variant === 'ghost' ? 'lg' : 'md',
   ...touchableProps
 }: IconButtonProps): ReactElement {
   const { style } = useButtonAppearance(variant);
@@ -28,7 +30,7 @@ export function IconButton({
       aria-label={label}
       style={[styles.button, variant === 'secondary' && styles.square, style]}
     >
-      <Icon icon={icon} size={variant === 'ghost' ? 'lg' : 'md'} tone={tone} />
+      <Icon icon={icon} size={iconSize} tone={tone} />
     </Touchable>
   );
 }

@@ -4,10 +4,9 @@ import { useTheme } from '../useTheme';
 
 interface SpinnerProps {
   label: string;
-  size?: 'small' | 'large';
 }
 
-export function Spinner({ label, size }: SpinnerProps): ReactElement {
+export function Spinner({ label }: SpinnerProps): ReactElement {
   const { colors } = useTheme();
-  return <ActivityIndicator accessible aria-label={label} color={colors.accent} size={size} />;
+  return <ActivityIndicator accessible aria-label={label} color={colors.accent} />;
 }

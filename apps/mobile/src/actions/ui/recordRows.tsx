@@ -1,5 +1,5 @@
 import type { ActionResult, EntityRecord } from '@homnay/contracts';
-import { getDatePart, getTimePart, getYearMonth } from '@homnay/core';
+import { countCoveredDays, getDatePart, getTimePart, getYearMonth } from '@homnay/core';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -75,15 +75,19 @@ function DrinkRow({ record, onUndo }: RecordRowProps<'drinkLog'>): ReactElement 
 
 function EventRow({ record, onUndo }: RecordRowProps<'event'>): ReactElement {
   const { formatEventSchedule } = useEventFormatters();
+  const formatDay = useFormatDay();
   const navigation = useRootNavigation();
+  const date = getDatePart(record.start);
+  // The schedule of a longer event states its own dates.
+  const day = countCoveredDays(record) > 1 ? null : formatDay(date);
   return (
     <ActionRow
       title={record.title}
-      details={[formatEventSchedule(record)]}
+      details={[day, formatEventSchedule(record, date)]}
       onOpen={() =>
         navigation.navigate('Tabs', {
           screen: 'Calendar',
-          params: { date: getDatePart(record.start) },
+          params: { date },
         })
       }
       onEdit={() => navigation.navigate('EventEditor', { eventId: record.id })}

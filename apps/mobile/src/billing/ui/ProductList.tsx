@@ -1,19 +1,13 @@
-import {
-  MONTHLY_CREDIT_GRANTS,
-  planSchema,
-  PRODUCT_ENTITLEMENTS,
-  type Plan,
-  type ProductId,
-} from '@homnay/contracts';
-import { Badge, Button, ListGroup, ListRow } from '@homnay/design';
-import { Coins, Crown, Leaf, Zap, type LucideIcon } from 'lucide-react-native';
+import { planSchema, PRODUCT_ENTITLEMENTS, type Plan, type ProductId } from '@homnay/contracts';
+import { Badge, Button, Column, ListGroup, ListRow, Section, spacing } from '@homnay/design';
+import { Coins } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Product } from '../../native';
 import { useAccount } from '../../profile';
-
-const PLAN_ICONS: Record<Plan, LucideIcon> = { free: Leaf, pro: Zap, ultra: Crown };
+import { PlanCard } from './PlanCard';
 
 interface ProductListProps {
   products: Product[];
@@ -30,6 +24,7 @@ export function ProductList({ products, disabled, onBuy }: ProductListProps): Re
   function renderBuyButton({ id, price }: Product, productName: string): ReactElement {
     return (
       <Button
+        variant={PRODUCT_ENTITLEMENTS[id].kind === 'plan' ? 'primary' : 'secondary'}
         label={price}
         aria-label={t('billing.buy', { product: productName, price })}
         disabled={disabled}
@@ -48,19 +43,11 @@ export function ProductList({ products, disabled, onBuy }: ProductListProps): Re
 
   return (
     <>
-      <ListGroup title={t('billing.plansTitle')}>
+      <Section title={t('billing.plansTitle')}>
         {planSchema.options.map(plan => (
-          <ListRow
-            key={plan}
-            icon={PLAN_ICONS[plan]}
-            title={t(`billing.plans.${plan}`)}
-            subtitle={t(plan === 'free' ? 'billing.freeBenefits' : 'billing.paidBenefits', {
-              credits: MONTHLY_CREDIT_GRANTS[plan],
-            })}
-            trailing={renderPlanAction(plan)}
-          />
+          <PlanCard key={plan} plan={plan} action={renderPlanAction(plan)} />
         ))}
-      </ListGroup>
+      </Section>
       {packs.length > 0 && (
         <ListGroup title={t('billing.packsTitle')}>
           {packs.map(pack => {
@@ -71,7 +58,7 @@ export function ProductList({ products, disabled, onBuy }: ProductListProps): Re
                 icon={Coins}
                 title={title}
                 subtitle={t('billing.packBenefits')}
-                trailing={renderBuyButton(pack, title)}
+                trailing={<Column style={styles.packButton}>{renderBuyButton(pack, title)}</Column>}
               />
             );
           })}
@@ -80,3 +67,7 @@ export function ProductList({ products, disabled, onBuy }: ProductListProps): Re
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  packButton: { paddingVertical: spacing.sm },
+});

@@ -1,31 +1,32 @@
 import { Banner, Button } from '@homnay/design';
 import { useQuery } from '@tanstack/react-query';
+import { WifiOff } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '../../components';
 import { useIsOnline, useServices } from '../../state';
 import { ProductList } from './ProductList';
-import { usePurchaseFlow } from './usePurchaseFlow';
+import type { PurchaseFlow } from './usePurchaseFlow';
 
-interface StoreOffersProps {
-  onEntitled: () => void;
-}
+type StoreOffersProps = Omit<PurchaseFlow, 'errorMessage'>;
 
-export function StoreOffers({ onEntitled }: StoreOffersProps): ReactElement {
+export function StoreOffers({
+  isPending,
+  buyProduct,
+  restoreProducts,
+}: StoreOffersProps): ReactElement {
   const { t } = useTranslation();
   const { billing } = useServices();
   const isOnline = useIsOnline();
   const query = useQuery({ queryKey: ['products'], queryFn: billing.getProducts, gcTime: 0 });
-  const { isPending, errorMessage, buyProduct, restoreProducts } = usePurchaseFlow(onEntitled);
 
   return (
     <QueryContent query={query}>
       {products => (
         <>
           {products.length === 0 && <Banner message={t('billing.storeUnavailable')} />}
-          {!isOnline && <Banner tone="warning" message={t('billing.offline')} />}
-          {errorMessage !== null && <Banner tone="danger" message={errorMessage} />}
+          {!isOnline && <Banner tone="warning" icon={WifiOff} message={t('billing.offline')} />}
           <ProductList products={products} disabled={isPending || !isOnline} onBuy={buyProduct} />
           {products.length > 0 && (
             <Button

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '../../state';
 import { purchaseProduct, restorePurchases, type PurchaseOutcome } from '../purchases';
 
-interface PurchaseFlow {
+export interface PurchaseFlow {
   isPending: boolean;
   errorMessage: string | null;
   buyProduct: (productId: ProductId) => void;

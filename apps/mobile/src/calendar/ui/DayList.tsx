@@ -45,13 +45,11 @@ export function DayList({ date }: { date: CalendarDate }): ReactElement {
             <ListGroup>{occurrences.map(renderOccurrence)}</ListGroup>
           ) : (
             <Card gap="md">
-              <Text tone="muted" align="center">
-                {t('calendar.noEvents')}
-              </Text>
+              <Text tone="muted">{t('calendar.noEvents')}</Text>
               <Button
                 variant="secondary"
                 icon={Plus}
-                label={t('calendar.editor.newTitle')}
+                label={t('calendar.addEvent')}
                 onPress={() => navigation.navigate('EventEditor', { date })}
               />
             </Card>

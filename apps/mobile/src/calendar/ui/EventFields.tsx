@@ -145,6 +145,6 @@ export function ReminderField({ control, permissionNotice }: ReminderFieldProps)
 
 const styles = StyleSheet.create({
   // On a narrow screen the time wraps below the date.
-  date: { flexBasis: 184, flexGrow: 1 },
-  time: { flexBasis: 150, flexGrow: 1 },
+  date: { flexBasis: 166, flexGrow: 1 },
+  time: { flexBasis: 130, flexGrow: 1 },
 });

@@ -21,7 +21,7 @@ interface MonthViewProps {
 
 export function MonthView({ selectedDate, onSelect }: MonthViewProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDate, formatWeekday } = useFormatters();
   const today = useToday();
   const month = getYearMonth(selectedDate);
   const counts = useStoreQuery(['occurrenceCounts', month], db => countMonthOccurrences(db, month));
@@ -38,7 +38,7 @@ export function MonthView({ selectedDate, onSelect }: MonthViewProps): ReactElem
         month={month}
         today={today}
         selectedDate={selectedDate}
-        weekdayLabels={REFERENCE_WEEK.map(date => formatDate(date, 'weekday'))}
+        weekdayLabels={REFERENCE_WEEK.map(formatWeekday)}
         getDayLabel={date =>
           t('calendar.dayLabel', { date: formatDate(date, 'full'), count: getCount(date) })
         }

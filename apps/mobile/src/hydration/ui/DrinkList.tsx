@@ -52,11 +52,10 @@ function DrinkRow({ drink }: { drink: DrinkLog }): ReactElement {
       action: { label: t('hydration.log.undo'), onPress: () => saveDrink(fields) },
     });
   });
-  const deleteAction = { icon: Trash2, onPress: (): void => deleteDrink() };
 
   return (
     <>
-      <SwipeableRow actions={[{ ...deleteAction, label: t('common.delete'), tone: 'danger' }]}>
+      <SwipeableRow deleteAction={{ label: t('common.delete'), onPress: () => deleteDrink() }}>
         <ListRow
           icon={DRINK_ICONS[drink.drinkType]}
           title={name}
@@ -65,8 +64,10 @@ function DrinkRow({ drink }: { drink: DrinkLog }): ReactElement {
           onPress={sheet.open}
           trailing={
             <IconButton
-              {...deleteAction}
+              icon={Trash2}
+              iconSize="md"
               label={t('hydration.log.delete', { drink: name, time })}
+              onPress={() => deleteDrink()}
             />
           }
         />

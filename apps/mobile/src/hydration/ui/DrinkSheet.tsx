@@ -72,6 +72,9 @@ function DrinkForm({ drink, onClose }: DrinkFormProps): ReactElement {
         label={t('hydration.volumeLabel')}
         suffix={t('hydration.volumeUnit')}
         inputMode="numeric"
+        autoFocus={!drink}
+        selectTextOnFocus
+        onSubmitEditing={submitForm}
       />
       {mutation.isError && <StatusLine tone="danger" message={t('common.errors.saveFailed')} />}
       <Button label={t('common.save')} loading={mutation.isPending} onPress={submitForm} />

@@ -47,9 +47,9 @@ export function WaterHistory({ goalMl }: WaterHistoryProps): ReactElement {
 
 function IntakeChart({ days, goalMl }: IntakeChartProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDate, formatWeekday } = useFormatters();
   const bars = days.map(({ date, hydrationMl }) => ({
-    label: formatDate(date, days.length === WEEK_DAY_COUNT ? 'weekday' : 'numeric'),
+    label: days.length === WEEK_DAY_COUNT ? formatWeekday(date) : formatDate(date, 'numeric'),
     value: hydrationMl,
   }));
   const totalMl = bars.reduce((sum, bar) => sum + bar.value, 0);

@@ -30,7 +30,7 @@ export function ProfileFields({ control }: Pick<ProfileForm, 'control'>): ReactE
           label: t(`profile.activityLevels.${value}`),
         }))}
       />
-      <Row gap="md" align="flex-start">
+      <Row gap="sm" align="flex-start">
         <DateTimeField {...wakeTime} mode="time" label={t('profile.wakeTime')} flex={1} />
         <DateTimeField {...sleepTime} mode="time" label={t('profile.sleepTime')} flex={1} />
       </Row>

@@ -30,7 +30,11 @@ export function MemoryTimeline({ header }: { header: ReactNode }): ReactElement 
       }
       ListEmptyComponent={
         <QueryContent query={query}>
-          {() => <Text tone="muted">{t('relationship.memories.empty')}</Text>}
+          {() => (
+            <Card>
+              <Text tone="muted">{t('relationship.memories.empty')}</Text>
+            </Card>
+          )}
         </QueryContent>
       }
       style={styles.list}

@@ -66,6 +66,7 @@ function BacklogRows({
         trailing={
           <IconButton
             icon={RefreshCw}
+            iconSize="md"
             label={t('settings.sync.now')}
             disabled={!isOnline}
             onPress={() => retry.mutate()}

@@ -1,7 +1,8 @@
-import { Banner, Card, IconButton, Row, Column, StatusLine, Text } from '@homnay/design';
+import { Banner, Card, Column, IconButton, IconTile, Row, spacing, Text } from '@homnay/design';
 import { AudioLines, X } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { PermissionBanner } from '../../components';
 import type { VoiceInput } from './useVoiceInput';
@@ -19,14 +20,21 @@ export function VoiceStatus({
   if (failure) return <Banner tone="warning" message={t(`chat.voice.${failure}`)} />;
   if (!mode) return null;
   return (
-    <Card>
-      <Row gap="sm">
-        <Column flex={1} gap="xs">
-          <StatusLine tone="accent" icon={AudioLines} message={t(`chat.voice.${mode}`)} />
+    <Card style={styles.card}>
+      <Row gap="md">
+        <IconTile icon={AudioLines} />
+        <Column flex={1}>
+          <Text variant="label" tone="accent">
+            {t(`chat.voice.${mode}`)}
+          </Text>
           {transcript !== '' && <Text variant="bodyLarge">{transcript}</Text>}
         </Column>
-        <IconButton icon={X} label={t('common.cancel')} onPress={cancel} />
+        <IconButton icon={X} iconSize="md" label={t('common.cancel')} onPress={cancel} />
       </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingLeft: spacing.md, paddingRight: spacing.xs, paddingVertical: spacing.sm },
+});

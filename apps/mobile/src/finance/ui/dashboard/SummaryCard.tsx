@@ -1,18 +1,12 @@
 import { buildCategoryShares, type MoneySummary } from '@homnay/core';
-import { Card, Column, PieChart, Row, Text, useTheme } from '@homnay/design';
+import { Card, PieChart, useTheme } from '@homnay/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../../i18n';
-import { formatTotal } from '../../formatTotal';
 import { RateNotice } from '../RateNotice';
 import { useFinanceLabels } from '../useFinanceLabels';
-
-const FIGURES = [
-  { key: 'income', tone: 'success' },
-  { key: 'expense', tone: 'danger' },
-  { key: 'net', tone: 'text' },
-] as const;
+import { SummaryTotals } from './SummaryTotals';
 
 interface SummaryCardProps {
   summary: MoneySummary;
@@ -32,18 +26,7 @@ export function SummaryCard({ summary }: SummaryCardProps): ReactElement {
   }));
   return (
     <Card gap="md" aria-label={t('finance.dashboard.summary')}>
-      <Row gap="sm" justify="space-between" wrap>
-        {FIGURES.map(({ key, tone }) => (
-          <Column key={key} accessible>
-            <Text variant="caption" tone="muted">
-              {t(`finance.dashboard.${key}`)}
-            </Text>
-            <Text variant="label" tone={tone} tabular>
-              {formatTotal(formatters, summary[key], summary.currency)}
-            </Text>
-          </Column>
-        ))}
-      </Row>
+      <SummaryTotals summary={summary} />
       {slices.length > 0 && (
         <PieChart label={t('finance.dashboard.spendingChart')} slices={slices} />
       )}

@@ -1,5 +1,5 @@
 import type { Transaction } from '@homnay/contracts';
-import { Card, Column, ListGroup, ListRow, Text } from '@homnay/design';
+import { Card, ListGroup, ListRow, Section, Text } from '@homnay/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -35,14 +35,11 @@ export function ReceiptDetails({ transaction }: ReceiptDetailsProps): ReactEleme
         </ListGroup>
       )}
       {!!receiptText && (
-        <Column gap="sm">
-          <Text variant="caption" tone="muted" headingLevel={2}>
-            {t('finance.receipt.text')}
-          </Text>
+        <Section title={t('finance.receipt.text')}>
           <Card>
             <Text selectable>{receiptText}</Text>
           </Card>
-        </Column>
+        </Section>
       )}
     </>
   );

@@ -43,7 +43,9 @@ export function WalletList({ balances }: WalletListProps): ReactElement {
         key={wallet.id}
         icon={Wallet}
         title={wallet.name}
-        subtitle={t('finance.wallets.openedWith', { amount })}
+        subtitle={
+          wallet.openingBalanceMinor === 0 ? undefined : t('finance.wallets.openedWith', { amount })
+        }
         value={formatTotal(formatters, balance, wallet.currency)}
         valueTone={balance.amountMinor < 0 ? 'danger' : 'text'}
         onPress={() => navigation.navigate('WalletEditor', { walletId: wallet.id })}

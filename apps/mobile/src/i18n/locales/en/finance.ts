@@ -114,6 +114,7 @@ export const finance = {
     title: 'Budgets',
     add: 'Add budget',
     newTitle: 'New budget',
+    editTitle: '{{category}} budget',
     deleteTitle: 'Delete this budget?',
     deleteMessage: 'Earlier months keep their limit.',
     emptyTitle: 'No budgets in this month',

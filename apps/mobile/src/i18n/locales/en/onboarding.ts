@@ -30,6 +30,7 @@ export const onboarding = {
     title: 'Loading your data',
     failed: 'Your data could not be loaded',
   },
+  step: 'Step {{stepNumber}} of {{stepCount}}',
   profile: {
     title: 'About you',
     explanation: 'This sets your water goal, reminder hours and totals. You can change it later.',

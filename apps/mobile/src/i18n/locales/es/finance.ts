@@ -121,6 +121,7 @@ export const finance: Translation<typeof source> = {
     title: 'Presupuestos',
     add: 'Añadir presupuesto',
     newTitle: 'Nuevo presupuesto',
+    editTitle: 'Presupuesto de {{category}}',
     deleteTitle: '¿Eliminar este presupuesto?',
     deleteMessage: 'Los meses anteriores conservan su límite.',
     emptyTitle: 'No hay presupuestos este mes',

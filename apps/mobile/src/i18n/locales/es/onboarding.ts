@@ -33,6 +33,7 @@ export const onboarding: Translation<typeof source> = {
     title: 'Cargando tus datos',
     failed: 'No se han podido cargar tus datos',
   },
+  step: 'Paso {{stepNumber}} de {{stepCount}}',
   profile: {
     title: 'Sobre ti',
     explanation:

@@ -122,6 +122,7 @@ export const finance: Translation<typeof source> = {
     title: 'Budgets',
     add: 'Ajouter un budget',
     newTitle: 'Nouveau budget',
+    editTitle: 'Budget {{category}}',
     deleteTitle: 'Supprimer ce budget ?',
     deleteMessage: 'Les mois précédents gardent leur plafond.',
     emptyTitle: 'Aucun budget pour ce mois',

@@ -35,6 +35,7 @@ export const onboarding: Translation<typeof source> = {
     title: 'Chargement de vos données',
     failed: 'Impossible de charger vos données',
   },
+  step: 'Étape {{stepNumber}} sur {{stepCount}}',
   profile: {
     title: 'À propos de vous',
     explanation:

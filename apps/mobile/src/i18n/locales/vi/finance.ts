@@ -115,6 +115,7 @@ export const finance: Translation<typeof source> = {
     title: 'Ngân sách',
     add: 'Thêm ngân sách',
     newTitle: 'Ngân sách mới',
+    editTitle: 'Ngân sách {{category}}',
     deleteTitle: 'Xóa ngân sách này?',
     deleteMessage: 'Các tháng trước vẫn giữ hạn mức cũ.',
     emptyTitle: 'Tháng này chưa có ngân sách',

@@ -34,6 +34,7 @@ export const onboarding: Translation<typeof source> = {
     title: 'Đang tải dữ liệu của bạn',
     failed: 'Chưa tải được dữ liệu của bạn',
   },
+  step: 'Bước {{stepNumber}}/{{stepCount}}',
   profile: {
     title: 'Về bạn',
     explanation:

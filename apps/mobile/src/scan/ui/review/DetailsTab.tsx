@@ -43,6 +43,7 @@ export function DetailsTab({
           trailing: (
             <IconButton
               icon={Pencil}
+              iconSize="sm"
               label={t('scan.review.editField', { field: title })}
               onPress={editField}
             />
