@@ -10,7 +10,7 @@ import { createFormatters, createI18n } from '../../apps/mobile/src/i18n';
 import { buildDefaultProfile } from '../../apps/mobile/src/onboarding/defaultProfile';
 import { readAccount, saveProfile } from '../../apps/mobile/src/profile';
 import { connectPhone, dropResponse, type ConnectedPhone } from '../support/connectPhone';
-import { generateEmail, startTestServer, type TestServer } from '../support/server';
+import { generateEmail, startTestServer, type TestServer } from '../support/server/testServer';
 
 let server: TestServer;
 let phone: ConnectedPhone & ChatSession;

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, it } from 'vitest';
 
-import { startServerForTest } from '../support/serverHooks';
+import { startServerForTest } from '../support/server/hooks';
 
 it('accepts the example requests of docs/api.md from a new user', async () => {
   const page = await readFile(new URL('../../docs/api.md', import.meta.url), 'utf8');

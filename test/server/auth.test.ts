@@ -1,13 +1,12 @@
 import { createServer } from 'node:net';
 
-import { describe, expect, it } from 'vitest';
-
 import { verifyResponseSchema } from '@homnay/contracts';
 import { createSmtpMailer } from '@homnay/server';
+import { describe, expect, it } from 'vitest';
 
-import { generateEmail } from '../support/server';
-import { buildList } from '../support/serverFixtures';
-import { listenForTest, startServerForFile, startServerForTest } from '../support/serverHooks';
+import { buildList } from '../support/server/fixtures';
+import { listenForTest, startServerForFile, startServerForTest } from '../support/server/hooks';
+import { generateEmail } from '../support/server/testServer';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;

@@ -1,11 +1,10 @@
+import type { ProductId } from '@homnay/contracts';
 import { describe, expect, it } from 'vitest';
 
-import type { ProductId } from '@homnay/contracts';
-
 import { createFakePurchase } from '../../dev/server/client';
-import type { TestUser } from '../support/server';
-import { buildList, TEXT_ANSWER } from '../support/serverFixtures';
-import { startServerForFile } from '../support/serverHooks';
+import { buildList, TEXT_ANSWER } from '../support/server/fixtures';
+import { startServerForFile } from '../support/server/hooks';
+import type { TestUser } from '../support/server/testServer';
 
 const server = await startServerForFile({ answerChatTurn: async () => TEXT_ANSWER });
 

@@ -1,17 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 
+import { deleteExpiredData, withUserLock, type AnswerChatTurn } from '@homnay/server';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 
-import { deleteExpiredData, withUserLock, type AnswerChatTurn } from '@homnay/server';
-
-import type { TestServer, TestUser } from '../support/server';
-import { buildList, TEXT_ANSWER } from '../support/serverFixtures';
+import { buildList, TEXT_ANSWER } from '../support/server/fixtures';
 import {
   startServerForFile,
   startServerForTest,
   startUpstreamForTest,
-} from '../support/serverHooks';
+} from '../support/server/hooks';
+import type { TestServer, TestUser } from '../support/server/testServer';
 
 const answerChatTurn = vi.fn<AnswerChatTurn>();
 const server = await startServerForFile({ answerChatTurn, logLevel: 'info' });

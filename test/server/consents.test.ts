@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
-import { buildList, CRASH_REPORT } from '../support/serverFixtures';
-import { startServerForFile } from '../support/serverHooks';
+import { buildList, CRASH_REPORT } from '../support/server/fixtures';
+import { startServerForFile } from '../support/server/hooks';
 
 const server = await startServerForFile();
 

@@ -5,10 +5,10 @@ import { pipeline } from 'node:stream';
 import pg from 'pg';
 import { expect, it, onTestFinished, vi } from 'vitest';
 
-import type { ApiResponse } from '../support/serverClient';
-import { createTestDatabase } from '../support/serverDatabase';
-import { buildList, buildTransactionChange, TEXT_ANSWER } from '../support/serverFixtures';
-import { listenForTest, startServerForTest } from '../support/serverHooks';
+import type { ApiResponse } from '../support/server/client';
+import { createTestDatabase } from '../support/server/database';
+import { buildList, buildTransactionChange, TEXT_ANSWER } from '../support/server/fixtures';
+import { listenForTest, startServerForTest } from '../support/server/hooks';
 
 /** Starts a server that reaches PostgreSQL through a TCP proxy, which a test can make fail. */
 async function startServerBehindProxy() {

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { startServerForFile } from '../support/serverHooks';
+import { startServerForFile } from '../support/server/hooks';
 
 const server = await startServerForFile();
 

@@ -1,20 +1,19 @@
 import { randomUUID } from 'node:crypto';
 
+import { createApp } from '@homnay/server';
 import { expect, it } from 'vitest';
 
-import { createApp } from '@homnay/server';
-
 import { createFakePurchase } from '../../dev/server/client';
-import type { TestUser } from '../support/server';
-import { createApiClient } from '../support/serverClient';
-import { readAllTables } from '../support/serverDatabase';
+import { createApiClient } from '../support/server/client';
+import { readAllTables } from '../support/server/database';
 import {
   buildTombstone,
   buildTransactionChange,
   CRASH_REPORT,
   TEXT_ANSWER,
-} from '../support/serverFixtures';
-import { startServerForFile } from '../support/serverHooks';
+} from '../support/server/fixtures';
+import { startServerForFile } from '../support/server/hooks';
+import type { TestUser } from '../support/server/testServer';
 
 const PUBLIC_ROUTES = [
   'GET /auth/open',

@@ -1,12 +1,11 @@
 import { once } from 'node:events';
 import { request as createRequest, type IncomingMessage } from 'node:http';
 
+import { LIMITS } from '@homnay/contracts';
 import { expect, it, onTestFinished } from 'vitest';
 
-import { LIMITS } from '@homnay/contracts';
-
-import { buildList, buildTransactionChange, TEXT_ANSWER } from '../support/serverFixtures';
-import { startServerForFile } from '../support/serverHooks';
+import { buildList, buildTransactionChange, TEXT_ANSWER } from '../support/server/fixtures';
+import { startServerForFile } from '../support/server/hooks';
 
 const MIB = 1024 * 1024;
 const JSON_TYPE = 'application/json';

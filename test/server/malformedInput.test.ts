@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import { errorResponseSchema } from '@homnay/contracts';
 import { describe, expect, it } from 'vitest';
 
-import { errorResponseSchema } from '@homnay/contracts';
-
 import { createFakePurchase } from '../../dev/server/client';
-import { buildForm } from '../support/serverClient';
-import { buildChatRequest, buildTransactionChange, CRASH_REPORT } from '../support/serverFixtures';
-import { startServerForFile } from '../support/serverHooks';
+import { buildForm } from '../support/server/client';
+import { buildChatRequest, buildTransactionChange, CRASH_REPORT } from '../support/server/fixtures';
+import { startServerForFile } from '../support/server/hooks';
 
 const server = await startServerForFile();
 const user = await server.signIn(undefined, {

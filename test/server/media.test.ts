@@ -2,20 +2,19 @@ import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 
+import { deleteExpiredData } from '@homnay/server';
 import sharp from 'sharp';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
-import { deleteExpiredData } from '@homnay/server';
-
-import type { TestUser } from '../support/server';
 import {
   buildList,
   buildTombstone,
   buildTransactionChange,
   createBlankImage,
-} from '../support/serverFixtures';
-import { startServerForFile } from '../support/serverHooks';
-import { queueOnUserLock } from '../support/serverLocks';
+} from '../support/server/fixtures';
+import { startServerForFile } from '../support/server/hooks';
+import { queueOnUserLock } from '../support/server/locks';
+import type { TestUser } from '../support/server/testServer';
 
 const server = await startServerForFile();
 const photo = await createBlankImage().png().toBuffer();

@@ -3,14 +3,13 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-import { expect, it, onTestFinished } from 'vitest';
-
 import { pullResponseSchema } from '@homnay/contracts';
 import { withConnection } from '@homnay/server';
+import { expect, it, onTestFinished } from 'vitest';
 
-import { createTestDatabase } from '../support/serverDatabase';
-import { startServerForTest } from '../support/serverHooks';
-import { SERVER_DIRECTORY } from '../support/serverProcess';
+import { createTestDatabase } from '../support/server/database';
+import { startServerForTest } from '../support/server/hooks';
+import { SERVER_DIRECTORY } from '../support/server/process';
 
 const CATALOG_QUERY = `
   SELECT owner, definition FROM (

@@ -1,15 +1,14 @@
 import { readdir } from 'node:fs/promises';
 
+import { deleteExpiredData, issueSignInToken } from '@homnay/server';
 import { describe, expect, it, vi } from 'vitest';
 
-import { deleteExpiredData, issueSignInToken } from '@homnay/server';
-
 import { createFakePurchase } from '../../dev/server/client';
-import type { TestServer } from '../support/server';
-import { readAllTables } from '../support/serverDatabase';
-import { buildTransactionChange, CRASH_REPORT, TEXT_ANSWER } from '../support/serverFixtures';
-import { startServerForTest } from '../support/serverHooks';
-import { queueOnUserLock } from '../support/serverLocks';
+import { readAllTables } from '../support/server/database';
+import { buildTransactionChange, CRASH_REPORT, TEXT_ANSWER } from '../support/server/fixtures';
+import { startServerForTest } from '../support/server/hooks';
+import { queueOnUserLock } from '../support/server/locks';
+import type { TestServer } from '../support/server/testServer';
 
 const PRIVATE_TEXT = 'Pharmacy on Elm Street';
 

@@ -7,19 +7,19 @@ import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { renderReceipt } from '../../dev/samples';
 import { replaceDatabaseName } from '../../dev/server';
 import { createFakePurchase } from '../../dev/server/client';
-import { generateEmail, type TestUser } from '../support/server';
-import { createApiClient } from '../support/serverClient';
-import { buildList, buildTransactionChange } from '../support/serverFixtures';
-import { startServerForFile } from '../support/serverHooks';
-import { queueOnUserLock } from '../support/serverLocks';
+import { createApiClient } from '../support/server/client';
+import { buildList, buildTransactionChange } from '../support/server/fixtures';
+import { startServerForFile } from '../support/server/hooks';
+import { queueOnUserLock } from '../support/server/locks';
 import {
   buildBundle,
   buildEnvironment,
   SERVER_DIRECTORY,
   spawnBundle,
   startServerProcess,
-} from '../support/serverProcess';
-import { buildRefusedRequests, getRefusalCode } from '../support/serverRefusals';
+} from '../support/server/process';
+import { buildRefusedRequests, getRefusalCode } from '../support/server/refusals';
+import { generateEmail, type TestUser } from '../support/server/testServer';
 
 const MAX_HEAP_MIB = 256;
 const MAX_RSS_MIB = 1024;

@@ -1,8 +1,7 @@
+import { rateTableSchema } from '@homnay/contracts';
 import { expect, it } from 'vitest';
 
-import { rateTableSchema } from '@homnay/contracts';
-
-import { startServerForTest, startUpstreamForTest } from '../support/serverHooks';
+import { startServerForTest, startUpstreamForTest } from '../support/server/hooks';
 
 const HOUR_MS = 60 * 60_000;
 

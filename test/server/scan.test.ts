@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 
+import { chatResponseSchema, LIMITS } from '@homnay/contracts';
 import { expect, it } from 'vitest';
 
-import { chatResponseSchema, LIMITS } from '@homnay/contracts';
-
 import { renderReceipt } from '../../dev/samples';
-import { buildList, createBlankImage } from '../support/serverFixtures';
-import { startServerForFile } from '../support/serverHooks';
+import { buildList, createBlankImage } from '../support/server/fixtures';
+import { startServerForFile } from '../support/server/hooks';
 
 const server = await startServerForFile({ ocr: { workerCount: 1, maxQueueSize: 1 } });
 const image = await renderReceipt(['CORNER SHOP', ['Milk', '$12.50'], ['TOTAL', '$12.50']]);

@@ -1,9 +1,8 @@
+import { pullResponseSchema } from '@homnay/contracts';
 import { describe, expect, it } from 'vitest';
 
-import { pullResponseSchema } from '@homnay/contracts';
-
-import { buildList, buildTombstone, buildTransactionChange } from '../support/serverFixtures';
-import { startServerForFile } from '../support/serverHooks';
+import { buildList, buildTombstone, buildTransactionChange } from '../support/server/fixtures';
+import { startServerForFile } from '../support/server/hooks';
 
 const server = await startServerForFile();
 

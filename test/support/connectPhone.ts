@@ -1,7 +1,7 @@
 import type { Services } from '../../apps/mobile/src/native';
 import { createFakeClock } from '../fakes/clock';
 import { createTestSession } from './phone';
-import type { TestServer } from './server';
+import type { TestServer } from './server/testServer';
 
 /** Receives the function that forwards the request to the server. */
 export type Interceptor = (forwardRequest: () => Promise<Response>) => Promise<Response>;

@@ -10,15 +10,15 @@ import { deleteUnusedPhotos, uploadPendingPhotos } from '../../apps/mobile/src/m
 import { importPhoto, resolvePhotoUri } from '../../apps/mobile/src/media/photos';
 import { readSyncBacklog } from '../../apps/mobile/src/sync';
 import { renderReceipt } from '../../dev/samples';
-import { createTestSession } from '../support/phone';
-import { buildTestTransaction } from '../support/records';
-import { generateEmail, startTestServer, type TestServer } from '../support/server';
 import {
   connectPhone,
   dropRequest,
   type ConnectedPhone,
   type Interceptor,
 } from '../support/connectPhone';
+import { createTestSession } from '../support/phone';
+import { buildTestTransaction } from '../support/records';
+import { generateEmail, startTestServer, type TestServer } from '../support/server/testServer';
 
 let server: TestServer;
 let image: Buffer;

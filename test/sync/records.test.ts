@@ -4,8 +4,6 @@ import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
 import { buildDelete, buildUpsert, selectRecords } from '../../apps/mobile/src/database';
 import { readAccount, setConsent } from '../../apps/mobile/src/profile';
 import { hasSkippedChanges, readSyncBacklog, synchronizeRecords } from '../../apps/mobile/src/sync';
-import { buildTestTransaction } from '../support/records';
-import { generateEmail, startTestServer, type TestServer } from '../support/server';
 import {
   connectPhone,
   dropRequest,
@@ -13,6 +11,8 @@ import {
   type ConnectedPhone,
   type Interceptor,
 } from '../support/connectPhone';
+import { buildTestTransaction } from '../support/records';
+import { generateEmail, startTestServer, type TestServer } from '../support/server/testServer';
 
 const transaction = buildTestTransaction();
 

@@ -9,7 +9,7 @@ import { buildUpsert, selectRecords } from '../../apps/mobile/src/database';
 import { readSyncBacklog, synchronizeRecords } from '../../apps/mobile/src/sync';
 import { createTestServices } from '../support/phone';
 import { buildTestWallet } from '../support/records';
-import { generateEmail, startTestServer, type TestServer } from '../support/server';
+import { generateEmail, startTestServer, type TestServer } from '../support/server/testServer';
 
 let server: TestServer;
 beforeAll(async () => {

@@ -5,9 +5,6 @@ import { afterAll, beforeAll, expect, it } from 'vitest';
 import { hasErrorCode } from '../../apps/mobile/src/api';
 import { buildDelete, buildUpsert, selectRecords } from '../../apps/mobile/src/database';
 import { readSyncBacklog, synchronizeRecords } from '../../apps/mobile/src/sync';
-import { createTestSession } from '../support/phone';
-import { buildTestTransaction } from '../support/records';
-import { generateEmail, startTestServer, type TestServer } from '../support/server';
 import {
   connectPhone,
   dropRequest,
@@ -15,6 +12,9 @@ import {
   type ConnectedPhone,
   type Interceptor,
 } from '../support/connectPhone';
+import { createTestSession } from '../support/phone';
+import { buildTestTransaction } from '../support/records';
+import { generateEmail, startTestServer, type TestServer } from '../support/server/testServer';
 
 const SEED_COUNT = Number(process.env.SIMULATION_SEED_COUNT ?? 10);
 const YEAR_MS = 365 * 24 * 60 * 60_000;

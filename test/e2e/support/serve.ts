@@ -8,7 +8,7 @@ import { build, mergeConfig, preview } from 'vite';
 import { LOOPBACK_HOST, probePort } from '../../../dev/ports';
 import { startDevServer } from '../../../dev/server';
 import { createViteConfig } from '../../../dev/viteConfig';
-import { createTestDatabase } from '../../support/serverDatabase';
+import { createTestDatabase } from '../../support/server/database';
 
 // React reports its warnings only in a development build.
 process.env.NODE_ENV = 'development';

@@ -1,9 +1,8 @@
-import { expect, it, vi } from 'vitest';
-
 import { createAssistant } from '@homnay/assistant';
 import type { Account } from '@homnay/contracts';
+import { expect, it, vi } from 'vitest';
 
-import { buildChatRequest } from '../../../../test/support/serverFixtures';
+import { buildChatRequest } from '../../../../test/support/server/fixtures';
 import { createChatAnswerer } from './answers';
 import type { ScanImage } from './imageScanner';
 

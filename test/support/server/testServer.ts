@@ -6,11 +6,11 @@ import path from 'node:path';
 import type { VerifyResponse } from '@homnay/contracts';
 import { createLogger } from '@homnay/server';
 
-import { startDevServer, type DevServerOptions } from '../../dev/server';
-import { createDevClient, type TestLoginRequest } from '../../dev/server/client';
-import { createFakeClock } from '../fakes/clock';
-import { createApiClient } from './serverClient';
-import { createTestDatabase } from './serverDatabase';
+import { startDevServer, type DevServerOptions } from '../../../dev/server';
+import { createDevClient, type TestLoginRequest } from '../../../dev/server/client';
+import { createFakeClock } from '../../fakes/clock';
+import { createApiClient } from './client';
+import { createTestDatabase } from './database';
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export type TestUser = Awaited<ReturnType<TestServer['signIn']>>;

@@ -1,8 +1,7 @@
+import { withUserLock } from '@homnay/server';
 import { vi } from 'vitest';
 
-import { withUserLock } from '@homnay/server';
-
-import type { TestServer } from './server';
+import type { TestServer } from './testServer';
 
 /**
  * Holds the user's lock while `operations` start and queue for it, so that they commit in the given

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import sharp from 'sharp';
-
 import type { Change, ChatRequest, CrashReport, Transaction } from '@homnay/contracts';
 import type { ChatAnswer } from '@homnay/server';
+import sharp from 'sharp';
 
-import { buildTestTransaction } from './records';
+import { buildTestTransaction } from '../records';
 
 export const CRASH_REPORT: CrashReport = {
   errorName: 'TypeError',

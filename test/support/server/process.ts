@@ -3,9 +3,9 @@ import { once } from 'node:events';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import type { TestServer } from './server';
+import type { TestServer } from './testServer';
 
-export const SERVER_DIRECTORY = path.resolve(import.meta.dirname, '../../apps/server');
+export const SERVER_DIRECTORY = path.resolve(import.meta.dirname, '../../../apps/server');
 
 export function buildBundle() {
   execSync('npm run build', { stdio: 'pipe' });

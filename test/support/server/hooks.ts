@@ -4,8 +4,8 @@ import type { AddressInfo, Server } from 'node:net';
 
 import { afterAll, onTestFinished } from 'vitest';
 
-import type { DevServerOptions } from '../../dev/server';
-import { startTestServer } from './server';
+import type { DevServerOptions } from '../../../dev/server';
+import { startTestServer } from './testServer';
 
 /** Starts a server that closes after the last test of the file. */
 export async function startServerForFile(options?: DevServerOptions) {

@@ -1,7 +1,7 @@
 import { LIMITS, type Entity } from '@homnay/contracts';
 
-import type { ApiClient, ApiResponse } from './serverClient';
-import { createBlankImage } from './serverFixtures';
+import type { ApiClient, ApiResponse } from './client';
+import { createBlankImage } from './fixtures';
 
 /** Returns the error code of a response, or `rejected` for a push that stored none of its items. */
 export function getRefusalCode({ body }: ApiResponse): string | undefined {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Account, Change, ChatRequest, PullResponse } from '@homnay/contracts';
 
-import { buildChatRequest } from './serverFixtures';
+import { buildChatRequest } from './fixtures';
 
 export interface ApiResponse {
   status: number;

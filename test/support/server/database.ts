@@ -7,7 +7,7 @@ import {
   dropDatabase,
   getDatabaseUrl,
   replaceDatabaseName,
-} from '../../dev/server';
+} from '../../../dev/server';
 
 /** Creates an empty database with a random name, on the server that development uses. */
 export async function createTestDatabase() {
