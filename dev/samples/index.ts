@@ -1,4 +1,3 @@
-export { SAMPLE_IDS, type SampleId } from './catalog';
-export { SEPARATOR, type PrintedRow } from './page';
+export { SAMPLE_IDS } from './catalog';
 export { renderReceipt, renderScreenshot } from './render';
 export { renderSample } from './renderSample';

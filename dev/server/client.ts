@@ -9,13 +9,7 @@ import type {
   TestLoginRequest,
 } from './contracts';
 
-export {
-  ASSISTANT_MODES,
-  type AssistantMode,
-  type InboxMail,
-  type RecordSet,
-  type TestLoginRequest,
-} from './contracts';
+export type { AssistantMode, InboxMail, TestLoginRequest } from './contracts';
 export { createFakePurchase } from './fakePurchases';
 
 export interface DevClient {

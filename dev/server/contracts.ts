@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 import {
   calendarDateSchema,
   consentSchema,
@@ -8,9 +6,10 @@ import {
   idSchema,
   profileSchema,
 } from '@homnay/contracts';
+import { z } from 'zod';
 
 /** `timeout` answers 504 after a second, and `stall` waits for the deadline or a cancellation. */
-export const ASSISTANT_MODES = [
+const ASSISTANT_MODES = [
   'off',
   'canned',
   'insufficient_credits',

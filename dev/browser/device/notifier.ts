@@ -18,7 +18,7 @@ export interface LocalNotification {
   body: string;
 }
 
-export interface NotificationLists {
+interface NotificationLists {
   /** Soonest first. */
   pending: LocalNotification[];
   /** In order of delivery. */

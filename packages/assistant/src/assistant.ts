@@ -3,7 +3,7 @@ import type { AssistantOutput, ChatRequest, ScanDraft } from '@homnay/contracts'
 import { createModel, type ModelConfig } from './model';
 import { parseCaption, parseMessage } from './parser';
 
-export interface AssistantOptions {
+interface AssistantOptions {
   /** Without a model, the built-in parser answers every message. */
   model?: ModelConfig | undefined;
 }

@@ -1,3 +1,3 @@
-export { createAssistant, type Assistant, type AssistantOptions } from './assistant';
+export { createAssistant, type Assistant } from './assistant';
 export { ModelError, type ModelConfig } from './model';
 export { warmUpParser } from './parser';

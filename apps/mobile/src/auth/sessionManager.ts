@@ -13,7 +13,7 @@ import {
 export type SessionEndReason = 'signedOut' | 'accountDeleted' | 'expired';
 
 /** `outdated` means that the user's database needs a newer release of the app. */
-export type AuthState =
+type AuthState =
   | { status: 'loading' | 'failed' | 'outdated' }
   | { status: 'signedOut'; reason: SessionEndReason | null }
   | { status: 'signedIn'; session: Session };

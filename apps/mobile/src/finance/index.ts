@@ -8,4 +8,4 @@ export { readRateContext, saveRateTable } from './rateCache';
 export { useQuoteRate, useRateRefresh } from './rateHooks';
 export { resolveWallet, suggestWallet } from './resolveWallet';
 export { readSummary } from './totals';
-export { listWalletBalances, listWallets, useWallets } from './wallets';
+export { listWalletBalances, listWallets } from './wallets';

@@ -7,6 +7,5 @@ export { EditorScreen } from './EditorScreen';
 export { FormTextField } from './FormTextField';
 export { createNumberInputSchema } from './numberInput';
 export { SelectField } from './SelectField';
-export { UnsavedChangesGuard } from './UnsavedChangesGuard';
 export { useSubmitHandler } from './useSubmitHandler';
 export { useField, useValidatedForm, type FieldBinding } from './useValidatedForm';

@@ -22,7 +22,7 @@ const DATE_STYLES = {
   shortMonthYear: { month: 'short', year: 'numeric' },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-export type DateStyle = keyof typeof DATE_STYLES;
+type DateStyle = keyof typeof DATE_STYLES;
 
 export interface Formatters {
   /** A BCP 47 tag. */

@@ -13,7 +13,7 @@ const LOCK_TIMEOUT_MS = 60_000;
 const CLOCK_DRIFT_TOLERANCE_MS = 1000;
 
 /** `covered` hides the app in the app switcher, and needs no authentication to end. */
-export type LockStatus = 'loading' | 'disabled' | 'unlocked' | 'covered' | 'locked';
+type LockStatus = 'loading' | 'disabled' | 'unlocked' | 'covered' | 'locked';
 
 export interface AppLock {
   status: Observable<LockStatus>;

@@ -9,7 +9,7 @@ export interface ImagePicker {
   pickPhotos: (maxCount: number) => Promise<PickedPhoto[]>;
 }
 
-export interface PhotoInfo {
+interface PhotoInfo {
   sizeBytes: number;
   /** Lower-case hexadecimal. */
   sha256: string;

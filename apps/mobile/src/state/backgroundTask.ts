@@ -9,7 +9,7 @@ import {
 const INITIAL_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
-export type TaskStatus = 'idle' | 'running' | 'failed';
+type TaskStatus = 'idle' | 'running' | 'failed';
 
 /** Calls `requestRun` whenever a task may have work to do. */
 export type TaskTrigger = (requestRun: () => void) => Unsubscribe;

@@ -1,6 +1,6 @@
 import type { Purchase } from '@homnay/contracts';
 
-export interface VerifiedPurchase {
+interface VerifiedPurchase {
   /** The store's id of this payment. Each renewal of a plan has its own. */
   transactionId: string;
   /** The end of the paid period of a plan. Null for a pack. */
