@@ -1,8 +1,5 @@
 import type { AssistantOutput, MessageKey } from '@homnay/contracts';
 
-/** The most action results that one stored chat message holds. */
-export const MAX_ACTION_COUNT = 50;
-
 /** Returns a built-in reply that reads and writes nothing unless `overrides` says so. */
 export function createOutput(
   messageKey: MessageKey,

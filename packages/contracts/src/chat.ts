@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { accountSchema } from './account';
 import { actionSchema } from './actions';
-import { categoryKeySchema, transactionTypeSchema } from './categories';
+import { categoryKeySchema, transactionTypeSchema, type TransactionType } from './categories';
 import { chatMessageSchema, conversationSummarySchema } from './conversation';
 import { scanDraftSchema } from './drafts';
 import { LIMITS } from './limits';
@@ -18,6 +18,7 @@ import {
   regionCodeSchema,
   timeOfDaySchema,
   titleSchema,
+  type CurrencyCode,
 } from './primitives';
 import { profileSchema } from './profile';
 import { dataQuerySchema } from './queries';
@@ -35,6 +36,24 @@ const openDraftSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('event') }),
 ]);
 export type OpenDraft = z.infer<typeof openDraftSchema>;
+
+/** The fields that a scanned draft and an edited one have in common. */
+type DraftFields =
+  | { kind: 'event' }
+  | {
+      kind: 'transaction';
+      transactionType: { value: TransactionType };
+      currency: { value: CurrencyCode };
+    };
+
+export function toOpenDraft(draft: DraftFields): OpenDraft {
+  if (draft.kind === 'event') return { kind: 'event' };
+  return {
+    kind: 'transaction',
+    transactionType: draft.transactionType.value,
+    currency: draft.currency.value,
+  };
+}
 
 /** Values that the user set on a draft. They take precedence over what the scan read. */
 export const draftEditsSchema = z

@@ -21,7 +21,7 @@ export const chatMessageSchema = z.object({
   text: createTextSchema(LIMITS.messageLength),
   /** The built-in reply from which `text` was rendered. */
   template: templateReplySchema.nullable(),
-  actions: createListSchema(actionResultSchema, 50),
+  actions: createListSchema(actionResultSchema, LIMITS.messageActionCount),
   createdAt: timestampSchema,
 });
 

@@ -3,6 +3,7 @@ export const LIMITS = {
   imageBytes: 20 * 1024 * 1024,
   imagePixels: 64_000_000,
   messageLength: 4000,
+  messageActionCount: 50,
   contextMessageCount: 20,
   summaryLength: 2000,
   pushItemCount: 500,

@@ -1,23 +1,14 @@
-import type { DraftUpdate, OpenDraft } from '@homnay/contracts';
+import { toOpenDraft, type DraftUpdate } from '@homnay/contracts';
 import type { TFunction } from 'i18next';
 
 import type { DatabaseReader, DraftTarget, StoreTransaction } from '../database';
 import { toScanEdits } from './draft';
-import { readDraft, type DraftView } from './readDraft';
+import { readDraft } from './readDraft';
 import { confirmDraft, type ConfirmOutcome } from './saveDraft';
 import { discardScan, findFirstScan, findScan, updateScan, type ScanSession } from './scans';
 
 /** `scan.outcomes.<outcome>` is the reply for every outcome but `updated`. */
 type DraftUpdateOutcome = ConfirmOutcome | 'updated' | 'discarded';
-
-function toOpenDraft(draft: DraftView): OpenDraft {
-  if (draft.kind === 'event') return { kind: 'event' };
-  return {
-    kind: 'transaction',
-    transactionType: draft.transactionType.value,
-    currency: draft.currency.value,
-  };
-}
 
 async function hasActionSince(db: DatabaseReader, timestamp: number): Promise<boolean> {
   const message = await db

@@ -8,8 +8,6 @@ import {
 } from '@homnay/contracts';
 import { z } from 'zod';
 
-import { MAX_ACTION_COUNT } from '../output';
-
 // Models misjudge currency exponents, so they write major units and the server converts them.
 const amountSchema = z.string().regex(/^\d{1,15}(\.\d{1,4})?$/);
 
@@ -25,7 +23,7 @@ export const modelOutputSchema = z.object({
         ...otherActionSchemas,
       ])
     )
-    .max(MAX_ACTION_COUNT),
+    .max(LIMITS.messageActionCount),
   query: z.union(dataQuerySchema.options).nullable(),
   draftUpdate: z
     .object({

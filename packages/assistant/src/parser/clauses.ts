@@ -1,6 +1,6 @@
+import { LIMITS } from '@homnay/contracts';
 import { getMatchSpan, type TextSpan } from '@homnay/core';
 
-import { MAX_ACTION_COUNT } from '../output';
 import { hasDrinkingVerb, outlinePurchase, type Purchase } from './intents';
 import type { ParserContext } from './interpretation';
 import { splitList } from './lists';
@@ -36,7 +36,7 @@ interface Outline extends Purchase {
   hasDayOrTime: boolean;
 }
 
-const MAX_PART_COUNT = 2 * MAX_ACTION_COUNT;
+const MAX_PART_COUNT = 2 * LIMITS.messageActionCount;
 
 const NUMBER = pattern`\d\w*(?:[.,]\d+){0,3}`;
 const REQUEST = pattern`${REMINDER_REQUEST}|${EVENT_REQUEST}|${MEMORY_REQUEST}`;

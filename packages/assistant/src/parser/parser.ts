@@ -1,14 +1,15 @@
 import {
   actionSchema,
+  LIMITS,
+  toOpenDraft,
   type AssistantOutput,
   type ChatContext,
   type ChatRequest,
-  type OpenDraft,
   type ScanDraft,
 } from '@homnay/contracts';
 import { getDatePart } from '@homnay/core';
 
-import { MAX_ACTION_COUNT, createOutput } from '../output';
+import { createOutput } from '../output';
 import { isTooComplex } from './clauses';
 import { createConversation } from './conversation';
 import { consistsOf, interpretCaption, interpretCorrection } from './intents';
@@ -29,7 +30,7 @@ export interface ParseResult {
   isUnderstood: boolean;
 }
 
-const actionsSchema = actionSchema.array().max(MAX_ACTION_COUNT);
+const actionsSchema = actionSchema.array().max(LIMITS.messageActionCount);
 
 const MAX_UNTRANSLATED_WORD_COUNTS = { note: 1, title: 2 };
 
@@ -105,15 +106,6 @@ export function parseMessage(request: ChatRequest): ParseResult {
   return hasUntranslatedGrammar(message, request)
     ? REPHRASE
     : buildResult(conversation.interpretMessage(message));
-}
-
-function toOpenDraft(draft: Exclude<ScanDraft, { kind: 'text' }>): OpenDraft {
-  if (draft.kind === 'event') return { kind: 'event' };
-  return {
-    kind: 'transaction',
-    transactionType: draft.transactionType.value,
-    currency: draft.currency.value,
-  };
 }
 
 export function parseCaption({ text, context }: ChatRequest, draft: ScanDraft): AssistantOutput {
