@@ -34,8 +34,8 @@ export async function loadNetwork(
       // Memory patterns are cached per input shape, and nearly every input has a new shape.
       enableMemPattern: false,
       logSeverityLevel: LOG_LEVEL_ERROR,
-      // Otherwise the threads of one session keep spinning while the other session runs.
-      extra: { session: { force_spinning_stop: '1' } },
+      // Spinning threads double the CPU time of a scan when other work shares the cores.
+      extra: { session: { intra_op: { allow_spinning: '0' } } },
     })
   );
 
