@@ -117,7 +117,7 @@ it('says that a total is incomplete when a rate is missing', async () => {
   );
 });
 
-it('words a reply differently in each personality', async () => {
+it('renders a different reply for each personality', async () => {
   const replies = new Set<string>();
   for (const personality of PERSONALITIES) {
     await selectPersonality(personality);

@@ -226,7 +226,7 @@ describe('merchant preferences', () => {
     });
   });
 
-  it('leaves another merchant alone', async () => {
+  it('applies no preference to another merchant', async () => {
     const scanId = await phone.addDraft(
       buildTestReading({ merchant: buildTestField('Phở Thìn'), paymentMethod: 'cash' })
     );

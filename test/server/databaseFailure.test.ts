@@ -71,7 +71,7 @@ it('charges once when the connection is lost before the COMMIT is acknowledged',
   expect((await user.sendChat({ requestId })).body.account.credits).toBe(29);
 });
 
-it('loses and doubles nothing when connections drop repeatedly under load', async () => {
+it('loses and duplicates nothing when connections drop repeatedly under load', async () => {
   const { server, proxy } = await startServerBehindProxy();
   const users = await Promise.all(buildList(6, () => server.signIn()));
   let failureCount = 0;

@@ -1,17 +1,14 @@
 import type { Services } from '../../apps/mobile/src/native';
 import { createFakeClock } from '../fakes/clock';
-import { createTestSession } from './phone';
+import { createTestSession, dropRequest } from './phone';
 import type { TestServer } from './server/testServer';
 
 /** Receives the function that forwards the request to the server. */
 export type Interceptor = (forwardRequest: () => Promise<Response>) => Promise<Response>;
 
-export const dropRequest: Interceptor = () =>
-  Promise.reject(new TypeError('Network request failed'));
-
 export const dropResponse: Interceptor = async forwardRequest => {
   await forwardRequest();
-  return dropRequest(forwardRequest);
+  return dropRequest();
 };
 
 /** Signs a phone in to `server` over a connection into which a test can inject faults. */

@@ -13,12 +13,11 @@ import { createFakeClock } from '../fakes/clock';
 import { createFakeNotifier } from '../fakes/notifier';
 import { createFakeKeyValueStore, createFakePhotoStore, createFakeSqlite } from '../fakes/storage';
 
-const rejectRequest: Services['fetch'] = () =>
-  Promise.reject(new TypeError('Network request failed'));
+export const dropRequest = () => Promise.reject(new TypeError('Network request failed'));
 
 /** The services that code without a user interface uses. Without a `fetch`, every request fails. */
 export function createTestServices<Overrides extends Partial<Services>>(overrides?: Overrides) {
-  const fetch = overrides?.fetch ?? rejectRequest;
+  const fetch = overrides?.fetch ?? dropRequest;
   const photoStores: Record<string, ReturnType<typeof createFakePhotoStore>> = {};
   const services = {
     apiBaseUrl: 'http://localhost',

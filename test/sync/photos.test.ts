@@ -10,13 +10,8 @@ import { deleteUnusedPhotos, uploadPendingPhotos } from '../../apps/mobile/src/m
 import { importPhoto, resolvePhotoUri } from '../../apps/mobile/src/media/photos';
 import { readSyncBacklog } from '../../apps/mobile/src/sync';
 import { renderReceipt } from '../../dev/samples';
-import {
-  connectPhone,
-  dropRequest,
-  type ConnectedPhone,
-  type Interceptor,
-} from '../support/connectPhone';
-import { createTestSession } from '../support/phone';
+import { connectPhone, type ConnectedPhone, type Interceptor } from '../support/connectPhone';
+import { createTestSession, dropRequest } from '../support/phone';
 import { buildTestTransaction } from '../support/records';
 import { generateEmail, startTestServer, type TestServer } from '../support/server/testServer';
 

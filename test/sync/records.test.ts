@@ -6,11 +6,11 @@ import { readAccount, setConsent } from '../../apps/mobile/src/profile';
 import { hasSkippedChanges, readSyncBacklog, synchronizeRecords } from '../../apps/mobile/src/sync';
 import {
   connectPhone,
-  dropRequest,
   dropResponse,
   type ConnectedPhone,
   type Interceptor,
 } from '../support/connectPhone';
+import { dropRequest } from '../support/phone';
 import { buildTestTransaction } from '../support/records';
 import { generateEmail, startTestServer, type TestServer } from '../support/server/testServer';
 

@@ -7,12 +7,11 @@ import { buildDelete, buildUpsert, selectRecords } from '../../apps/mobile/src/d
 import { readSyncBacklog, synchronizeRecords } from '../../apps/mobile/src/sync';
 import {
   connectPhone,
-  dropRequest,
   dropResponse,
   type ConnectedPhone,
   type Interceptor,
 } from '../support/connectPhone';
-import { createTestSession } from '../support/phone';
+import { createTestSession, dropRequest } from '../support/phone';
 import { buildTestTransaction } from '../support/records';
 import { generateEmail, startTestServer, type TestServer } from '../support/server/testServer';
 

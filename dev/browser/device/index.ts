@@ -56,9 +56,9 @@ function getDeviceLocale(): DeviceLocale {
 }
 
 function handleUncaughtErrors(handler: (error: unknown) => Promise<void>): Unsubscribe {
-  const listener = (event: ErrorEvent): void => void handler(event.error);
-  window.addEventListener('error', listener);
-  return () => window.removeEventListener('error', listener);
+  const handleError = (event: ErrorEvent): void => void handler(event.error);
+  window.addEventListener('error', handleError);
+  return () => window.removeEventListener('error', handleError);
 }
 
 export function createDevice(apiBaseUrl: string): Device {

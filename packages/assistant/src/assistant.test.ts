@@ -1,9 +1,9 @@
 import { PERSONALITIES } from '@homnay/contracts';
 import { describe, expect, it } from 'vitest';
 
+import { ModelError, createAssistant } from '.';
 import { createContext, createRequest } from '../test/conversation';
 import { formatCompletion, startModelServer } from '../test/modelServer';
-import { ModelError, createAssistant } from '.';
 
 const UNPARSED_TEXT = 'Ayer gasté cuarenta mil en un taxi';
 const EXPENSE = {
@@ -53,7 +53,7 @@ describe('routing', () => {
     }
   );
 
-  it('writes no part of a message that it hands to the model', async () => {
+  it('writes no part of a message that it forwards to the model', async () => {
     const { sendRequest } = await startWithBody(formatOutput());
     expect(await sendRequest({ text: 'coffee 30k, who invented it?' })).toMatchObject({
       reply: { text: 'Hecho' },
@@ -61,7 +61,7 @@ describe('routing', () => {
     });
   });
 
-  it("leaves the answer to the model's question to the model, also with an open draft", async () => {
+  it("forwards the answer to a model's question to the model, also with an open draft", async () => {
     const { sendRequest } = await startWithBody(formatOutput());
     const history = [{ role: 'assistant', text: 'Shall I log the taxi?', template: null }];
     const context = createContext({ openDraft: { kind: 'event' } });

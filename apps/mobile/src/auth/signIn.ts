@@ -31,7 +31,8 @@ export async function verifySignInToken(
   token: string
 ): Promise<Credentials> {
   const email = await loadPendingEmail(services.preferences);
-  if (email === null) throw new ApiError('link_expired', 'This phone requested no sign-in link');
+  if (email === null)
+    throw new ApiError('link_expired', 'No pendingEmail is stored for the sign-in token');
   const { account, sessionToken } = await createApiClient(services).verifySignInLink({
     token,
     email,

@@ -23,7 +23,7 @@ export interface Dictation {
   cancel: () => void;
 }
 
-/** Records one message: until `finish` or, in `handsFree` mode, until the user falls silent. */
+/** Records one message: until `finish` or, in `handsFree` mode, until the silence timeout. */
 export function startDictation(
   speech: SpeechRecognizer,
   { locale, mode, onTranscript }: DictationOptions

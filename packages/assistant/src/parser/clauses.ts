@@ -21,7 +21,7 @@ import {
   REMINDER_REQUEST,
 } from './vocabulary';
 
-/** What a stretch of text contains, which decides whether it can be a clause of its own. */
+/** What a span of text contains, which decides whether it can be a clause of its own. */
 interface Outline extends Purchase {
   hasRequest: boolean;
   hasQuestion: boolean;
@@ -71,12 +71,12 @@ function isBareWords(outline: Outline): boolean {
   return hasNote && !(hasPrice || hasDrink || hasTime || hasRequest || hasQuestion || hasNegation);
 }
 
-/** Decides whether the text after a separator says something new, or goes on with `current`. */
+/** Decides whether the text after a separator starts a new clause, or continues `current`. */
 function startsClause(current: Outline, next: Outline, isAfterPunctuation: boolean): boolean {
   const isReport = (next.hasPrice && next.hasNote) || next.hasDrink;
   if (current.hasRequest) {
     if (next.hasRequest) return current.hasDayOrTime && next.hasDayOrTime;
-    // `and bread for $5` goes on with `remind me to buy milk`.
+    // `and bread for $5` continues `remind me to buy milk`.
     const isSeparate = isAfterPunctuation ? current.hasDayOrTime || next.isPast : next.isPast;
     return (
       (isReport && isSeparate) ||

@@ -35,8 +35,8 @@ type History = ChatRequest['history'];
 /** Bounds the cost of a request, whose history may hold 20 messages of full length. */
 const MAX_REPLAYED_LENGTH = 1000;
 
-const UNREAL_SCOPE = pattern`${HYPOTHESIS}|${INTENTION}|${NEGATION}`;
-/** Ends the reach of a negation or a plan in an earlier clause. */
+const NON_FACTUAL_SCOPE = pattern`${HYPOTHESIS}|${INTENTION}|${NEGATION}`;
+/** Ends the scope of a negation or a plan in an earlier clause. */
 const FACT = pattern`${CONTRAST}|${PAST_EVENT}`;
 /** Makes an answer look like a question, as in `how about 9am?`. */
 const SUGGESTION = pattern`^(?:how|what) about|(?<=^(?:how|what) about .{1,80})\?`;
@@ -46,15 +46,17 @@ function isLogEntry({ type }: Action): boolean {
   return type === 'add_transaction' || type === 'add_drink';
 }
 
-/** In `if I buy shoes for 500k and a hat for 100k`, the hat is as unreal as the shoes. */
-function isInScope(clause: Phrase, unrealClause: Phrase): boolean {
-  const endsNegation = hasMatch(unrealClause, NEGATION) && hasMatch(clause, OWN_VERB);
-  return !endsNegation && !hasMatch(clause, hasMatch(unrealClause, HYPOTHESIS) ? CONTRAST : FACT);
+/** In `if I buy shoes for 500k and a hat for 100k`, the scope of `if` includes the second clause. */
+function isInScope(clause: Phrase, nonFactualClause: Phrase): boolean {
+  const endsNegation = hasMatch(nonFactualClause, NEGATION) && hasMatch(clause, OWN_VERB);
+  return (
+    !endsNegation && !hasMatch(clause, hasMatch(nonFactualClause, HYPOTHESIS) ? CONTRAST : FACT)
+  );
 }
 
 function interpretClauses(message: Phrase, context: Omit<ClauseContext, 'earlierActions'>): Turn {
   const turn: Interpretation[] = [];
-  let unrealClause: Phrase | null = null;
+  let nonFactualClause: Phrase | null = null;
 
   for (const clause of splitClauses(message, context)) {
     const interpretations = interpretClause(clause, {
@@ -62,11 +64,12 @@ function interpretClauses(message: Phrase, context: Omit<ClauseContext, 'earlier
       earlierActions: listActions(turn),
     });
     const actions = listActions(interpretations);
-    if (unrealClause && actions.some(isLogEntry) && isInScope(clause, unrealClause)) {
+    if (nonFactualClause && actions.some(isLogEntry) && isInScope(clause, nonFactualClause)) {
       turn.push(NOTHING_LOGGED);
     } else {
       turn.push(...interpretations);
-      unrealClause = actions.length === 0 && hasMatch(clause, UNREAL_SCOPE) ? clause : null;
+      nonFactualClause =
+        actions.length === 0 && hasMatch(clause, NON_FACTUAL_SCOPE) ? clause : null;
     }
   }
   return turn;

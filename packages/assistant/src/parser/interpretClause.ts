@@ -46,7 +46,7 @@ const NOT_UNDERSTOOD: Interpretation = {
   isCertain: false,
 };
 
-const UNREAL = pattern`${NEGATION}|${HYPOTHESIS}|${GENERAL_STATEMENT}|${THIRD_PARTY_ACTION}`;
+const NON_FACTUAL = pattern`${NEGATION}|${HYPOTHESIS}|${GENERAL_STATEMENT}|${THIRD_PARTY_ACTION}`;
 const DECLINED = pattern`(?:dont|do not|never|no need (?:to|for)|stop|đừng|không cần|khỏi|không phải) (?:\w+ ){0,3}$`;
 const DRINK_ENTRY = pattern`${DRINK_VERB}|${DRINK} \+`;
 const CALENDAR_MENTION = pattern`calendar|schedule|lịch|sự kiện`;
@@ -64,7 +64,7 @@ function hasRequest(clause: Phrase, request: Pattern): boolean {
   return match !== undefined && !hasMatch(slicePhrase(clause, 0, match.index), DECLINED);
 }
 
-/** Reads a clause that says what it wants: a question, or a request that names a kind of record. */
+/** Reads a clause with an explicit intent: a question, or a request that names a record type. */
 function interpretRequest(clause: Phrase, context: ClauseContext): Interpretation | null {
   if (hasMatch(clause, EDIT_REQUEST))
     return { kind: 'reply', messageKey: 'cannotEdit', isCertain: true };
@@ -96,7 +96,7 @@ function interpretPricedReport(clause: Phrase, context: ClauseContext): (Interpr
 
 /** Reads a clause that tells what happened or will happen. */
 function interpretReport(clause: Phrase, context: ClauseContext): (Interpretation | null)[] {
-  if (hasMatch(clause, UNREAL)) return [NOTHING_LOGGED];
+  if (hasMatch(clause, NON_FACTUAL)) return [NOTHING_LOGGED];
 
   const { timing, rest } = extractTiming(clause, context);
   const { hasPrice, hasVerb } = outlinePurchase(rest, context);

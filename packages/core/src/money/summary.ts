@@ -29,7 +29,7 @@ export function isTransferCategory(categoryId: string): boolean {
   return TRANSACTION_TYPES.some(type => getDefaultCategoryId(type, 'transfer') === categoryId);
 }
 
-function totalByCategory(sums: CategorySum[], { baseCurrency, rateTable }: RateContext): TypeTotal {
+function sumByCategory(sums: CategorySum[], { baseCurrency, rateTable }: RateContext): TypeTotal {
   const categoryIds = new Set(sums.map(sum => sum.categoryId));
   const categories = [...categoryIds].map(categoryId => {
     const categorySums = sums.filter(sum => sum.categoryId === categoryId);
@@ -45,11 +45,11 @@ function totalByCategory(sums: CategorySum[], { baseCurrency, rateTable }: RateC
 /** Each of `sums` is rounded once, so the totals of any partition of them add up to the whole. */
 export function summarizeSums(sums: readonly CategorySum[], context: RateContext): MoneySummary {
   const countedSums = sums.filter(sum => !isTransferCategory(sum.categoryId));
-  const income = totalByCategory(
+  const income = sumByCategory(
     countedSums.filter(sum => sum.type === 'income'),
     context
   );
-  const expense = totalByCategory(
+  const expense = sumByCategory(
     countedSums.filter(sum => sum.type === 'expense'),
     context
   );

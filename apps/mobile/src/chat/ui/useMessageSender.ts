@@ -18,7 +18,7 @@ export interface MessageSender {
   canSend: boolean;
   /** The latest attempt. `error` is null while it is in progress. */
   attempt: { messageId: string; error: Error | null } | undefined;
-  /** Calls `onStored` once the message is safe. With no credits it opens the Paywall instead. */
+  /** Calls `onStored` once the message is stored. With no credits it opens the Paywall instead. */
   submitMessage: (input: MessageInput, onStored: () => void) => void;
   retryMessage: (message: OutgoingMessage) => void;
 }

@@ -58,7 +58,7 @@ describe('corrections', () => {
     [['drank 500ml water']],
     [['I bought lunch', '60k']],
     [['phở 45', 'yes']],
-  ])('turns %j into an action and leaves the draft alone', async messages => {
+  ])('turns %j into an action and leaves the draft unchanged', async messages => {
     expect(await sendMessages(messages, { openDraft })).toMatchObject({
       actions: [{}],
       draftUpdate: null,

@@ -72,7 +72,7 @@ function extractTextField(phrase: Phrase, label: Pattern, maxLength: number): Ex
 }
 
 /** Among other words, a name is a part of the note: `gift for mom`, `đồng nghiệp`. */
-function requireAlone<Value>(phrase: Phrase, extraction: Extraction<Value>): Extraction<Value> {
+function requireFullMatch<Value>(phrase: Phrase, extraction: Extraction<Value>): Extraction<Value> {
   return describeLeftover(extraction.rest) === '' ? extraction : { value: null, rest: phrase };
 }
 
@@ -108,9 +108,9 @@ function readTransactionEdits(
   const amount = extractAmount(type.rest, draft);
   const kind = type.value ?? draft.transactionType;
   const categories = context.categories.filter(category => category.kind === kind);
-  const wallet = requireAlone(amount.rest, extractWallet(amount.rest, context.wallets));
-  const category = requireAlone(wallet.rest, extractCategoryName(wallet.rest, categories));
-  const currency = requireAlone(category.rest, extractCurrency(category.rest, context));
+  const wallet = requireFullMatch(amount.rest, extractWallet(amount.rest, context.wallets));
+  const category = requireFullMatch(wallet.rest, extractCategoryName(wallet.rest, categories));
+  const currency = requireFullMatch(category.rest, extractCurrency(category.rest, context));
 
   const keywordCategory =
     describeLeftover(currency.rest) === '' ? null : findCategory(currency.rest, kind, context);

@@ -93,7 +93,7 @@ function extractVolumeOrNumber(phrase: Phrase, bareNumber = BARE_VOLUME): Extrac
     : volume;
 }
 
-function askVolume(drink: Drink): Interpretation {
+function createVolumeQuestion(drink: Drink): Interpretation {
   return createQuestion('askVolume', answer => {
     const { value: volumeMl, rest } = hasMatch(answer, CONTAINER)
       ? extractVolumeMl(answer)
@@ -110,7 +110,7 @@ function askVolume(drink: Drink): Interpretation {
 function completeDrink(drink: Drink): Interpretation {
   const { min, max } = RANGES.volumeMl;
   const isValid = drink.volumeMl === null || (drink.volumeMl >= min && drink.volumeMl <= max);
-  return isValid ? { kind: 'actions', actions: [drink] } : askVolume(drink);
+  return isValid ? { kind: 'actions', actions: [drink] } : createVolumeQuestion(drink);
 }
 
 /** Servings make one entry, unless that would exceed the largest volume of an entry. */
@@ -157,7 +157,7 @@ export function interpretDrink(clause: Phrase, context: ClauseContext): Interpre
   const drinkType = statedType ?? (isContinuation ? findPreviousType(context) : null) ?? 'water';
   const drink: Drink = { type: 'add_drink', drinkType, volumeMl: volume.value, loggedAt };
   const isUnspecified = hasMatch(clause, DEFERRAL) || (!statedType && !hasMatch(clause, CONTAINER));
-  if (volume.value === null && isUnspecified) return askVolume(drink);
+  if (volume.value === null && isUnspecified) return createVolumeQuestion(drink);
 
   const isTotal = volume.value !== null && hasMatch(clause, TOTAL_WORD);
   return completeServings(drink, isTotal ? 1 : (count.value ?? 1));

@@ -53,12 +53,12 @@ function readAnswer(
 
 function completeMemory(slots: MemorySlots, context: ParserContext): Interpretation {
   const { description, resolveDate, milestone } = slots;
-  const continueWith = (answer: Phrase): Interpretation | null =>
+  const handleAnswer = (answer: Phrase): Interpretation | null =>
     readAnswer(slots, answer, context);
-  if (description === '') return createQuestion('askTitle', continueWith);
+  if (description === '') return createQuestion('askTitle', handleAnswer);
 
   const date = resolveDate && resolvePastDate(resolveDate, context.today);
-  if (!date || date > context.today) return createQuestion('askDate', continueWith);
+  if (!date || date > context.today) return createQuestion('askDate', handleAnswer);
 
   const title = formatDescription(description, LIMITS.titleLength);
   const note =

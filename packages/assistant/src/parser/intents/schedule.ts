@@ -47,7 +47,7 @@ const MAX_ANSWER_EXTRA_WORD_COUNT = 2;
 
 const NOT_A_PLAN = pattern`${PAST_EVENT}|${NEGATOR}|${OBJECT_COMMAND}`;
 
-/** In `at 3pm remind me of the call at 5pm`, the time before the request is when it rings. */
+/** In `at 3pm remind me of the call at 5pm`, the time before the request is the due time. */
 function extractEntryTiming(
   clause: Phrase,
   context: ClauseContext
@@ -79,7 +79,7 @@ function extractSlots(clause: Phrase, kind: EntryKind, context: ClauseContext): 
 function applyDefaults({ kind, timing }: ScheduleSlots, { earlierActions }: ClauseContext): Timing {
   const { times, dayPeriod, days, repeat } = timing;
   const earlierStart = earlierActions.findLast(action => 'start' in action)?.start;
-  // A reminder for `tonight` has to ring at some time, while an event can last all day.
+  // A reminder for `tonight` needs a due time, while an event can last all day.
   const ringsInPeriod = kind !== 'event' && dayPeriod !== null && (days ?? repeat) !== null;
   return {
     ...timing,

@@ -89,12 +89,12 @@ function readAnswer(
 
 function completeTransaction(slots: TransactionSlots, context: ClauseContext): Interpretation {
   const { price, subject, payment } = slots;
-  const continueWith = (answer: Phrase): Interpretation | null =>
+  const handleAnswer = (answer: Phrase): Interpretation | null =>
     readAnswer(slots, answer, context);
   const date = findDate(slots, context);
   if (date && date > context.today)
     return { kind: 'reply', messageKey: 'nothingLogged', isCertain: false };
-  if (!price?.amountMinor) return createQuestion('askAmount', continueWith);
+  if (!price?.amountMinor) return createQuestion('askAmount', handleAnswer);
 
   const amount = { amountMinor: price.amountMinor, currency: price.currency };
   if (price.needsConfirmation) {
@@ -102,13 +102,13 @@ function completeTransaction(slots: TransactionSlots, context: ClauseContext): I
     const readConfirmation = (answer: Phrase): Interpretation | null =>
       consistsOf(answer, CONFIRMATION)
         ? completeTransaction(confirmedSlots, context)
-        : continueWith(answer);
+        : handleAnswer(answer);
     return createQuestion('askAmountConfirmation', readConfirmation, { amount });
   }
 
   const note = formatDescription(describeSubject(subject), LIMITS.noteLength);
-  if (note === '' && !slots.statedType) return createQuestion('askPurpose', continueWith);
-  if (!date) return createQuestion('askDate', continueWith);
+  if (note === '' && !slots.statedType) return createQuestion('askPurpose', handleAnswer);
+  if (!date) return createQuestion('askDate', handleAnswer);
 
   const transactionType = findType(slots, context);
   const categoryId = findCategory(subject, transactionType, context)?.id ?? null;
@@ -130,7 +130,7 @@ function completeTransaction(slots: TransactionSlots, context: ClauseContext): I
   };
 }
 
-/** Returns how sure it is that the clause reports a transaction, or null if nothing suggests so. */
+/** Returns the confidence that the clause reports a transaction, or null without evidence. */
 function assessIntent(
   slots: TransactionSlots,
   context: ParserContext

@@ -129,7 +129,7 @@ const DAY_OF_MONTH = pattern`(?<=on (?:the )?)\d\d?(?:st|nd|rd|th)(?! floor| ave
   |(?<=the |§ )\d\d?(?:st|nd|rd|th)(?: day)?(?: of the month)?(?! (?!(?:at|as|is|of|in|to|from|for|about|i|we)(?!\w))\w)
   |(?:ngày|mùng|mồng|ngày mùng|hôm) \d\d?${NO_UNIT_FOLLOWS}`;
 const END_OF_MONTH = pattern`(?:end|last day) of (?:the |this )?month|(?<!mừng |đám |ăn )cuối tháng(?: này)?(?! sau| trước)`;
-const VAGUE_DATE = pattern`(?:last|next) (?:week|month|year)|tuần (?:trước|rồi|sau|tới)|^tháng (?:trước|sau)|năm ngoái`;
+const UNDERSPECIFIED_DATE = pattern`(?:last|next) (?:week|month|year)|tuần (?:trước|rồi|sau|tới)|^tháng (?:trước|sau)|năm ngoái`;
 
 const FALLBACK_RULES: readonly Rule<DateResolver>[] = [
   ...HOLIDAYS.map(([day, words]): Rule<DateResolver> => [
@@ -138,7 +138,7 @@ const FALLBACK_RULES: readonly Rule<DateResolver>[] = [
   ]),
   [END_OF_MONTH, () => reference => getUnitRange(reference.today, 'month').to],
   ...createDayRules(INFORMAL_DAYS),
-  [VAGUE_DATE, () => () => null],
+  [UNDERSPECIFIED_DATE, () => () => null],
 ];
 
 /** Extracts words such as `next week` or `năm ngoái` that qualify a day. */

@@ -2,7 +2,7 @@ import { getMatchSpan, type TextSpan } from '@homnay/core';
 
 import type { Lexicon, Pattern } from './pattern';
 
-/** Normalized text that remembers what the user typed, so that titles keep the user's words. */
+/** Normalized text with a mapping to the typed text, so that titles keep the user's words. */
 export interface Phrase {
   text: string;
   /** For each code unit of `text`, the typed text that it stands for. */

@@ -39,7 +39,7 @@ export const REPETITION = anyOf`(?:had |drank |log |add )?(?:another(?: 1)?|1 mo
   (?:uống )?thêm(?: 1)?(?: lần| cái)?, (?:1 )?(?:lần |cái )?nữa, 1(?= \w+ nữa),
   như (?:cũ|trên|vậy)`;
 
-/** Joins a slip of the tongue to its correction, as in `30k à nhầm 35k`. */
+/** Joins a mistaken value to its correction, as in `30k à nhầm 35k`. */
 export const SELF_CORRECTION = anyOf`no wait, wait no, wait, i meant?, sorry, oops, actually,
   no actually, make (?:that|it), or rather, no, (?:à|ấy|í|ý) (?:nhầm|lộn|không|quên), nhầm, lộn,
   ý là`;

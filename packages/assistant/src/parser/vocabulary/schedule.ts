@@ -122,7 +122,7 @@ export const MEMORY_WORD = pattern`${REQUEST_START}(?:${MEMORY_VERB}|remember)(?
   |(?:${MEMORY_VERB} (?:(?:it|this|that|as|a|làm|thành|vào) ){0,3})?
   (?:(?:our|1|new|couple|couples|relationship|special|love|sweet) ){0,3}${MEMORY_NOUN}(?: mới| đẹp| này)?`;
 
-/** Turning points of a relationship, which are memories even without a request. */
+/** Milestones of a relationship, which are memories even without a request. */
 export const MILESTONE = anyOf`our 1st (?:date|kiss|trip|home|apartment),
   we (?:celebrated|got (?:engaged|married)|moved in together|1st met), (?:he|she|i) proposed, nụ hôn đầu,
   hẹn hò (?:lần )?đầu, cầu hôn, đính hôn, dọn về ở chung`;

@@ -17,7 +17,7 @@ interface FieldPromptsProps {
   openEditor: OpenEditor;
 }
 
-/** Says in words which fields need a look, and offers their alternatives. */
+/** Names the uncertain fields, and offers their alternatives. */
 export function FieldPrompts({ draft, openEditor }: FieldPromptsProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();

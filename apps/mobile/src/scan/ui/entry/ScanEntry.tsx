@@ -16,7 +16,7 @@ import { QueueCard } from './QueueCard';
 import { SavedCard } from './SavedCard';
 import { TextCard } from './TextCard';
 
-/** One photo in the chat, and what has become of it. */
+/** One photo in the chat, with the card for its scan's status. */
 export function ScanEntry({ scanId }: { scanId: string }): ReactElement {
   return (
     <QueryContent query={useScan(scanId)}>
