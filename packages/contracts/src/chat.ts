@@ -4,7 +4,7 @@ import { accountSchema } from './account';
 import { actionSchema } from './actions';
 import { categoryKeySchema, transactionTypeSchema, type TransactionType } from './categories';
 import { chatMessageSchema, conversationSummarySchema } from './conversation';
-import { scanDraftSchema } from './drafts';
+import { scanDraftSchema, type TransactionDraft } from './drafts';
 import { LIMITS } from './limits';
 import {
   amountMinorSchema,
@@ -41,7 +41,7 @@ export type OpenDraft = z.infer<typeof openDraftSchema>;
 type DraftFields =
   | { kind: 'event' }
   | {
-      kind: 'transaction';
+      kind: 'transaction' | TransactionDraft['kind'];
       transactionType: { value: TransactionType };
       currency: { value: CurrencyCode };
     };
