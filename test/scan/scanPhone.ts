@@ -6,6 +6,7 @@ import {
   type Account,
   type DraftUpdate,
   type ScanDraft,
+  type Transaction,
 } from '@homnay/contracts';
 
 import { readChatContext } from '../../apps/mobile/src/actions';
@@ -25,7 +26,7 @@ import {
   type ScanCommand,
 } from '../../apps/mobile/src/scan/scans';
 import { createTestSession } from '../support/phone';
-import { buildTestProfile } from '../support/records';
+import { buildTestProfile, buildTestTransaction } from '../support/records';
 import { buildTestReading } from '../support/scan';
 
 export const TEST_ACCOUNT: Account = {
@@ -36,6 +37,12 @@ export const TEST_ACCOUNT: Account = {
   credits: 10,
   consents: { ai: true, diagnostics: false },
 };
+
+export const SPLIT_ITEMS = [
+  { name: 'Phở', amountMinor: 60_000, categoryId: null },
+  { name: 'Trà', amountMinor: 27_000, categoryId: 'expense:gift' },
+].map(item => ({ ...item, quantity: null, isExcluded: false }));
+export const SPLIT_EDITS: ScanEdits = { itemList: { currency: 'VND', items: SPLIT_ITEMS } };
 
 const OPEN_DRAFT = { kind: 'transaction', transactionType: 'expense', currency: 'VND' } as const;
 
@@ -86,6 +93,8 @@ export async function createScanPhone(overrides: Partial<Pick<Services, 'fetch'>
       );
       return scanId;
     },
+    addTypedTransaction: (overrides: Partial<Transaction>) =>
+      store.writeRecords([buildUpsert('transaction', buildTestTransaction(overrides))]),
     findScan: (scanId: string) => findScan(store.db, scanId),
     readDraft: (scanId: string) => runCommand(scanId, ({ db }, scan) => readDraft(db, scan)),
     editDraft: (scanId: string, edits: ScanEdits) =>
@@ -100,3 +109,5 @@ export async function createScanPhone(overrides: Partial<Pick<Services, 'fetch'>
       selectRecords(store.db, 'transaction').orderBy('amountMinor', 'desc').execute(),
   };
 }
+
+export type ScanPhone = Awaited<ReturnType<typeof createScanPhone>>;
