@@ -2,6 +2,7 @@ import type { CalendarDate } from '@homnay/contracts';
 import { toCalendarDate } from '@homnay/core';
 
 import type { SampleId } from './catalog';
+import { renderCafeReceipt, renderGroceryReceipt, renderPaymentScreenshot } from './vietnamese';
 import {
   renderAppointmentCard,
   renderDinerReceipt,
@@ -9,7 +10,6 @@ import {
   renderNote,
   renderSupermarketReceipt,
 } from './western';
-import { renderCafeReceipt, renderGroceryReceipt, renderPaymentScreenshot } from './vietnamese';
 
 const RENDERERS: Record<SampleId, (date: CalendarDate) => Promise<Buffer>> = {
   cafeVi: renderCafeReceipt,

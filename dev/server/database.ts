@@ -1,9 +1,8 @@
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 
-import pg from 'pg';
-
 import { getErrorCode, StartupError, withConnection } from '@homnay/server';
+import pg from 'pg';
 
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
 const MISSING_DATABASE_CODE = '3D000';

@@ -1,6 +1,3 @@
-import type { Hono } from 'hono';
-import type { LevelWithSilent } from 'pino';
-
 import { createAssistant, type ModelConfig } from '@homnay/assistant';
 import { createTextRecognizer, type TextRecognizerOptions } from '@homnay/ocr';
 import {
@@ -16,6 +13,8 @@ import {
   type ServerOptions,
   type Services,
 } from '@homnay/server';
+import type { Hono } from 'hono';
+import type { LevelWithSilent } from 'pino';
 
 import { createSwitchableAnswerer } from './cannedAssistant';
 import type { AssistantMode } from './contracts';

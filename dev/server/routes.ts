@@ -1,6 +1,5 @@
-import { Hono } from 'hono';
-
 import { parseJsonBody, type Services } from '@homnay/server';
+import { Hono } from 'hono';
 
 import {
   assistantModeRequestSchema,

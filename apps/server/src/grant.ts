@@ -1,8 +1,7 @@
 import { parseArgs } from 'node:util';
 
-import { z } from 'zod';
-
 import { emailSchema, planSchema } from '@homnay/contracts';
+import { z } from 'zod';
 
 import { applyGrant } from './billing';
 import { runCommand } from './command';

@@ -1,6 +1,5 @@
-import { pino, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
-
 import { ModelError } from '@homnay/assistant';
+import { pino, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
 
 import { ApiError, getErrorCode } from './errors';
 

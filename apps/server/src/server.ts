@@ -1,7 +1,6 @@
+import { CHAT_TIMEOUTS_MS } from '@homnay/contracts';
 import { getRequestListener } from '@hono/node-server';
 import type { Hono } from 'hono';
-
-import { CHAT_TIMEOUTS_MS } from '@homnay/contracts';
 
 import { SYSTEM_CLOCK } from './clock';
 import { migrateDatabase, openDatabase } from './database';

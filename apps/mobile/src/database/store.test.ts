@@ -1,9 +1,9 @@
 import { ENTITIES, type Change } from '@homnay/contracts';
 import { describe, expect, it, vi } from 'vitest';
 
+import { buildDelete, buildUpsert, findRecord, selectRecords, type Store } from '.';
 import { createTestSession } from '../../../../test/support/phone';
 import { buildTestTransaction, buildTestWallet } from '../../../../test/support/records';
-import { buildDelete, buildUpsert, findRecord, selectRecords, type Store } from '.';
 
 const wallet = buildTestWallet();
 

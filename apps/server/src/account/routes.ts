@@ -1,6 +1,5 @@
-import { Hono } from 'hono';
-
 import { consentRequestSchema, consentSchema } from '@homnay/contracts';
+import { Hono } from 'hono';
 
 import { requireSession } from '../auth';
 import { limitBody, parseInput, parseJsonBody } from '../http';

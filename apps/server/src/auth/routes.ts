@@ -1,6 +1,3 @@
-import { Hono } from 'hono';
-import { languageDetector } from 'hono/language';
-
 import {
   LANGUAGES,
   languageSchema,
@@ -8,6 +5,8 @@ import {
   tokenSchema,
   verifyRequestSchema,
 } from '@homnay/contracts';
+import { Hono } from 'hono';
+import { languageDetector } from 'hono/language';
 
 import { limitBody, parseInput, parseJsonBody } from '../http';
 import type { Services } from '../services';

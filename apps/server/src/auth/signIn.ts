@@ -1,6 +1,5 @@
-import { addMinutes } from 'date-fns/addMinutes';
-
 import type { SignInLinkRequest, VerifyRequest, VerifyResponse } from '@homnay/contracts';
+import { addMinutes } from 'date-fns/addMinutes';
 
 import { getAccount } from '../credits';
 import type { Queryable, User } from '../database';

@@ -1,6 +1,5 @@
-import { html } from 'hono/html';
-
 import { SIGN_IN_DEEP_LINK_PREFIX, type Language } from '@homnay/contracts';
+import { html } from 'hono/html';
 
 import type { Mail } from './mailer';
 import { SIGN_IN_TEXTS } from './signInTexts';

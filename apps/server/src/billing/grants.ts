@@ -1,6 +1,5 @@
-import { addDays } from 'date-fns/addDays';
-
 import type { Account, Plan } from '@homnay/contracts';
+import { addDays } from 'date-fns/addDays';
 
 import { addCredits, getAccount } from '../credits';
 import { withUserLock, type Database } from '../database';

@@ -1,6 +1,5 @@
-import { Hono } from 'hono';
-
 import { purchaseSchema } from '@homnay/contracts';
+import { Hono } from 'hono';
 
 import { requireSession } from '../auth';
 import { limitBody, parseJsonBody } from '../http';

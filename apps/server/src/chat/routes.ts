@@ -1,7 +1,6 @@
+import { chatRequestSchema } from '@homnay/contracts';
 import { Hono, type Context } from 'hono';
 import { z } from 'zod';
-
-import { chatRequestSchema } from '@homnay/contracts';
 
 import { requireSession } from '../auth';
 import {

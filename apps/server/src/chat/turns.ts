@@ -1,6 +1,5 @@
-import { addHours } from 'date-fns/addHours';
-
 import { CREDIT_COSTS, type ChatResponse } from '@homnay/contracts';
+import { addHours } from 'date-fns/addHours';
 
 import { assertConsent } from '../account';
 import { assertSufficientCredits, deductCredits, getAccount } from '../credits';

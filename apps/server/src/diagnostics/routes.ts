@@ -1,6 +1,5 @@
-import { Hono } from 'hono';
-
 import { crashReportSchema } from '@homnay/contracts';
+import { Hono } from 'hono';
 
 import { assertConsent } from '../account';
 import { requireSession } from '../auth';

@@ -1,7 +1,6 @@
+import { LIMITS, type ErrorCode } from '@homnay/contracts';
 import type { MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
-
-import { LIMITS, type ErrorCode } from '@homnay/contracts';
 
 import { ApiError, createOverloadError } from '../errors';
 import { isMultipart, MAX_FIELD_BYTES } from './multipart';

@@ -1,8 +1,7 @@
-import type { ErrorHandler } from 'hono';
-import type { Logger } from 'pino';
-
 import { ERROR_STATUSES, type ErrorResponse } from '@homnay/contracts';
 import { OcrError } from '@homnay/ocr';
+import type { ErrorHandler } from 'hono';
+import type { Logger } from 'pino';
 
 import { ApiError, createOverloadError } from '../errors';
 

@@ -1,10 +1,9 @@
 import { pipeline } from 'node:stream/promises';
 
+import { LIMITS } from '@homnay/contracts';
 import busboy from 'busboy';
 import type { Context } from 'hono';
 import type { z } from 'zod';
-
-import { LIMITS } from '@homnay/contracts';
 
 import { ApiError } from '../errors';
 import { decodeInput, parseInput } from './validation';

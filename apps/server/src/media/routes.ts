@@ -1,7 +1,6 @@
+import { buildMediaUrl, mediaIdSchema } from '@homnay/contracts';
 import { Hono } from 'hono';
 import { z } from 'zod';
-
-import { buildMediaUrl, mediaIdSchema } from '@homnay/contracts';
 
 import { requireSession } from '../auth';
 import { ApiError } from '../errors';

@@ -1,8 +1,7 @@
 import bundledRates from '@fawazahmed0/currency-api/v1/currencies/usd.min.json' with { type: 'json' };
-import { z } from 'zod';
-
 import { calendarDateSchema, exchangeRateSchema, type RateTable } from '@homnay/contracts';
 import { isCurrencyCode } from '@homnay/core';
+import { z } from 'zod';
 
 import type { Services } from '../services';
 

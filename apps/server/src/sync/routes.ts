@@ -1,5 +1,3 @@
-import { Hono } from 'hono';
-
 import {
   LIMITS,
   pullQuerySchema,
@@ -7,6 +5,7 @@ import {
   type PullResponse,
   type PushResponse,
 } from '@homnay/contracts';
+import { Hono } from 'hono';
 
 import { requireSession } from '../auth';
 import { getAccount } from '../credits';
