@@ -14,8 +14,9 @@ function findChromium(): string {
   const path =
     process.env.CHROMIUM_PATH ??
     CHROMIUM_COMMANDS.map(command => which.sync(command, { nothrow: true })).find(Boolean);
-  if (!path)
+  if (!path) {
     throw new Error('Neither Chromium nor Chrome was found. Install one, or set CHROMIUM_PATH.');
+  }
   return path;
 }
 

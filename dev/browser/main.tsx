@@ -39,8 +39,9 @@ async function mountApp(): Promise<Device> {
     import('../../apps/mobile/src/App'),
     import('./device'),
   ]);
-  if (await isDeviceLocked())
+  if (await isDeviceLocked()) {
     showNotice('Homnay is open in another tab. Close it to continue here.');
+  }
   await acquireDeviceLock();
 
   document.body.classList.toggle('framed', window.frameElement !== null);

@@ -101,8 +101,9 @@ it.each([
       notify: false,
     }),
   ]);
-  for (const text of ['lunch 45k, taxi 80k', 'drank 500 ml water', 'dentist tomorrow at 3pm'])
+  for (const text of ['lunch 45k, taxi 80k', 'drank 500 ml water', 'dentist tomorrow at 3pm']) {
     await sendText(text);
+  }
   expect(await sendText(question)).toContain(expectedAnswer);
 });
 

@@ -135,8 +135,9 @@ it.each(Array.from({ length: SEED_COUNT }, (_, seed) => seed))(
     }
 
     const expectedIds = new Set(committedChanges.map(change => change.id));
-    for (const { id, deletedAt } of committedChanges)
+    for (const { id, deletedAt } of committedChanges) {
       if (deletedAt !== null) expectedIds.delete(id);
+    }
     expect(transactions.map(transaction => transaction.id)).toEqual([...expectedIds].sort());
 
     for (const { id, ...payload } of transactions) {

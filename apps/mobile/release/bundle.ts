@@ -67,8 +67,9 @@ for (const platform of ['ios', 'android']) {
   runMetro(platform, bundlePath);
   assertProductionSources(`${bundlePath}.map`);
   const bytecodePath = compileBytecode(bundlePath);
-  if (!bytecodePath)
+  if (!bytecodePath) {
     console.warn(`Not compiled: hermesc has no ${process.platform}-${process.arch} build.`);
+  }
   const outputPath = bytecodePath ?? bundlePath;
   console.log(
     `${relative(ROOT_DIRECTORY, outputPath)}: ${(statSync(outputPath).size / 1e6).toFixed(1)} MB`

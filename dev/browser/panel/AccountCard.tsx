@@ -24,8 +24,9 @@ const assistantState = createPersistentState<{ mode: AssistantMode }>('panel:ass
 });
 
 async function signIn(device: Device, email: string): Promise<string> {
-  if (!(await signInTestUser(device, email)))
+  if (!(await signInTestUser(device, email))) {
     return 'Already signed in. Sign out or erase the phone first.';
+  }
   await devClient.setAssistantMode({ email, ...assistantState.getValue() });
   return `Signed in as ${email}.`;
 }

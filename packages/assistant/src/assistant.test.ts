@@ -112,8 +112,9 @@ describe('model request', () => {
 
   it('differs by personality', async () => {
     const { requests, sendRequest } = await startWithBody(formatOutput());
-    for (const personality of PERSONALITIES)
+    for (const personality of PERSONALITIES) {
       await sendRequest({ context: createContext({ personality }) });
+    }
     expect(new Set(requests.map(({ body }) => body.messages[0].content)).size).toBe(4);
   });
 });

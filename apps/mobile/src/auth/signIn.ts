@@ -31,8 +31,9 @@ export async function verifySignInToken(
   token: string
 ): Promise<Credentials> {
   const email = await loadPendingEmail(services.preferences);
-  if (email === null)
+  if (email === null) {
     throw new ApiError('link_expired', 'No pendingEmail is stored for the sign-in token');
+  }
   const { account, sessionToken } = await createApiClient(services).verifySignInLink({
     token,
     email,

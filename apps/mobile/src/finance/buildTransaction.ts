@@ -37,8 +37,9 @@ export async function buildTransaction(
   const { rate, categoryId, ...fields } = input;
   const quote = quoteRate(input, await readRateContext(db), isOnline.getValue());
   if (!quote) throw new ConversionError('missingRate', input.currency);
-  if (!isConvertible(input.amountMinor, quote))
+  if (!isConvertible(input.amountMinor, quote)) {
     throw new ConversionError('tooLarge', input.currency);
+  }
   return {
     ...TRANSACTION_DEFAULTS,
     ...fields,

@@ -96,8 +96,9 @@ async function sendScan(
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
   async function abortIfCancelled(): Promise<void> {
-    if (stopSignal.aborted || (await findScan(store.db, scan.id))?.status !== 'queued')
+    if (stopSignal.aborted || (await findScan(store.db, scan.id))?.status !== 'queued') {
       abortRequest();
+    }
   }
   stopSignal.addEventListener('abort', abortRequest);
   const unsubscribe = store.commits.subscribe(({ tables }) => {
@@ -160,8 +161,9 @@ async function saveFailure(
   // The server checks the balance only for a photo that it has not charged for.
   const sentAt = hasErrorCode(error, 'insufficient_credits') ? null : scan.sentAt;
   await writeScanState(transaction, scan, { sentAt });
-  if (!(await isScanBlocked(transaction, { sentAt })))
+  if (!(await isScanBlocked(transaction, { sentAt }))) {
     await failScan(transaction, scan, toScanFailure(error));
+  }
 }
 
 /** Sends the first queued photo. It stays queued for as long as there is a `QueueBlocker`. */

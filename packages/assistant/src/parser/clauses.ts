@@ -86,12 +86,14 @@ function startsClause(current: Outline, next: Outline, isAfterPunctuation: boole
   }
   const startsTopic =
     next.hasRequest || next.hasQuestion || (next.hasDayOrTime && next.hasEventNoun && !next.isPast);
-  if (current.hasPrice || current.hasQuestion || current.hasNegation)
+  if (current.hasPrice || current.hasQuestion || current.hasNegation) {
     return isReport || startsTopic;
+  }
   if (current.hasDrink) {
     // `had a coffee and a bagel for $8` is one purchase, and `drank tea, 200ml` one drink.
-    if (next.hasPrice && !next.hasRequest)
+    if (next.hasPrice && !next.hasRequest) {
       return next.hasNote && (current.hasVolume || next.isPast || isAfterPunctuation);
+    }
     return (
       startsTopic || next.hasServing || (next.hasDrink && (current.hasVolume || next.hasDrinkName))
     );

@@ -94,8 +94,9 @@ function continueTurn(message: Phrase, previousTurn: Turn): Turn | null {
  */
 function replayLastTurn(history: History, context: ParserContext): Turn {
   const [request, reply] = history.slice(-2);
-  if (request?.role !== 'user' || !reply?.template || request.text.length > MAX_REPLAYED_LENGTH)
+  if (request?.role !== 'user' || !reply?.template || request.text.length > MAX_REPLAYED_LENGTH) {
     return [];
+  }
 
   const conversation = createConversation(history.slice(0, -2), context);
   const message = normalizeMessage(request.text, context.language);

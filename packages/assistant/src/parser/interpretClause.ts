@@ -66,10 +66,12 @@ function hasRequest(clause: Phrase, request: Pattern): boolean {
 
 /** Reads a clause with an explicit intent: a question, or a request that names a record type. */
 function interpretRequest(clause: Phrase, context: ClauseContext): Interpretation | null {
-  if (hasMatch(clause, EDIT_REQUEST))
+  if (hasMatch(clause, EDIT_REQUEST)) {
     return { kind: 'reply', messageKey: 'cannotEdit', isCertain: true };
-  if (isQuestion(clause) || isTerseQuery(clause, context))
+  }
+  if (isQuestion(clause) || isTerseQuery(clause, context)) {
     return interpretQuery(clause, context) ?? NOT_UNDERSTOOD;
+  }
   if (hasRequest(clause, REMINDER_REQUEST)) return interpretReminder(clause, context);
 
   // `add birthday gift $30` is an expense, and `add our wedding to memories` a memory.

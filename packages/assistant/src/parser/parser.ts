@@ -100,8 +100,9 @@ export function parseMessage(request: ChatRequest): ParseResult {
     context.openDraft && canReferToDraft(message, request.history)
       ? interpretCorrection(message, context.openDraft, context)
       : null;
-  if (draftUpdate)
+  if (draftUpdate) {
     return { output: createOutput('draftUpdated', { draftUpdate }), isUnderstood: true };
+  }
 
   return hasUntranslatedGrammar(message, request)
     ? REPHRASE

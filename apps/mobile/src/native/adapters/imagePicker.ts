@@ -23,8 +23,9 @@ function toPickedPhotos({
   errorCode,
   errorMessage,
 }: ImagePickerResponse): PickedPhoto[] {
-  if (errorCode)
+  if (errorCode) {
     throw new Error(`The image picker failed with ${errorCode}: ${errorMessage ?? 'no message'}`);
+  }
   return assets.flatMap(({ uri }) => (uri ? [{ uri }] : []));
 }
 

@@ -17,8 +17,9 @@ export function resolveField<Value>(
   const { value, boxes, isConfident, alternatives } = scannedField;
   const readings: Candidate<Value>[] = [scannedField, ...alternatives];
   const suggestions = [...new Set(readings.flatMap(reading => reading.value ?? []))];
-  if (editedValue === undefined)
+  if (editedValue === undefined) {
     return { value, boxes, isUncertain: !isConfident, suggestions, candidates };
+  }
 
   const findSourceBoxes = (sources: Candidate<Value>[]): Field<Value>['boxes'] =>
     sources.filter(source => source.value === editedValue).flatMap(source => source.boxes);

@@ -60,8 +60,9 @@ export function interpretCorrection(
   draft: OpenDraft,
   context: ParserContext
 ): DraftUpdate | null {
-  if (consistsOf(message, AFFIRMATION) && !message.text.includes('?'))
+  if (consistsOf(message, AFFIRMATION) && !message.text.includes('?')) {
     return { edits: {}, command: 'confirm' };
+  }
   if (hasMatch(message, OTHER_REQUEST)) return null;
 
   const { edits: statedEdits, rest } = readDraftEdits(

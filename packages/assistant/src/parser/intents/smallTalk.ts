@@ -25,8 +25,9 @@ export function interpretRepetition(
   if (!hasMatch(clause, REPETITION) || !consistsOf(clause, REPEATED_SERVING)) return null;
   const [action, otherAction] = listActions(getPreviousTurn());
   if (!action || otherAction) return null;
-  if (action.type === 'add_drink')
+  if (action.type === 'add_drink') {
     return { kind: 'actions', actions: [{ ...action, loggedAt: null }] };
+  }
   return action.type === 'add_transaction'
     ? { kind: 'actions', actions: [{ ...action, date: today }] }
     : null;

@@ -92,8 +92,9 @@ function completeTransaction(slots: TransactionSlots, context: ClauseContext): I
   const handleAnswer = (answer: Phrase): Interpretation | null =>
     readAnswer(slots, answer, context);
   const date = findDate(slots, context);
-  if (date && date > context.today)
+  if (date && date > context.today) {
     return { kind: 'reply', messageKey: 'nothingLogged', isCertain: false };
+  }
   if (!price?.amountMinor) return createQuestion('askAmount', handleAnswer);
 
   const amount = { amountMinor: price.amountMinor, currency: price.currency };

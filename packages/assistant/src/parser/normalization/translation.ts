@@ -58,8 +58,9 @@ export function translatePhrase(message: Phrase, language: Language): Translatio
 
   const { knownPhrase, rules } = translator;
   const phrase = { ...message, isUnaccented: true };
-  if (findMatches(phrase, ENGLISH_WORD).length > findMatches(phrase, knownPhrase).length)
+  if (findMatches(phrase, ENGLISH_WORD).length > findMatches(phrase, knownPhrase).length) {
     return null;
+  }
   return {
     phrase: { ...rewritePhrase(phrase, rules), isUnaccented: false },
     unknownWordCount: findMatches(removeMatches(phrase, knownPhrase), WORD).length,

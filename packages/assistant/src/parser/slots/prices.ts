@@ -66,12 +66,14 @@ function getTypedText(phrase: Phrase, { start, end }: AmountMatch): string {
 
 function weighBareNumber(value: number, before: Phrase, after: Phrase): number {
   if (hasMatch(after, PRICE_AFTER)) return PRICE_EVIDENCE.position;
-  if (value <= 1 || (value <= MAX_COUNT && hasMatch(before, QUANTITY_BEFORE)))
+  if (value <= 1 || (value <= MAX_COUNT && hasMatch(before, QUANTITY_BEFORE))) {
     return PRICE_EVIDENCE.none;
+  }
 
   const precedesPlural = PLURAL_AFTER.test(after.text) && !hasMatch(after, MASS_NOUN_AFTER);
-  if (value < MIN_UNMARKED_PRICE)
+  if (value < MIN_UNMARKED_PRICE) {
     return precedesPlural ? PRICE_EVIDENCE.none : PRICE_EVIDENCE.listed;
+  }
   const isIntroduced = before.text === '' || hasMatch(before, PRICE_BEFORE);
   return !precedesPlural || (isIntroduced && value > MAX_COUNT)
     ? PRICE_EVIDENCE.size
