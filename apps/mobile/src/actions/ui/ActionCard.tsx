@@ -25,8 +25,7 @@ export function ActionCard<E extends ActionResult['entity']>({
   const { t } = useTranslation();
   const { getWalletName } = useFinanceLabels();
   const canUndo = useCanUndo(result);
-  const entity: E = result.entity;
-  const { recordIds, createdWalletId } = result;
+  const { entity, recordIds, createdWalletId } = result;
   const query = useStoreQuery(['actionRecords', entity, recordIds], db =>
     listRecordsById(db, entity, recordIds)
   );
