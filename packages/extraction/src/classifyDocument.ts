@@ -20,7 +20,7 @@ const RECEIPT_WEIGHTS = {
   hasTotal: 3,
   hasFadedTotal: 1.2,
   tillRoleCount: 1,
-  receiptWordCount: 0.7,
+  receiptRowCount: 0.7,
   menuHeadingCount: -2.5,
   isPriceList: -2,
   isBareScreen: -2,
@@ -28,13 +28,13 @@ const RECEIPT_WEIGHTS = {
 const PAYMENT_WEIGHTS = {
   hasMoney: 1,
   hasStatusBar: 4,
-  screenWordCount: 2,
+  screenRowCount: 2,
   hasSignedMoney: 1.5,
   hasChange: -4,
   isLong: -3,
 };
 const EVENT_WEIGHTS = {
-  eventWordCount: 1.2,
+  eventRowCount: 1.2,
   isUpcoming: 2,
   isUpcomingEvent: 4,
   hasTime: 0.5,
@@ -44,15 +44,15 @@ const EVENT_WEIGHTS = {
 /** The score that another kind has to exceed. */
 const TEXT_SCORE = 1.5;
 
-const MAX_WORD_COUNT = 3;
+const MAX_KEYWORD_ROW_COUNT = 3;
 const MIN_HEADING_COVERAGE = 0.3;
 const MIN_LIST_LENGTH = 5;
 const MAX_SCREEN_ROW_COUNT = 30;
 const TILL_ROLES: readonly Role[] = ['subtotal', 'tax', 'cash', 'paid', 'change', 'rounding'];
 const QUANTITY_OR_TAX_CLASS = /^1 ?x? ?\p{L}|\d[ *]?[A-JL-Z]$/u;
 
-function countWords({ document }: Analysis, tags: readonly Tag[]): number {
-  return Math.min(MAX_WORD_COUNT, countTaggedRows(document.rows, tags));
+function countKeywordRows({ document }: Analysis, tags: readonly Tag[]): number {
+  return Math.min(MAX_KEYWORD_ROW_COUNT, countTaggedRows(document.rows, tags));
 }
 
 function countTillRoles(prices: readonly Price[]): number {
@@ -97,7 +97,7 @@ function scoreReceipt(analysis: Analysis): number {
   const hasTotal = prices.some(price => hasCertainRole(price, TOTAL_ROLES));
   const tillRoleCount = countTillRoles(prices);
   const isSettled = hasTotal || tillRoleCount > 0;
-  const wordCount = countWords(analysis, [
+  const keywordRowCount = countKeywordRows(analysis, [
     'receiptTitle',
     'reference',
     'dining',
@@ -108,14 +108,15 @@ function scoreReceipt(analysis: Analysis): number {
   const isFromTill =
     isSettled ||
     isDated ||
-    wordCount > 0 ||
+    keywordRowCount > 0 ||
     prices.filter(({ row }) => QUANTITY_OR_TAX_CLASS.test(row.text)).length >= 2;
   return scoreFeatures(RECEIPT_WEIGHTS, {
     hasMoney: hasMoney(prices),
     hasTotal,
-    hasFadedTotal: !hasTotal && isDated && countWords(analysis, ['total', 'amountDue']) > 0,
+    hasFadedTotal: !hasTotal && isDated && countKeywordRows(analysis, ['total', 'amountDue']) > 0,
     tillRoleCount,
-    receiptWordCount: prices.length + countWords(analysis, ['receiptTitle']) > 0 ? wordCount : 0,
+    receiptRowCount:
+      prices.length + countKeywordRows(analysis, ['receiptTitle']) > 0 ? keywordRowCount : 0,
     menuHeadingCount: isSettled ? 0 : document.rows.filter(isMenuHeading).length,
     isPriceList: !isFromTill && prices.length >= MIN_LIST_LENGTH,
     isBareScreen: !isFromTill && document.rows.some(isStatusBar),
@@ -124,20 +125,25 @@ function scoreReceipt(analysis: Analysis): number {
 
 function scorePayment(analysis: Analysis): number {
   const { document, prices } = analysis;
-  const screenWordCount = countWords(analysis, ['paymentScreen', 'sent', 'received', 'failure']);
+  const screenRowCount = countKeywordRows(analysis, [
+    'paymentScreen',
+    'sent',
+    'received',
+    'failure',
+  ]);
   const hasSignedMoney = prices.some(
     price => hasCurrency(price) && price.number.sign !== null && price.role !== 'discount'
   );
   // A chat or a product page has a status bar and a price too.
   const isTransaction =
-    screenWordCount + findPrintedDates(analysis).length > 0 ||
+    screenRowCount + findPrintedDates(analysis).length > 0 ||
     hasSignedMoney ||
     prices.some(isLabelled);
   if (!isTransaction || !(hasMoney(prices) || prices.some(hasCurrency))) return 0;
   return scoreFeatures(PAYMENT_WEIGHTS, {
     hasMoney: hasMoney(prices),
     hasStatusBar: document.rows.some(isStatusBar),
-    screenWordCount,
+    screenRowCount,
     hasSignedMoney,
     hasChange: prices.some(price => hasCertainRole(price, ['change'])),
     isLong: document.rows.length > MAX_SCREEN_ROW_COUNT,
@@ -148,16 +154,16 @@ function scoreEvent(analysis: Analysis): number {
   const { document, prices, today } = analysis;
   const dates = findPrintedDates(analysis);
   if (dates.length === 0) return 0;
-  const eventWordCount = countWords(analysis, ['event']);
+  const eventRowCount = countKeywordRows(analysis, ['event']);
   const isUpcoming = dates.some(
     ({ hasOtherLabel, hasYear, localReading }) =>
       !hasOtherLabel &&
-      ((localReading?.date ?? '') > today || (!hasYear && eventWordCount > 0 && !hasMoney(prices)))
+      ((localReading?.date ?? '') > today || (!hasYear && eventRowCount > 0 && !hasMoney(prices)))
   );
   return scoreFeatures(EVENT_WEIGHTS, {
-    eventWordCount,
+    eventRowCount,
     isUpcoming,
-    isUpcomingEvent: isUpcoming && eventWordCount > 0,
+    isUpcomingEvent: isUpcoming && eventRowCount > 0,
     hasTime: document.rows.some(row => row.times.length > 0),
     isPastPurchase: hasMoney(prices) && !isUpcoming,
     tillRoleCount: countTillRoles(prices),
@@ -170,7 +176,7 @@ export function classifyDocument(analysis: Analysis): ScanDraft['kind'] {
     { kind: 'receipt', score: scoreReceipt(analysis) },
     // A payment that failed moved no money.
     {
-      kind: countWords(analysis, ['failure']) > 0 ? 'text' : 'payment',
+      kind: countKeywordRows(analysis, ['failure']) > 0 ? 'text' : 'payment',
       score: scorePayment(analysis),
     },
     { kind: 'event', score: scoreEvent(analysis) },

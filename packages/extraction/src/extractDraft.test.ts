@@ -73,11 +73,12 @@ describe('total', () => {
     expect(total.alternatives[0].value).toBe(1994);
   });
 
-  it('is not confident when it is unchecked and hard to read', () => {
-    const scan = confidence => extractDraft(layOutRows(['TOTAL $19.44'], { confidence }), VIETNAM);
+  it('is not confident when it is unchecked and has a low OCR confidence', () => {
+    const scanAtConfidence = confidence =>
+      extractDraft(layOutRows(['TOTAL $19.44'], { confidence }), VIETNAM);
 
-    expect(scan(0.98).total.isConfident).toBe(true);
-    expect(scan(0.6).total.isConfident).toBe(false);
+    expect(scanAtConfidence(0.98).total.isConfident).toBe(true);
+    expect(scanAtConfidence(0.6).total.isConfident).toBe(false);
   });
 
   it.each([
@@ -104,7 +105,7 @@ describe('date', () => {
   it.each([
     [VIETNAM, '2026-04-03', '2026-03-04'],
     [UNITED_STATES, '2026-03-04', '2026-04-03'],
-  ])('follows the region of %j, flagged, without a clue', (context, expectedDate, otherDate) => {
+  ])('follows the region of %j, flagged, without evidence', (context, expectedDate, otherDate) => {
     expect(scanText('03/04/2026 / Total 6.50', context).date).toMatchObject({
       value: expectedDate,
       isConfident: false,

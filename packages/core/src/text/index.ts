@@ -2,12 +2,7 @@ export * from './amounts';
 export * from './categories';
 export * from './currencyMarkers';
 export * from './dates';
-export {
-  parseDecimalInput,
-  type Decimal,
-  type DecimalInputError,
-  type ParseResult,
-} from './decimals';
+export { parseDecimalInput, type ParseResult } from './decimals';
 export * from './fold';
 export * from './phrases';
 export * from './spans';

@@ -5,7 +5,7 @@ import { scoreFeatures } from '../ranking';
 import { isAddress, isFragment } from './wordingScore';
 
 const PROMINENCE_WEIGHTS = {
-  topness: 3,
+  topProximity: 3,
   relativeSize: 1.6,
   isAboveAddress: 1.5,
   isBeforeRegistrationNumber: 1.5,
@@ -13,7 +13,7 @@ const PROMINENCE_WEIGHTS = {
 };
 const SECTION_WEIGHTS = { hasValue: -4, isBelowDetails: -1, isBelowHeader: -2.5 };
 
-const TOPNESS_DECAY = 0.75;
+const TOP_PROXIMITY_DECAY = 0.75;
 const MAX_RELATIVE_SIZE = 2;
 const HEADER_ROW_COUNT = 20;
 
@@ -32,7 +32,7 @@ export function scoreProminence({ row, span }: Name, { rows, textSize }: Documen
   const textBelow = rowsBelow[0]?.text ?? '';
   const relativeSize = Math.min(MAX_RELATIVE_SIZE, getTextSize(row, span) / textSize);
   return scoreFeatures(PROMINENCE_WEIGHTS, {
-    topness: TOPNESS_DECAY ** listRowsAbove(row, rows).length,
+    topProximity: TOP_PROXIMITY_DECAY ** listRowsAbove(row, rows).length,
     // Handwriting and pictures are large too, and OCR is unsure of them.
     relativeSize: relativeSize * getConfidence(row, span),
     isAboveAddress: rowsBelow.flatMap(below => readName(below)).some(isAddress),
