@@ -1,11 +1,14 @@
 import type { Page } from '@playwright/test';
 
-import { expect, test } from './support';
-
-const getMessageField = (page: Page) => page.getByRole('textbox', { name: 'Message Homnay' });
-const getActionCards = (page: Page) => page.getByRole('group', { name: 'Saved entry' });
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
+import {
+  expect,
+  getButton,
+  getMessageField,
+  getSavedEntries,
+  openTab,
+  sendMessage,
+  test,
+} from './support';
 
 /** Opens the Chat tab. Resolves with a list that collects the bodies sent to `/chat`. */
 async function openChat(page: Page) {
@@ -13,13 +16,8 @@ async function openChat(page: Page) {
   page.on('request', request => {
     if (request.url().endsWith('/chat')) requests.push(request.postDataJSON());
   });
-  await page.getByRole('tab', { name: 'Chat' }).click();
+  await openTab(page, 'Chat');
   return requests;
-}
-
-async function sendText(page: Page, text: string) {
-  await getMessageField(page).fill(text);
-  await getButton(page, 'Send').click();
 }
 
 test('acceptance 4: a typed expense gives a card and a transaction, and costs one credit', async ({
@@ -29,9 +27,9 @@ test('acceptance 4: a typed expense gives a card and a transaction, and costs on
   const { page, email } = await signIn({ credits: 10 });
   await openChat(page);
 
-  await sendText(page, 'coffee 30k this morning');
+  await sendMessage(page, 'coffee 30k this morning');
 
-  await expect(getActionCards(page)).toContainText(/Expense 30,000\s₫\s*Food · Cash wallet/);
+  await expect(getSavedEntries(page)).toContainText(/Expense 30,000\s₫\s*Food · Cash wallet/);
   await expect(getButton(page, '9 credits')).toBeVisible();
   await expect(getMessageField(page)).toBeEmpty();
   await expect
@@ -42,19 +40,19 @@ test('acceptance 4: a typed expense gives a card and a transaction, and costs on
 test('acceptance 5: Undo removes the transaction', async ({ signIn, backend }) => {
   const { page, email } = await signIn({ credits: 10 });
   await openChat(page);
-  await sendText(page, 'coffee 30k this morning');
+  await sendMessage(page, 'coffee 30k this morning');
   await expect.poll(() => backend.pullRecords(email, 'transaction')).toHaveLength(1);
 
   await getButton(page, 'Undo').click();
 
-  await expect(getActionCards(page)).toContainText('This entry was removed');
+  await expect(getSavedEntries(page)).toContainText('This entry was removed');
   await expect.poll(() => backend.pullRecords(email, 'transaction')).toEqual([]);
 });
 
 test('Undo expires after 10 s, and Edit updates the card', async ({ signIn }) => {
   const { page, advanceClock } = await signIn();
   await openChat(page);
-  await sendText(page, 'taxi 80k');
+  await sendMessage(page, 'taxi 80k');
   await expect(getButton(page, 'Undo')).toBeVisible();
 
   await advanceClock(10_000);
@@ -63,7 +61,7 @@ test('Undo expires after 10 s, and Edit updates the card', async ({ signIn }) =>
   await page.getByRole('textbox', { name: 'Amount' }).fill('85k');
   await getButton(page, 'Save').click();
 
-  await expect(getActionCards(page)).toContainText('Expense 85,000 ₫');
+  await expect(getSavedEntries(page)).toContainText('Expense 85,000 ₫');
 });
 
 test('acceptance 6: offline disables the chat input, and water can still be logged', async ({
@@ -77,7 +75,7 @@ test('acceptance 6: offline disables the chat input, and water can still be logg
   await expect(getMessageField(page)).toBeDisabled();
   await expect(getButton(page, 'Speak')).toBeDisabled();
 
-  await page.getByRole('tab', { name: 'Water' }).click();
+  await openTab(page, 'Water');
   await getButton(page, 'Add Water, 250 ml').click();
   await expect(getButton(page, /^Delete Water at/).first()).toBeAttached();
 });
@@ -86,7 +84,7 @@ test('acceptance 7: with no credits the Paywall opens and nothing is sent', asyn
   const { page } = await signIn({ credits: 0 });
   const requests = await openChat(page);
 
-  await sendText(page, 'lunch 45k');
+  await sendMessage(page, 'lunch 45k');
   await expect(page.getByText('You are out of credits')).toBeVisible();
   await getButton(page, /^Buy 100 credits/).click();
 
@@ -128,7 +126,7 @@ test('a failed message survives a restart and costs nothing until it is answered
   const { page, email } = await signIn({ credits: 10 });
   await backend.setAssistantMode({ email, mode: 'timeout' });
   await openChat(page);
-  await sendText(page, 'lunch and a glass of water');
+  await sendMessage(page, 'lunch and a glass of water');
   await expect(page.getByText('The assistant took too long.')).toBeVisible();
 
   await page.reload();
@@ -140,7 +138,7 @@ test('a failed message survives a restart and costs nothing until it is answered
   await backend.setAssistantMode({ email, mode: 'canned' });
   await getButton(page, 'Try again').click();
 
-  await expect(getActionCards(page)).toHaveCount(2);
+  await expect(getSavedEntries(page)).toHaveCount(2);
   await expect(getButton(page, '9 credits')).toBeVisible();
 });
 
@@ -151,9 +149,9 @@ test('without consent the chat offers only to turn it on', async ({ signIn }) =>
   await expect(getMessageField(page)).toBeHidden();
 
   await getButton(page, 'Turn on AI processing').click();
-  await sendText(page, 'drank 300 ml water');
+  await sendMessage(page, 'drank 300 ml water');
 
-  await expect(getActionCards(page)).toContainText('Water 300 ml');
+  await expect(getSavedEntries(page)).toContainText('Water 300 ml');
 });
 
 test('the message field grows with its text, and the chat reads oldest first', async ({
@@ -168,7 +166,7 @@ test('the message field grows with its text, and the chat reads oldest first', a
   expect(await getFieldHeight()).toBeGreaterThan(emptyHeight * 1.5);
   await getMessageField(page).press('Enter');
 
-  await expect(getActionCards(page)).toHaveCount(3);
+  await expect(getSavedEntries(page)).toHaveCount(3);
   expect(await getFieldHeight()).toBe(emptyHeight);
   // Playwright derives its own snapshots from the DOM order, so this reads Chromium's tree.
   const devtools = await page.context().newCDPSession(page);
@@ -186,7 +184,7 @@ test('voice sends once, after a silence or when the button is released', async (
 
   await getButton(page, 'Speak').click();
   await dictateText('lunch 45k');
-  await expect(getActionCards(page)).toHaveCount(1);
+  await expect(getSavedEntries(page)).toHaveCount(1);
 
   await getButton(page, 'Speak').click({ trial: true });
   await page.mouse.down();
@@ -195,7 +193,7 @@ test('voice sends once, after a silence or when the button is released', async (
   await expect(page.getByText('Release to send')).toBeVisible();
   await page.mouse.up();
 
-  await expect(getActionCards(page)).toHaveCount(2);
+  await expect(getSavedEntries(page)).toHaveCount(2);
   expect(requests).toMatchObject([
     { text: 'lunch 45k', inputMode: 'spoken' },
     { text: 'taxi 80k', inputMode: 'spoken' },
@@ -211,8 +209,8 @@ test('voice sends nothing when empty, abandoned or denied', async ({ signIn }) =
   await expect(page.getByText('I did not hear anything')).toBeVisible();
 
   await getButton(page, 'Speak').click();
-  await page.getByRole('tab', { name: 'Home' }).click();
-  await page.getByRole('tab', { name: 'Chat' }).click();
+  await openTab(page, 'Home');
+  await openTab(page, 'Chat');
   await expect(getButton(page, 'Speak')).toBeVisible({ timeout: 3000 });
 
   await updateSettings({ microphone: 'denied' });

@@ -3,12 +3,12 @@ import { createHash, randomUUID } from 'node:crypto';
 import type { FrameLocator, Page } from '@playwright/test';
 
 import { renderSample } from '../../dev/samples';
-import { expect, test } from './support';
+import { expect, getButton, test } from './support';
 
 async function requestSignInLink(app: Page | FrameLocator, email: string) {
-  await app.getByRole('button', { name: 'Continue' }).click();
+  await getButton(app, 'Continue').click();
   await app.getByRole('textbox', { name: 'E-mail' }).fill(email);
-  await app.getByRole('button', { name: 'Send link' }).click();
+  await getButton(app, 'Send link').click();
   await expect(app.getByText('Check your mail')).toBeVisible();
 }
 
@@ -25,7 +25,7 @@ test.describe('dev panel', () => {
   }) => {
     const tabBar = page.frameLocator('iframe').getByRole('tablist');
     await page.getByLabel('Test login address').fill(`${randomUUID()}@homnay.test`);
-    await page.getByRole('button', { name: 'Test login' }).click();
+    await getButton(page, 'Test login').click();
     await expect(tabBar).toHaveCSS('width', '390px');
     await page.getByRole('switch', { name: 'Offline' }).check();
 
@@ -42,10 +42,17 @@ test.describe('dev panel', () => {
   test('follows the quick start from the test login to a confirmed sample', async ({ page }) => {
     const app = page.frameLocator('iframe');
     await page.getByLabel('Test login address').fill(`${randomUUID()}@homnay.test`);
-    await page.getByRole('button', { name: 'Test login' }).click();
+    await getButton(page, 'Test login').click();
 
-    for (const name of ['Scan receipt', 'Choose from library', 'Café, 145', 'Scan for', 'Confirm'])
-      await app.getByRole('button', { name }).click();
+    for (const name of [
+      'Scan receipt',
+      'Choose from library',
+      /^Café, 145/,
+      /^Scan for/,
+      'Confirm',
+    ]) {
+      await getButton(app, name).click();
+    }
 
     await expect(app.getByRole('group', { name: 'Saved entry' })).toContainText('145,000');
   });
@@ -61,7 +68,7 @@ test.describe('dev panel', () => {
   });
 
   test('returns the selected sample from the camera once', async ({ page }) => {
-    const sampleButton = page.getByRole('button', { name: 'Diner' });
+    const sampleButton = getButton(page, /Diner/);
     await sampleButton.click();
 
     const services = await getServices(page);
@@ -108,10 +115,10 @@ test.describe('dev host in a narrow window', () => {
     const { page, openSignInLink } = await signIn();
     await openSignInLink('a'.repeat(43));
 
-    await page.getByRole('button', { name: 'Settings' }).click();
-    await page.getByRole('button', { name: 'Sign out' }).click();
-    await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
-    await page.getByRole('button', { name: 'Continue' }).click();
+    await getButton(page, 'Settings').click();
+    await getButton(page, 'Sign out').click();
+    await getButton(page.getByRole('dialog'), 'Sign out').click();
+    await getButton(page, 'Continue').click();
 
     await expect(page.getByRole('textbox', { name: 'E-mail' })).toBeVisible();
     await expect(page.getByText('Link expired')).toHaveCount(0);
@@ -121,12 +128,13 @@ test.describe('dev host in a narrow window', () => {
     const { page } = await signIn();
     const fileChooser = page.waitForEvent('filechooser');
 
-    for (const name of ['Scan receipt', 'Choose from library', 'Choose a file'])
-      await page.getByRole('button', { name }).click();
+    for (const name of ['Scan receipt', 'Choose from library', 'Choose a file']) {
+      await getButton(page, name).click();
+    }
     const buffer = await renderSample('dinerEn');
     await (await fileChooser).setFiles({ name: 'diner.jpg', mimeType: 'image/jpeg', buffer });
 
-    await expect(page.getByRole('button', { name: 'Scan for 2 credits' })).toBeVisible();
+    await expect(getButton(page, 'Scan for 2 credits')).toBeVisible();
   });
 
   test('runs the app in one tab at a time', async ({ signIn, context }) => {

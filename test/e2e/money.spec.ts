@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { renderReceipt } from '../../dev/samples';
 import { buildTestTransaction, buildTestWallet } from '../support/records';
-import { expect, test } from './support';
+import { expect, getButton, openTab, test } from './support';
 
 const now = '2027-03-10T14:30';
 const FOOD_BUDGET = {
@@ -13,41 +13,38 @@ const FOOD_BUDGET = {
   currency: 'VND',
 };
 
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
 const fillField = (page: Page, name: string, text: string) =>
   page.getByRole('textbox', { name, exact: true }).fill(text);
-const findText = (page: Page, text: string | RegExp) =>
+const getVisibleText = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({ visible: true });
-const findTotal = (page: Page, name: string) =>
+const getTotal = (page: Page, name: string) =>
   page.getByRole('group', { name: 'Summary' }).getByText(name, { exact: true }).locator('..');
-const openMoney = (page: Page) => page.getByRole('tab', { name: 'Money' }).click();
 
 async function selectOption(page: Page, fieldLabel: string, optionName: string) {
-  await pressButton(page, new RegExp(`^${fieldLabel},`));
+  await getButton(page, new RegExp(`^${fieldLabel},`)).click();
   await page.getByRole('radio', { name: optionName }).click();
   await expect(page.getByRole('button', { name: `${fieldLabel}, ${optionName}` })).toBeVisible();
 }
 
 async function addFoodExpense(page: Page, amount: string) {
-  await pressButton(page, 'Add transaction');
+  await getButton(page, 'Add transaction').click();
   await fillField(page, 'Amount', amount);
   await selectOption(page, 'Category', 'Food');
-  await pressButton(page, 'Save');
+  await getButton(page, 'Save').click();
 }
 
 test('acceptance 2: a Food expense shows in the totals and as the only pie slice', async ({
   signIn,
 }) => {
   const { page } = await signIn();
-  await openMoney(page);
-  await pressButton(page, 'Add wallet');
+  await openTab(page, 'Money');
+  await getButton(page, 'Add wallet').click();
   await fillField(page, 'Name', 'Cash');
-  await expect(page.getByRole('button', { name: 'Currency, VND' })).toBeVisible();
-  await pressButton(page, 'Save');
+  await expect(getButton(page, /Currency, VND/)).toBeVisible();
+  await getButton(page, 'Save').click();
   await addFoodExpense(page, '50,000');
 
-  await expect(findTotal(page, 'Expenses')).toHaveText('Expenses50,000 ₫');
+  await expect(getTotal(page, 'Expenses')).toHaveText('Expenses50,000 ₫');
   const pie = page.getByRole('img', { name: 'Spending by category' });
   await expect(pie.locator('svg > *')).toHaveCount(1);
   await expect(pie.locator('..')).toHaveText('Food100%');
@@ -66,14 +63,14 @@ test('acceptance 3: a budget alerts once at 80% and once above 100%, and turns r
       .map(({ title }) => title)
       .sort();
 
-  await openMoney(page);
-  await pressButton(page, /^Budgets/);
-  await pressButton(page, 'Add budget');
+  await openTab(page, 'Money');
+  await getButton(page, /^Budgets/).click();
+  await getButton(page, 'Add budget').click();
   await selectOption(page, 'Category', 'Food');
   await fillField(page, 'Monthly limit', '100k');
-  await pressButton(page, 'Save');
-  await expect(findText(page, '70,000 ₫ of 100,000 ₫')).toBeVisible();
-  await pressButton(page, 'Back');
+  await getButton(page, 'Save').click();
+  await expect(getVisibleText(page, '70,000 ₫ of 100,000 ₫')).toBeVisible();
+  await getButton(page, 'Back').click();
   await expect(barFill).toHaveCSS('background-color', 'rgb(4, 120, 87)');
 
   await addFoodExpense(page, '15,000');
@@ -85,7 +82,7 @@ test('acceptance 3: a budget alerts once at 80% and once above 100%, and turns r
     .poll(listAlertTitles)
     .toEqual(['Food budget: 80% reached', 'Food budget: over 100%']);
   await expect(barFill).toHaveCSS('background-color', 'rgb(185, 28, 28)');
-  await expect(findText(page, '5,000 ₫ over')).toBeVisible();
+  await expect(getVisibleText(page, '5,000 ₫ over')).toBeVisible();
 });
 
 test('an expense after local midnight alerts in the app for the new month when notifications are denied', async ({
@@ -96,27 +93,27 @@ test('an expense after local midnight alerts in the app for the new month when n
     settings: { notifications: 'denied' },
     records: { budget: [FOOD_BUDGET] },
   });
-  await openMoney(phone.page);
+  await openTab(phone.page, 'Money');
   await addFoodExpense(phone.page, '90k');
 
   await expect(
-    findText(phone.page, 'You have spent 90,000 ₫ of 100,000 ₫ in February 2027.')
+    getVisibleText(phone.page, 'You have spent 90,000 ₫ of 100,000 ₫ in February 2027.')
   ).toBeVisible();
-  await expect(phone.page.getByRole('button', { name: 'Food Cash −90,000 ₫' })).toBeVisible();
+  await expect(getButton(phone.page, 'Food Cash −90,000 ₫')).toBeVisible();
   expect((await phone.listNotifications()).delivered).toEqual([]);
 });
 
 test('the dashboard rolls over to the new month after a save', async ({ signIn }) => {
   const phone = await signIn({ now: '2027-01-31T23:00' });
-  await openMoney(phone.page);
+  await openTab(phone.page, 'Money');
   await addFoodExpense(phone.page, '50k');
-  await expect(findTotal(phone.page, 'Expenses')).toHaveText('Expenses50,000 ₫');
+  await expect(getTotal(phone.page, 'Expenses')).toHaveText('Expenses50,000 ₫');
 
   await phone.setLifecycle('background');
   await phone.advanceClock(61 * 60_000);
   await phone.setLifecycle('active');
 
-  await expect(findText(phone.page, 'February 2027')).toBeVisible();
+  await expect(getVisibleText(phone.page, 'February 2027')).toBeVisible();
 });
 
 test('a foreign expense keeps its form after an error, takes the charged amount and opens its month', async ({
@@ -124,11 +121,11 @@ test('a foreign expense keeps its form after an error, takes the charged amount 
 }) => {
   const phone = await signIn({ now });
   const { page } = phone;
-  await openMoney(page);
-  await pressButton(page, 'Add transaction');
+  await openTab(page, 'Money');
+  await getButton(page, 'Add transaction').click();
   await fillField(page, 'Amount', '0');
   await fillField(page, 'Note', 'Airport coffee');
-  await pressButton(page, 'Save');
+  await getButton(page, 'Save').click();
   await expect(page.getByRole('alert')).toHaveText([
     'Enter an amount above zero',
     'This is required',
@@ -137,26 +134,26 @@ test('a foreign expense keeps its form after an error, takes the charged amount 
   await selectOption(page, 'Category', 'Food');
   await selectOption(page, 'Currency', 'USD');
   await fillField(page, 'Amount', '3,75');
-  await expect(findText(page, 'Read as $3.75')).toBeVisible();
-  await pressButton(page, /^Date,/);
+  await expect(getVisibleText(page, 'Read as $3.75')).toBeVisible();
+  await getButton(page, /^Date,/).click();
   await phone.pickDateTime('2027-01-20');
-  await pressButton(page, /^Exchange rate \(estimated\), 1 USD/);
-  await page.getByRole('tab', { name: 'Amount charged' }).click();
+  await getButton(page, /^Exchange rate \(estimated\), 1 USD/).click();
+  await openTab(page, 'Amount charged');
   await fillField(page, 'Amount on your bank statement', '97.000');
-  await pressButton(page, 'Use this rate');
+  await getButton(page, 'Use this rate').click();
   await phone.queuePhotos(await renderReceipt(['CAFE', ['Total', '87.000']]));
-  await pressButton(page, 'Add a photo');
-  await pressButton(page, 'Choose from library');
-  await expect(page.getByRole('button', { name: 'View photo' })).toBeVisible();
-  await pressButton(page, 'Save');
+  await getButton(page, 'Add a photo').click();
+  await getButton(page, 'Choose from library').click();
+  await expect(getButton(page, 'View photo')).toBeVisible();
+  await getButton(page, 'Save').click();
 
-  await expect(findText(page, 'January 2027')).toBeVisible();
-  await expect(findTotal(page, 'Expenses')).toHaveText('Expenses97,000 ₫');
-  await pressButton(page, /^Airport coffee.*\$3\.75/);
-  await expect(page.getByRole('button', { name: 'View photo' })).toBeVisible();
-  await pressButton(page, 'Delete');
-  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
-  await expect(findText(page, 'No transactions in this month')).toBeVisible();
+  await expect(getVisibleText(page, 'January 2027')).toBeVisible();
+  await expect(getTotal(page, 'Expenses')).toHaveText('Expenses97,000 ₫');
+  await getButton(page, /^Airport coffee.*\$3\.75/).click();
+  await expect(getButton(page, 'View photo')).toBeVisible();
+  await getButton(page, 'Delete').click();
+  await getButton(page.getByRole('dialog'), 'Delete').click();
+  await expect(getVisibleText(page, 'No transactions in this month')).toBeVisible();
 });
 
 test(
@@ -171,13 +168,13 @@ test(
       lineItems: [{ name: 'Bánh chuối nướng', quantity: 2, amountMinor: 64_000 }],
     });
     const { page } = await signIn({ now, records: { transaction: [receipt] } });
-    await openMoney(page);
-    await pressButton(page, 'Search transactions');
+    await openTab(page, 'Money');
+    await getButton(page, 'Search transactions').click();
     await fillField(page, 'Search transactions', 'chuoi nuong');
-    await pressButton(page, /^Mộc Lam Coffee Food · Unassigned “2 Bánh chuối nướng/);
+    await getButton(page, /^Mộc Lam Coffee Food · Unassigned “2 Bánh chuối nướng/).click();
 
-    await expect(findText(page, '64,000 ₫')).toBeVisible();
-    await expect(findText(page, '92 Bạch Đằng')).toHaveCSS('user-select', 'text');
+    await expect(getVisibleText(page, '64,000 ₫')).toBeVisible();
+    await expect(getVisibleText(page, '92 Bạch Đằng')).toHaveCSS('user-select', 'text');
   }
 );
 
@@ -190,24 +187,24 @@ test('a wallet with transactions is deleted only after they are moved', async ({
     now,
     records: { wallet, transaction: [buildTestTransaction()] },
   });
-  await openMoney(page);
-  await pressButton(page, 'Manage');
-  await pressButton(page, 'Wallets');
-  await pressButton(page, /^Cash/);
+  await openTab(page, 'Money');
+  await getButton(page, 'Manage').click();
+  await getButton(page, 'Wallets').click();
+  await getButton(page, /^Cash/).click();
   for (const [name, message] of Object.entries({
     ' ': 'This is required',
     ['x'.repeat(41)]: 'Use at most 40 characters',
     bank: 'That name is already in use',
   })) {
     await fillField(page, 'Name', name);
-    await pressButton(page, 'Save');
+    await getButton(page, 'Save').click();
     await expect(page.getByRole('alert')).toHaveText(message);
   }
 
-  await pressButton(page, 'Delete');
-  await pressButton(page, 'Move and delete');
-  await pressButton(page, 'Bank VND');
-  await expect(page.getByRole('button', { name: 'Opened with' })).toHaveText([/^Bank.*950,000/]);
+  await getButton(page, 'Delete').click();
+  await getButton(page, 'Move and delete').click();
+  await getButton(page, 'Bank VND').click();
+  await expect(getButton(page, /Opened with/)).toHaveText([/^Bank.*950,000/]);
 });
 
 test('a renamed category keeps its transactions, and an archived one leaves the picker', async ({
@@ -217,29 +214,29 @@ test('a renamed category keeps its transactions, and an archived one leaves the 
     now,
     records: { wallet: [buildTestWallet()], transaction: [buildTestTransaction()] },
   });
-  await openMoney(page);
-  await pressButton(page, 'Manage');
-  await pressButton(page, 'Categories');
-  await pressButton(page, 'Food');
+  await openTab(page, 'Money');
+  await getButton(page, 'Manage').click();
+  await getButton(page, 'Categories').click();
+  await getButton(page, 'Food').click();
   await fillField(page, 'Name', 'Eating out');
   await page.getByRole('switch', { name: 'Archived' }).click();
-  await pressButton(page, 'Save');
+  await getButton(page, 'Save').click();
   await expect(page.getByRole('heading', { name: 'Archived' })).toBeVisible();
-  await pressButton(page, 'Back');
+  await getButton(page, 'Back').click();
 
-  await expect(page.getByRole('button', { name: 'Eating out Cash' })).toBeVisible();
-  await pressButton(page, 'Add transaction');
-  await pressButton(page, /^Category,/);
+  await expect(getButton(page, /Eating out Cash/)).toBeVisible();
+  await getButton(page, 'Add transaction').click();
+  await getButton(page, /^Category,/).click();
   await expect(page.getByRole('radio').first()).toHaveText('Groceries');
 });
 
 test('the Transfer category can be archived and not deleted', async ({ signIn }) => {
   const { page } = await signIn();
-  await openMoney(page);
-  await pressButton(page, 'Manage');
-  await pressButton(page, 'Categories');
-  await pressButton(page, /^Transfer/);
+  await openTab(page, 'Money');
+  await getButton(page, 'Manage').click();
+  await getButton(page, 'Categories').click();
+  await getButton(page, /^Transfer/).click();
 
   await expect(page.getByRole('switch', { name: 'Archived' })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Delete' })).toBeHidden();
+  await expect(getButton(page, /Delete/)).toBeHidden();
 });

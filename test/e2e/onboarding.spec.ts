@@ -1,10 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { renderSample } from '../../dev/samples';
-import { expect, test } from './support';
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
+import { expect, getButton, openTab, test } from './support';
 
 async function requestLink(page: Page, email: string) {
   await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
@@ -12,7 +9,7 @@ async function requestLink(page: Page, email: string) {
 }
 
 async function expectReceiptUnderMoney(page: Page) {
-  await page.getByRole('tab', { name: 'Money' }).click();
+  await openTab(page, 'Money');
   await getButton(page, /Juniper Street Diner/i).click();
   await expect(page.getByRole('textbox', { name: 'Amount' })).toHaveValue('48.14');
   const photo = getButton(page, 'View photo').locator('img');
@@ -41,11 +38,11 @@ test(
     await page.getByRole('switch', { name: 'AI processing', checked: false }).click();
     await getButton(page, 'Get started').click();
 
-    await page.getByRole('tab', { name: 'Chat' }).click();
+    await openTab(page, 'Chat');
     await phone.queuePhotos(await renderSample('dinerEn'));
     await getButton(page, 'Scan a photo').click();
     await getButton(page, 'Take photo').click();
-    await page.getByRole('dialog').getByRole('button', { name: /^Scan/ }).click();
+    await getButton(page.getByRole('dialog'), /^Scan/).click();
     await getButton(page, 'Confirm').click({ timeout: 60_000 });
     await expect(getButton(page, '28 credits')).toBeVisible();
     await expect

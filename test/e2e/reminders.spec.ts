@@ -1,5 +1,5 @@
 import { buildTestEvent, buildTestRelationship } from '../support/dailyLife';
-import { expect, test, type Phone } from './support';
+import { expect, getButton, openTab, test, type Phone } from './support';
 
 async function findPendingId(phone: Phone, title: string) {
   const { pending } = await phone.listNotifications();
@@ -12,8 +12,8 @@ async function pressReminder(phone: Phone, title: string) {
 }
 
 async function openWaterSettings({ page }: Phone) {
-  await page.getByRole('tab', { name: 'Water' }).click();
-  await page.getByRole('button', { name: 'Goal and reminders' }).click();
+  await openTab(page, 'Water');
+  await getButton(page, 'Goal and reminders').click();
 }
 
 test('a pressed notification opens its screen', async ({ signIn }) => {
@@ -57,7 +57,7 @@ test("the calendar rolls over at midnight after today's reminder opened it", asy
 
 test('explains a denied permission, and schedules once it is granted', async ({ signIn }) => {
   const phone = await signIn({ settings: { notifications: 'denied' } });
-  const settingsLink = phone.page.getByRole('button', { name: 'Open Settings' });
+  const settingsLink = getButton(phone.page, 'Open Settings');
   await openWaterSettings(phone);
   await expect(settingsLink).toBeVisible();
   expect((await phone.listNotifications()).pending).toEqual([]);
@@ -72,8 +72,8 @@ test('explains a denied permission, and schedules once it is granted', async ({ 
 
 test('reschedules in the new language', async ({ signIn }) => {
   const phone = await signIn();
-  await phone.page.getByRole('button', { name: 'Settings' }).click();
-  await phone.page.getByRole('button', { name: 'Language' }).click();
+  await getButton(phone.page, 'Settings').click();
+  await getButton(phone.page, /Language/).click();
   await phone.page.getByRole('radio', { name: 'Tiếng Việt' }).click();
 
   await expect.poll(() => findPendingId(phone, 'Đến giờ uống nước rồi')).not.toBe('');

@@ -3,14 +3,22 @@ import sharp from 'sharp';
 
 import { renderReceipt, renderSample } from '../../dev/samples';
 import { buildTestWallet } from '../support/records';
-import { expect, test } from './support';
-import { getButton, getDrafts, pickPhotos, scanPhotos, submitPhotos } from './support/scan';
+import {
+  expect,
+  getButton,
+  getDrafts,
+  openTab,
+  pickPhotos,
+  scanPhotos,
+  submitPhotos,
+  test,
+} from './support';
 
 test.describe('capture', { tag: '@scan' }, () => {
   test('acceptance 11: a denied camera is explained with a Settings link', async ({ signIn }) => {
     const phone = await signIn({ settings: { camera: 'denied' } });
     const { page } = phone;
-    await page.getByRole('tab', { name: 'Chat' }).click();
+    await openTab(page, 'Chat');
     await getButton(page, 'Scan a photo').click();
     await getButton(page, 'Take photo').click();
     await expect(page.getByText('Camera access is off')).toBeVisible();
@@ -43,8 +51,9 @@ test.describe('capture', { tag: '@scan' }, () => {
     await expect(page.getByText('You have 10 credits')).toBeVisible();
     await expect(getButton(page, 'Add a photo')).toBeHidden();
 
-    for (let noteCount = 7; noteCount > 0; noteCount -= 1)
+    for (let noteCount = 7; noteCount > 0; noteCount -= 1) {
       await getButton(page, 'Remove photo').nth(2).click();
+    }
     await page.getByLabel('Caption').fill('paid from Bank, hôm qua');
     await submitPhotos(page);
 
@@ -83,7 +92,7 @@ test.describe('capture', { tag: '@scan' }, () => {
     await expect(page.getByRole('alert')).toContainText(expectedMessages);
 
     await page.reload();
-    await page.getByRole('tab', { name: 'Chat' }).click();
+    await openTab(page, 'Chat');
     await expect(page.getByRole('alert')).toContainText(expectedMessages);
     await expect(getButton(page, 'View photo')).toHaveCount(5);
     await expect(getButton(page, '10 credits')).toBeVisible();
@@ -109,7 +118,7 @@ test.describe('capture', { tag: '@scan' }, () => {
 
     await backend.setAssistantMode({ email, mode: 'off' });
     await page.reload();
-    await page.getByRole('tab', { name: 'Chat' }).click();
+    await openTab(page, 'Chat');
     await getButton(page, 'Try again').click();
     await expect(getDrafts(page)).toContainText('145,000');
     await expect(getButton(page, '8 credits')).toBeVisible();
@@ -128,7 +137,7 @@ test.describe('capture', { tag: '@scan' }, () => {
     await expect(page.getByText('scanned when you are back online')).toBeVisible();
 
     await page.reload();
-    await page.getByRole('tab', { name: 'Chat' }).click();
+    await openTab(page, 'Chat');
     await phone.updateSettings({ isOnline: true });
     await expect(page.getByText('Turn on AI processing to scan it')).toBeVisible();
     await getButton(page, 'Turn on AI processing').click();

@@ -1,25 +1,21 @@
-import type { Page } from '@playwright/test';
-
 import { renderReceipt, renderSample, renderScreenshot } from '../../dev/samples';
 import { buildTestTransaction, buildTestWallet } from '../support/records';
-import { expect, test } from './support';
 import {
+  expect,
   getButton,
   getDrafts,
   getSavedEntries,
+  openTab,
   pickPhotos,
   scanPhotos,
+  sendMessage,
   submitPhotos,
-} from './support/scan';
+  test,
+} from './support';
 
 const TODAY = '2027-01-06';
 const now = `${TODAY}T19:00`;
 const wallet = [buildTestWallet(), buildTestWallet({ id: 'bank', name: 'Bank' })];
-
-async function sendMessage(page: Page, text: string) {
-  await page.getByPlaceholder('Message Homnay').fill(text);
-  await getButton(page, 'Send').click();
-}
 
 test.describe('draft card', { tag: '@scan' }, () => {
   test('saves once on a double tap, returns on Undo, and is found later by its text', async ({
@@ -38,7 +34,7 @@ test.describe('draft card', { tag: '@scan' }, () => {
     await expect(getDrafts(page)).toBeVisible();
 
     await page.reload();
-    await page.getByRole('tab', { name: 'Chat' }).click();
+    await openTab(page, 'Chat');
     await getButton(page, 'Confirm').dblclick();
     await expect
       .poll(() => backend.pullRecords(phone.email, 'transaction'))
@@ -100,7 +96,7 @@ test.describe('draft card', { tag: '@scan' }, () => {
     await scanPhotos(phone, await renderSample('cafeEur'));
     await getButton(page, 'Expense, €15.30').click();
     await page.getByRole('textbox', { name: 'Amount' }).fill('16');
-    await page.getByRole('tab', { name: 'Income' }).click();
+    await openTab(page, 'Income');
     await getButton(page, 'CAD').click();
     await getButton(page, 'Done').click();
     await expect(getButton(page, 'Income, CA$16.00')).toBeVisible();
@@ -205,7 +201,7 @@ test.describe('draft card', { tag: '@scan' }, () => {
         { amountMinor: 54_000, walletId: 'bank', categoryId: 'expense:groceries', source: 'ocr' },
       ]);
 
-    await page.getByRole('tab', { name: 'Home' }).click();
+    await openTab(page, 'Home');
     await scanPhotos(phone, await renderSample('cafeVi', TODAY));
     await expect(getDrafts(page)).toContainText(/Sân Thượng Coffee.*145,000.*Groceries.*Bank/);
   });

@@ -2,8 +2,15 @@ import { CHAT_TIMEOUTS_MS } from '@homnay/contracts';
 import sharp from 'sharp';
 
 import { renderReceipt, renderSample } from '../../dev/samples';
-import { expect, test } from './support';
-import { getButton, getDrafts, getSavedEntries, scanPhotos } from './support/scan';
+import {
+  expect,
+  getButton,
+  getDrafts,
+  getSavedEntries,
+  openTab,
+  scanPhotos,
+  test,
+} from './support';
 
 /** The mean difference between two screenshots, in grey levels. */
 async function measureDifference(...screenshots: [Buffer, Buffer]) {
@@ -24,8 +31,9 @@ test.describe('review', { tag: '@scan' }, () => {
     const { page } = phone;
     await scanPhotos(phone, await renderSample('dinerEn'));
     await getButton(page, 'Review').click();
-    for (const field of ['total', 'merchant', 'date'])
+    for (const field of ['total', 'merchant', 'date']) {
       await expect(page.getByTestId(`source-${field}`)).toBeAttached();
+    }
 
     const subtotalTarget = getButton(page, 'Use $38.00');
     const initialWidth = (await subtotalTarget.boundingBox())?.width ?? NaN;
@@ -43,9 +51,9 @@ test.describe('review', { tag: '@scan' }, () => {
     await getButton(page, /^Merchant/).click();
     await getButton(page, /^Use 418 ?Juniper/).click();
 
-    await page.getByRole('tab', { name: 'Text' }).click();
+    await openTab(page, 'Text');
     await expect(page.getByText('come again')).toBeVisible();
-    await page.getByRole('tab', { name: 'Items (4)' }).click();
+    await openTab(page, 'Items (4)');
     await expect(page.getByText('The items come to $48.14').last()).toBeVisible();
     await getButton(page, /Caesar Salad.*\$11/).click();
     await page.getByRole('textbox', { name: 'Amount' }).fill('0.86');

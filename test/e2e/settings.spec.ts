@@ -3,18 +3,15 @@ import { text } from 'node:stream/consumers';
 import type { Page } from '@playwright/test';
 
 import { buildTestTransaction, buildTestWallet } from '../support/records';
-import { expect, test } from './support';
+import { expect, getButton, openTab, test } from './support';
 
 const records = {
   wallet: [buildTestWallet()],
   transaction: [buildTestTransaction({ note: 'Phở bò' })],
 };
 
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-
 async function confirmDialog(page: Page, name: string) {
-  await page.getByRole('dialog').getByRole('button', { name }).click();
+  await getButton(page.getByRole('dialog'), name).click();
 }
 
 test('acceptance 10: after 61 s in the background the prompt appears before any data', async ({
@@ -26,7 +23,7 @@ test('acceptance 10: after 61 s in the background the prompt appears before any 
   await page.getByRole('switch', { name: 'App lock' }).click();
   await phone.answerBiometricPrompt('success');
   await getButton(page, 'Back').click();
-  await page.getByRole('tab', { name: 'Water' }).click();
+  await openTab(page, 'Water');
   await getButton(page, 'Custom amount').click();
   const amountField = page.getByRole('textbox', { name: 'Amount' });
   await amountField.fill('33');
@@ -75,7 +72,7 @@ test('neither a notification press nor a clock that is set back skips the lock',
 
 test('a double tap on Save creates one record', async ({ signIn, backend }) => {
   const { page, email } = await signIn();
-  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await openTab(page, 'Calendar');
   await getButton(page, 'Add event').first().click();
   await page.getByRole('textbox', { name: 'Title' }).fill('Dentist');
 
@@ -110,7 +107,7 @@ test('acceptance 12: switching to Vietnamese changes the labels without a restar
     'Lịch',
   ]);
   await expect(page.getByText('Thứ Tư, 10 tháng 3')).toBeVisible();
-  await page.getByRole('tab', { name: 'Thu chi' }).click();
+  await openTab(page, 'Thu chi');
   await expect(getButton(page, /Phở bò/)).toContainText(/Ăn uống.*50\.000/);
 });
 

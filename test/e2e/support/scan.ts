@@ -1,17 +1,10 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
+import { getButton } from './controls';
 import type { Phone } from './phone';
-
-export function getButton(scope: Page | Locator, name: string | RegExp) {
-  return scope.getByRole('button', { name, exact: true });
-}
 
 export function getDrafts(page: Page) {
   return page.getByRole('group', { name: 'Draft', exact: true });
-}
-
-export function getSavedEntries(page: Page) {
-  return page.getByRole('group', { name: 'Saved entry' });
 }
 
 /** Opens the preview from Home or from the chat. */
@@ -30,3 +23,6 @@ export async function scanPhotos(phone: Phone, ...photos: Buffer[]) {
   await pickPhotos(phone, ...photos);
   await submitPhotos(phone.page);
 }
+
+export { getSavedEntries } from './chat';
+export { getButton };
