@@ -20,8 +20,13 @@ const externalizeDependencies = {
 await rm(outputDirectory, { force: true, recursive: true });
 await build({
   absWorkingDir: packageDirectory,
-  // @homnay/ocr loads worker.js from the directory of the running bundle.
-  entryPoints: { main: './src/main.ts', grant: './src/grant.ts', worker: '@homnay/ocr/worker' },
+  // Both workers are loaded from the directory of the running bundle.
+  entryPoints: {
+    main: './src/main.ts',
+    grant: './src/grant.ts',
+    worker: '@homnay/ocr/worker',
+    extractionWorker: './src/chat/extractionWorker.ts',
+  },
   outdir: outputDirectory,
   bundle: true,
   format: 'esm',

@@ -1,4 +1,5 @@
 export { OcrError, type OcrErrorCode } from './errors';
+export { getWorkerExecArgv } from './pool';
 export {
   createTextRecognizer,
   type TextRecognizer,

@@ -1,2 +1,3 @@
 export { defineTask, runNativeCall } from './task';
 export { createWorkerPool, type TaskOptions } from './workerPool';
+export { getWorkerExecArgv } from './workerThread';

@@ -27,11 +27,16 @@ export interface WorkerThread {
   terminate: () => Promise<void>;
 }
 
+/** A worker that runs from source needs the TypeScript loader. */
+export function getWorkerExecArgv(workerFile: string): string[] {
+  return workerFile.endsWith('.ts') ? ['--import', TYPESCRIPT_LOADER_URL] : [];
+}
+
 /** Each thread has its own Piscina, so that one can be replaced before it can be terminated. */
 export function createWorkerThread(options: WorkerThreadOptions): WorkerThread {
   const { workerFile, workerData, cancellationTimeoutMs } = options;
   const piscina = new Piscina<TaskRequest, TaskResponse>({
-    execArgv: workerFile.endsWith('.ts') ? ['--import', TYPESCRIPT_LOADER_URL] : [],
+    execArgv: getWorkerExecArgv(workerFile),
     workerData,
     minThreads: 1,
     maxThreads: 1,
@@ -48,7 +53,7 @@ export function createWorkerThread(options: WorkerThreadOptions): WorkerThread {
 
       function cancelTask(): void {
         Atomics.store(flags, CANCELLED_FLAG, 1);
-        timer = setTimeout(reject, cancellationTimeoutMs, signal.reason);
+        timer = setTimeout(() => reject(signal.reason as Error), cancellationTimeoutMs);
       }
 
       Atomics.store(flags, CANCELLED_FLAG, 0);
