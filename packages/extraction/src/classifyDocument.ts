@@ -39,6 +39,7 @@ const EVENT_WEIGHTS = {
   isUpcomingEvent: 4,
   hasTime: 0.5,
   isPastPurchase: -3,
+  isDatedReceipt: -3,
   tillRoleCount: -1,
 };
 /** The score that another kind has to exceed. */
@@ -84,6 +85,20 @@ function hasMoney(prices: readonly Price[]): boolean {
   );
 }
 
+function hasPastDate(analysis: Analysis): boolean {
+  return findPrintedDates(analysis).some(
+    ({ readings, hasYear }) => !hasYear || readings.some(({ date }) => date <= analysis.today)
+  );
+}
+
+function hasTotal(prices: readonly Price[]): boolean {
+  return prices.some(price => hasCertainRole(price, TOTAL_ROLES));
+}
+
+function hasReceiptTitle({ document }: Analysis): boolean {
+  return document.rows.some(row => hasTag(row, ['receiptTitle']));
+}
+
 function isMenuHeading(row: Row): boolean {
   return (
     hasTag(row, ['menu']) &&
@@ -94,9 +109,8 @@ function isMenuHeading(row: Row): boolean {
 
 function scoreReceipt(analysis: Analysis): number {
   const { document, prices } = analysis;
-  const hasTotal = prices.some(price => hasCertainRole(price, TOTAL_ROLES));
   const tillRoleCount = countTillRoles(prices);
-  const isSettled = hasTotal || tillRoleCount > 0;
+  const isSettled = hasTotal(prices) || tillRoleCount > 0;
   const keywordRowCount = countKeywordRows(analysis, [
     'receiptTitle',
     'reference',
@@ -108,18 +122,19 @@ function scoreReceipt(analysis: Analysis): number {
   const isFromTill =
     isSettled ||
     isDated ||
-    keywordRowCount > 0 ||
+    hasReceiptTitle(analysis) ||
+    keywordRowCount > 1 ||
     prices.filter(({ row }) => QUANTITY_OR_TAX_CLASS.test(row.text)).length >= 2;
   return scoreFeatures(RECEIPT_WEIGHTS, {
     hasMoney: hasMoney(prices),
-    hasTotal,
-    hasFadedTotal: !hasTotal && isDated && countKeywordRows(analysis, ['total', 'amountDue']) > 0,
+    hasTotal: hasTotal(prices),
+    hasFadedTotal:
+      !hasTotal(prices) && isDated && countKeywordRows(analysis, ['total', 'amountDue']) > 0,
     tillRoleCount,
-    receiptRowCount:
-      prices.length + countKeywordRows(analysis, ['receiptTitle']) > 0 ? keywordRowCount : 0,
+    receiptRowCount: prices.length > 0 || hasReceiptTitle(analysis) ? keywordRowCount : 0,
     menuHeadingCount: isSettled ? 0 : document.rows.filter(isMenuHeading).length,
     isPriceList: !isFromTill && prices.length >= MIN_LIST_LENGTH,
-    isBareScreen: !isFromTill && document.rows.some(isStatusBar),
+    isBareScreen: !isSettled && keywordRowCount === 0 && document.rows.some(isStatusBar),
   });
 }
 
@@ -136,7 +151,8 @@ function scorePayment(analysis: Analysis): number {
   );
   // A chat or a product page has a status bar and a price too.
   const isTransaction =
-    screenRowCount + findPrintedDates(analysis).length > 0 ||
+    screenRowCount > 0 ||
+    (hasPastDate(analysis) && hasMoney(prices) && prices.some(hasCurrency)) ||
     hasSignedMoney ||
     prices.some(isLabelled);
   if (!isTransaction || !(hasMoney(prices) || prices.some(hasCurrency))) return 0;
@@ -166,19 +182,20 @@ function scoreEvent(analysis: Analysis): number {
     isUpcomingEvent: isUpcoming && eventRowCount > 0,
     hasTime: document.rows.some(row => row.times.length > 0),
     isPastPurchase: hasMoney(prices) && !isUpcoming,
+    isDatedReceipt: hasTotal(prices) && hasPastDate(analysis) && hasReceiptTitle(analysis),
     tillRoleCount: countTillRoles(prices),
   });
 }
 
 export function classifyDocument(analysis: Analysis): ScanDraft['kind'] {
+  // The refund of a cancelled order does move money.
+  const hasFailed = analysis.document.rows.some(
+    row => hasTag(row, ['failure']) && !hasTag(row, ['refund'])
+  );
   const [best] = sortByScore([
     { kind: 'text', score: TEXT_SCORE },
     { kind: 'receipt', score: scoreReceipt(analysis) },
-    // A payment that failed moved no money.
-    {
-      kind: countKeywordRows(analysis, ['failure']) > 0 ? 'text' : 'payment',
-      score: scorePayment(analysis),
-    },
+    { kind: hasFailed ? 'text' : 'payment', score: scorePayment(analysis) },
     { kind: 'event', score: scoreEvent(analysis) },
   ] as const);
   return best?.kind ?? 'text';

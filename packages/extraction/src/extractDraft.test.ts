@@ -119,11 +119,21 @@ describe('date', () => {
     '14:2223/02/2026',
     '23,02.2026',
     '23702/2026',
+    '23 022026',
+    '23/(02/2026',
+    '2026€ 2 23()',
     'Feb23′26',
     'Feb2326 10:23',
     '23:02:26 14:38',
   ])('survives the OCR errors in %j', text => {
     expect(scanText(`${text} / Total 6.50`).date.value).toBe('2026-02-23');
+  });
+
+  it('is month-first, flagged, on a Canadian receipt', () => {
+    expect(scanText('Toronto, ON M5H 1K4 / 03/04/2026 / Total $6.50').date).toMatchObject({
+      value: '2026-03-04',
+      isConfident: false,
+    });
   });
 
   it('is today, flagged, when none is printed', () => {
@@ -136,6 +146,26 @@ describe('date', () => {
 });
 
 describe('currency', () => {
+  it('is flagged, as is the total, when the prices are invalid in the base currency', () => {
+    expect(scanText('Total 30.000 / Cash 50.000 / Change 20.000', UNITED_STATES)).toMatchObject({
+      total: { value: 30_000, isConfident: false },
+      currency: { isConfident: false },
+    });
+  });
+
+  it('follows the address and the decimal point of a receipt without a sign', () => {
+    const germany = { ...VIETNAM, baseCurrency: 'EUR', region: 'DE' };
+
+    expect(scanText('Portland, OR 97205 / Total 6.50', germany).currency.value).toBe('USD');
+  });
+
+  it('ignores a lone sign with a low OCR confidence', () => {
+    const ocr = layOutRows(['$', '18.00', '9.00', '27.00'], { confidence: 0.7 });
+    const thailand = { ...VIETNAM, baseCurrency: 'THB', region: 'TH' };
+
+    expect(extractDraft(ocr, thailand).currency.value).toBe('THB');
+  });
+
   it('ignores places in the names of merchants and dishes', () => {
     const draft = scanText(
       'Bangkok Kitchen / Singapore noodles 12.00 / Total 12.00',

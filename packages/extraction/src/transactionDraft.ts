@@ -8,6 +8,7 @@ import {
   extractTransactionType,
 } from './fields';
 import { extractLineItems, reconcileItems } from './items';
+import { detectNotation } from './locale';
 import { extractCounterparty, extractMerchant } from './merchant';
 import { hasRole, toCandidate, TOTAL_ROLES } from './prices';
 import { extractBreakdown, listItemSums, selectTotal } from './total';
@@ -35,10 +36,16 @@ export function buildTransactionDraft(
     totalPrice && hasItems
       ? reconcileItems(rows, listedItems, totalPrice, listItemSums(prices, total.candidate))
       : listedItems;
-  const transactionType = extractTransactionType(rows, totalPrice, isScreenshot);
+  const transactionType = extractTransactionType(
+    rows,
+    total.candidate?.printings ?? [],
+    isScreenshot
+  );
   const merchant = isScreenshot
     ? extractCounterparty(document, transactionType.value, totalPrice?.row)
     : extractMerchant(document, prices);
+  // Without cents, the size of the minor unit depends on the currency.
+  const isScaleCertain = locale.currency.isConfident || detectNotation(document) === 'cents';
   const { date, dates } = extractDates(analysis, 'past');
 
   return {
@@ -49,7 +56,7 @@ export function buildTransactionDraft(
       : textDraft.defects,
     transactionType,
     currency: locale.currency,
-    total: total.field,
+    total: { ...total.field, isConfident: total.field.isConfident && isScaleCertain },
     date,
     merchant,
     ...extractBreakdown(prices, items, total.candidate),

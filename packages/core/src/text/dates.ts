@@ -134,7 +134,7 @@ export function findDates(text: string, today: CalendarDate): DateMatch[] {
   return removeOverlaps(matches.filter(({ readings }) => readings.length > 0));
 }
 
-const MONTH_FIRST_REGIONS = new Set(splitPhrases('US, PH, PR, GU, AS, VI, MP, FM, MH, PW'));
+const MONTH_FIRST_REGIONS = new Set(splitPhrases('US, CA, PH, PR, GU, AS, VI, MP, FM, MH, PW'));
 const YEAR_FIRST_REGIONS = new Set(splitPhrases('CN, JP, KR, TW, MN, HU, LT, SE'));
 
 /** Returns the order of numeric dates in an ISO 3166-1 `region`. */

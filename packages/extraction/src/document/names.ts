@@ -50,7 +50,7 @@ export function readCellNames(row: Row): Name[] {
   const hasFields =
     row.text.includes(':') ||
     row.dates.length > 0 ||
-    hasTag(row, ['reference', 'dining', 'receiptTitle', 'contact', 'date']);
+    hasTag(row, ['reference', 'dining', 'receiptTitle', 'contact', 'date', 'buyer']);
   return hasFields ? row.cells.flatMap(cell => readName(row, cell)) : readName(row);
 }
 

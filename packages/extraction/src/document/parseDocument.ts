@@ -35,10 +35,10 @@ function parseValues(
 ): Pick<Row, 'dates' | 'times' | 'numbers'> {
   const isDateRow = terms[0]?.tags.includes('date') ?? false;
   const dates = findDates(repairDates(row.text, isDateRow), today);
-  const times = findTimes(repairTimes(eraseSpans(row.text, dates)));
-  const erasedSpans = [...dates, ...times, ...findNumberBreaks(row, terms)];
+  const textWithoutDates = eraseSpans(row.text, [...dates, ...findNumberBreaks(row, terms)]);
+  const times = findTimes(repairTimes(textWithoutDates));
   const isSumRow = terms.at(-1)?.tags.some(tag => SUM_TAGS.includes(tag)) ?? false;
-  const numbers = findAmounts(repairAmounts(eraseSpans(row.text, erasedSpans), isSumRow));
+  const numbers = findAmounts(repairAmounts(eraseSpans(textWithoutDates, times), isSumRow));
   return { dates, times, numbers };
 }
 

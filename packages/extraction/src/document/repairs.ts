@@ -61,8 +61,15 @@ const DATE_REPAIRS: readonly Repair[] = [
     /(?<![\d:])\d\d[.,: ]\d\d[.,:/]20\d\d(?![\d.,])|(?<![\d:] ?)\d\d \d\d 20\d\d(?![\d.,])/g,
     unifySeparators,
   ],
+  // `2027€ 3 3`, where the Chinese, Japanese or Korean words for year and month were not read
+  [
+    /(?<![\d.,/-])20[1-3]\d(?:[^\d.,:/-]{1,2}\d\d?){2}(?![\d.,:/-])/g,
+    match => match.replace(/\D+/g, '.'),
+  ],
   // `12703/2026`, where a slash was read as a digit
   [/(?<=(?<!\d)\d\d)[17](?=\d\d\/20\d\d)|(?<=(?<!\d)\d\d\/\d\d)[17](?=20\d\d(?!\d))/g, () => '/'],
+  // `12 032026`, `12/(03/2026`, where a slash was lost or read twice
+  [/(?<![^ :])\d\d(?:[ /]\d\d|\/\(\d\d\/)20\d\d(?!\S)/g, match => match.replace(/\D/g, '')],
   // `19536012/03/2026`
   [/\d{2,}(?=\d\d\/\d\d\/20\d\d)/g, () => ''],
   // `03 tháng (month) 08`
@@ -77,12 +84,19 @@ function keepRangeStart(range: string): string {
 
 const TIME_REPAIRS: readonly Repair[] = [
   TWO_DIGIT_REPAIR,
+  // `13.45` right after an erased date
+  [
+    /(?<=\|,? (?:[01]\d|2[0-3]))(?:\.[0-5]\d){1,2}(?!\d| ?\p{Sc})/gu,
+    match => match.replaceAll('.', ':'),
+  ],
   [/(?<![\d:/-])(?:1[0-2]|[1-9])(?::\d\d)? ?[-–] ?\d\d?(?::\d\d)? ?pm/gi, keepRangeStart],
 ];
 
 const AMOUNT_REPAIRS: readonly Repair[] = [
   // `9.00 - 18.00`, which are opening hours
   [/(?<![\d.,])[012]?\d\.[03]0( ?)[-–]\1[012]?\d\.[03]0(?!\d)/g, () => ''],
+  // `0,5l`, which is a volume
+  [/(?<![\d.,])[0-2],\d\d?l(?!\S)/g, () => ''],
   // `1O.5O`, `45.OOO`
   [
     /(?<!\d)(?:\d[\dOoIlSB]*|(?<![A-Za-z]{3}|\bN)[Oo]\d*)(?:[.,](?:[\dOoQCDIlSB]{2}| [\dO]{2})[\dOo]?)+(?![A-Za-ce-z\d])/g,

@@ -46,6 +46,7 @@ const WEIGHTS = {
   hasYear: 3,
   hasDateLabel: 2,
   hasOtherLabel: -4,
+  isEndOfEvent: -8,
   isInSentence: -1,
   isBesidePrice: -1,
   hasTime: 1.5,
@@ -58,6 +59,8 @@ const WEIGHTS = {
 };
 const MAX_DATE_COUNT = 200;
 const MAX_PLAUSIBLE_DAY_COUNT = 20 * 365;
+/** In Thailand the year `70` is 2570 of the Buddhist era, which is 2027 and not 1970. */
+const SHORT_BUDDHIST_YEAR_OFFSET = 57;
 const CONFIDENCE = { minScore: 7, minMargin: 1 };
 const MIN_OCR_CONFIDENCE = 0.7;
 
@@ -86,6 +89,19 @@ function isInTense(date: CalendarDate, today: CalendarDate, tense: Tense): boole
   return tense === 'past' ? date <= addCalendarDays(today, 1) : date >= today;
 }
 
+function resolveYear(
+  date: CalendarDate,
+  hasYear: boolean,
+  { locale, today }: Analysis,
+  tense: Tense
+): CalendarDate {
+  if (locale.currency.value === 'THB' && date.startsWith('19')) {
+    return addCalendarMonths(date, 12 * SHORT_BUDDHIST_YEAR_OFFSET);
+  }
+  if (hasYear || isInTense(date, today, tense)) return date;
+  return addCalendarMonths(date, tense === 'past' ? -12 : 12);
+}
+
 function rankReadings(
   source: PrintedDate,
   printedDates: readonly PrintedDate[],
@@ -95,10 +111,7 @@ function rankReadings(
   const { document, prices, today } = analysis;
   const { row, hasYear, hasOtherLabel, localReading } = source;
   const candidates = source.readings.map(reading => {
-    const isYearRight = hasYear || isInTense(reading.date, today, tense);
-    const value = isYearRight
-      ? reading.date
-      : addCalendarMonths(reading.date, tense === 'past' ? -12 : 12);
+    const value = resolveYear(reading.date, hasYear, analysis, tense);
     const score = scoreFeatures(WEIGHTS, {
       hasYear,
       hasDateLabel: hasTimeLabel(
@@ -108,6 +121,7 @@ function rankReadings(
         tense === 'past' ? ['date'] : ['date', 'start']
       ),
       hasOtherLabel,
+      isEndOfEvent: tense === 'future' && hasTimeLabel(document.rows, row, source, ['end']),
       isInSentence: /(?:\p{L}+ ){4}$/u.test(row.text.slice(0, source.start)),
       isBesidePrice: prices.some(price => price.row === row),
       hasTime: row.times.length > 0,

@@ -8,7 +8,7 @@ import { scoreFeatures } from '../ranking';
 /** A positive score means income. */
 const WEIGHTS = {
   isReceipt: -2,
-  hasRefundHeading: 3,
+  saysRefund: 3,
   isNegativeReceiptTotal: 3,
   hasPlusSign: 5,
   hasMinusSign: -5,
@@ -21,7 +21,6 @@ const MIN_HEADING_COVERAGE = 0.9;
 /** The word also occurs in returns policies: `No cash refund`, `Refund within 30 days`. */
 function isRefundHeading(row: Row, totalRow: Row | undefined, isScreenshot: boolean): boolean {
   if (!hasTag(row, ['refund']) || row.index > (totalRow?.index ?? 0)) return false;
-  if (row === totalRow) return true;
   if (isScreenshot) return hasTag(row, ['refund'], { start: 0, end: 1 });
   const isTitle = row.terms.every(term => hasTag(row, ['refund', 'receiptTitle'], term));
   return isTitle && measureTermCoverage(row) >= MIN_HEADING_COVERAGE;
@@ -29,17 +28,20 @@ function isRefundHeading(row: Row, totalRow: Row | undefined, isScreenshot: bool
 
 export function extractTransactionType(
   rows: readonly Row[],
-  total: Price | undefined,
+  totalPrintings: readonly Price[],
   isScreenshot: boolean
 ): DraftField<TransactionType> {
-  const refundRow = rows.find(row => isRefundHeading(row, total?.row, isScreenshot));
+  const [total] = totalPrintings;
+  const refundRow =
+    totalPrintings.map(({ row }) => row).find(row => hasTag(row, ['refund'])) ??
+    rows.find(row => isRefundHeading(row, total?.row, isScreenshot));
   // Further down, an app announces the rewards that the user received.
   const receivedRow = rows.find(
     row => isScreenshot && row.index <= (total?.row.index ?? 0) + 1 && hasTag(row, ['received'])
   );
   const score = scoreFeatures(WEIGHTS, {
     isReceipt: !isScreenshot,
-    hasRefundHeading: refundRow !== undefined,
+    saysRefund: refundRow !== undefined,
     isNegativeReceiptTotal:
       !isScreenshot && total?.isNegative === true && hasRole(total, TOTAL_ROLES),
     hasPlusSign: isScreenshot && total?.number.sign === '+',

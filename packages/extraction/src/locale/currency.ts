@@ -2,7 +2,7 @@ import type { Box, CurrencyCode, DraftField, ScanContext } from '@homnay/contrac
 import { areSpansOverlapping, findCurrencyMarkers, type CurrencyMarker } from '@homnay/core';
 
 import { hasTag, type Document, type Row } from '../document';
-import { getBoxes, getText } from '../layout';
+import { getBoxes, getConfidence, getText } from '../layout';
 import { buildField, isDecisive, scoreFeatures, sortByScore, type Scored } from '../ranking';
 import { REGION_PROFILES, SECOND_CURRENCIES } from '../vocabulary';
 import { createMismatchMeasure } from './notation';
@@ -25,6 +25,8 @@ const MARKER_WEIGHTS = { isBesideAmount: 4, isOnTotalRow: 3, isInHeading: 2 };
 const REPEATED_MARKER_SCORE = 0.5;
 const MAX_REPEATED_MARKER_COUNT = 4;
 const SECOND_CURRENCY_PENALTY = 2;
+/** OCR turns a character of another script into a sign that it is unsure of. */
+const MIN_LONE_MARKER_CONFIDENCE = 0.85;
 const CONFIDENCE = { minScore: 3, minMargin: 2 };
 
 function scoreMarker(row: Row, marker: CurrencyMarker): number {
@@ -37,13 +39,26 @@ function scoreMarker(row: Row, marker: CurrencyMarker): number {
     endsRow && (number.start === 0 || (marker.end === number.end && /\D/.test(number.literal)));
   const isTrusted =
     /\p{Sc}/u.test(text) || row.terms.length > 0 || isOutsideName || text === row.text;
-  if (!isTrusted || (!number && /^\p{L}$/u.test(text))) return 0;
+  const isNoise =
+    text.length === 1 &&
+    (/\p{L}/u.test(text) || getConfidence(row, marker) < MIN_LONE_MARKER_CONFIDENCE);
+  if (!isTrusted || (!number && isNoise)) return 0;
   const isOwnCell = row.cells.some(cell => getText(row, cell) === text);
   return scoreFeatures(MARKER_WEIGHTS, {
     isBesideAmount: number !== undefined && (number.literal.length > 2 || isOnTotalRow),
     isOnTotalRow,
     isInHeading: !number && (isOwnCell || hasTag(row, ['itemHeading', 'quantity', 'cash'])),
   });
+}
+
+/** Beside `S$`, a bare `$` is the same dollar. `USD` does not count, as it often marks a conversion. */
+function narrowMarker(marker: Marker, markers: readonly Marker[]): Marker {
+  const specificCurrency = marker.currencies
+    .slice(1)
+    .find(currency =>
+      markers.some(({ currencies }) => currencies.length === 1 && currencies[0] === currency)
+    );
+  return specificCurrency ? { ...marker, currencies: [specificCurrency] } : marker;
 }
 
 function findMarkers({ rows }: Document): Marker[] {
@@ -55,8 +70,9 @@ function findMarkers({ rows }: Document): Marker[] {
         boxes: getBoxes(row, marker),
         score: scoreMarker(row, marker),
       }))
-    );
-  return sortByScore(markers.filter(({ score }) => score > 0));
+    )
+    .filter(({ score }) => score > 0);
+  return sortByScore(markers.map(marker => narrowMarker(marker, markers)));
 }
 
 function scoreMarkers([best, ...others]: readonly Marker[]): number {
@@ -81,7 +97,9 @@ export function inferCurrency(
 ): DraftField<CurrencyCode> {
   const markers = findMarkers(document);
   const measureMismatch = createMismatchMeasure(document);
-  const home = regions.find(({ region }) => region === context.region);
+  // A receipt without one known word is likely in a foreign script.
+  const isLegible = document.rows.some(row => row.terms.length > 0);
+  const home = regions.find(({ region }) => isLegible && region === context.region);
   const currencies = new Set([
     context.baseCurrency,
     ...regions.map(({ region }) => REGION_PROFILES[region][0]),

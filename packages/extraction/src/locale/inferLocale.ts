@@ -3,7 +3,7 @@ import { getDateOrder, type DateOrder } from '@homnay/core';
 
 import type { Document } from '../document';
 import { scoreFeatures, sortByScore } from '../ranking';
-import { REGION_PROFILES } from '../vocabulary';
+import { MIXED_DATE_ORDER_REGIONS, REGION_PROFILES, SECOND_CURRENCIES } from '../vocabulary';
 import { inferCurrency } from './currency';
 import { findPrintedDateOrder, scoreRegions, type ScoredRegion } from './regions';
 
@@ -16,11 +16,12 @@ export interface Locale {
 
 const WEIGHTS = {
   regionScore: 1,
-  usesPrintedCurrency: 1.2,
+  usesPrintedCurrency: 1.3,
   usesForeignCurrency: 0.7,
+  contradictsPrintedCurrency: -1,
   isHomeRegion: 0.9,
 };
-const MIN_REGION_SCORE = 1.5;
+const MIN_REGION_SCORE = WEIGHTS.usesPrintedCurrency;
 const CERTAIN_REGION_SCORE = 2;
 
 function selectRegion(
@@ -30,18 +31,25 @@ function selectRegion(
 ): ScoredRegion | undefined {
   const isPrinted = currency.boxes.length > 0;
   const candidates = regions.map(({ region, score }) => {
-    const usesCurrency = REGION_PROFILES[region][0] === currency.value;
+    const usesCurrency = [REGION_PROFILES[region][0], SECOND_CURRENCIES[region]].includes(
+      currency.value
+    );
     return {
       region,
       score: scoreFeatures(WEIGHTS, {
         regionScore: score,
         usesPrintedCurrency: usesCurrency && isPrinted,
         usesForeignCurrency: usesCurrency && !isPrinted && currency.value !== context.baseCurrency,
+        contradictsPrintedCurrency: !usesCurrency && isPrinted,
         isHomeRegion: region === context.region,
       }),
     };
   });
   return sortByScore(candidates).find(({ score }) => score >= MIN_REGION_SCORE);
+}
+
+function determinesDateOrder({ region, score }: ScoredRegion): boolean {
+  return score >= CERTAIN_REGION_SCORE && !MIXED_DATE_ORDER_REGIONS.includes(region);
 }
 
 export function inferLocale(document: Document, context: ScanContext): Locale {
@@ -54,6 +62,7 @@ export function inferLocale(document: Document, context: ScanContext): Locale {
   return {
     currency,
     dateOrder: printedOrder ?? regionalOrder,
-    isDateOrderCertain: printedOrder !== undefined || (origin?.score ?? 0) >= CERTAIN_REGION_SCORE,
+    isDateOrderCertain:
+      printedOrder !== undefined || (origin !== undefined && determinesDateOrder(origin)),
   };
 }

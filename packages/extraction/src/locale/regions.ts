@@ -1,6 +1,13 @@
-import { getDateOrder, removeOverlaps, type DateOrder, type PhraseList } from '@homnay/core';
+import {
+  getDateOrder,
+  removeOverlaps,
+  type DateMatch,
+  type DateOrder,
+  type PhraseList,
+} from '@homnay/core';
 
 import { createPhraseMatcher, hasTag, type Document, type Row } from '../document';
+import { getText } from '../layout';
 import { scoreFeatures, type Scored } from '../ranking';
 import {
   REGION_HINTS,
@@ -16,10 +23,10 @@ export interface ScoredRegion extends Scored {
 }
 
 const WEIGHTS = {
-  nameCount: 3,
+  nameCount: 3.6,
   hintCount: 0.4,
   patternCount: 2.5,
-  hasCallingCode: 3,
+  hasCallingCode: 3.6,
   hasDomain: 2.5,
   languageCertainty: 4,
   isEnglishSpeaking: 0.5,
@@ -62,16 +69,22 @@ function isProductOrBusiness(row: Row): boolean {
   return row.terms.length === 0 && getNotation(row.numbers.at(-1)?.literal ?? '') !== 'plain';
 }
 
+/** Beside a date with a four-digit year, `10-14-02` is rather a time or a code. */
+function listNumericDates({ rows }: Document): DateMatch[] {
+  const dates = rows
+    .flatMap(row => row.dates.map(date => ({ ...date, text: getText(row, date) })))
+    .filter(({ hasYear, text }) => hasYear && !/\p{L}/u.test(text));
+  const fullDates = dates.filter(({ text }) => /\d{4}/.test(text));
+  return fullDates.length > 0 ? fullDates : dates;
+}
+
 /** Returns the order of the numeric dates that can be read in only one of dmy and mdy. */
-export function findPrintedDateOrder({ rows }: Document): DateOrder | undefined {
-  const orders = rows.flatMap(({ text, dates }) =>
-    dates
-      .filter(({ start, end, hasYear }) => hasYear && !/\p{L}/u.test(text.slice(start, end)))
-      .map(({ readings }) => readings.filter(({ order }) => order !== 'ymd'))
-      // The two readings of 05/05 are one date.
-      .filter(([first, second]) => !second && first?.date.slice(5, 7) !== first?.date.slice(8))
-      .flatMap(readings => readings.map(({ order }) => order))
-  );
+export function findPrintedDateOrder(document: Document): DateOrder | undefined {
+  const orders = listNumericDates(document)
+    .map(({ readings }) => readings.filter(({ order }) => order !== 'ymd'))
+    // The two readings of 05/05 are one date.
+    .filter(([first, second]) => !second && first?.date.slice(5, 7) !== first?.date.slice(8))
+    .flatMap(readings => readings.map(({ order }) => order));
   return new Set(orders).size === 1 ? orders[0] : undefined;
 }
 

@@ -26,6 +26,7 @@ const WEIGHTS = {
   isBank: -2,
   isInterfaceText: -5,
   hasValue: -4,
+  isItemOrQuote: -3,
   isFragment: -2,
 };
 
@@ -85,6 +86,7 @@ export function extractCounterparty(
         hasTag(row, ['paymentScreen', 'sent', 'received', 'memo'], span) ||
         (!isBusiness && measureTermCoverage(row, span) > 0.5),
       hasValue: /\d{3}|\d[.,:]\d/.test(text),
+      isItemOrQuote: /^(?:\d+ ?[x×] |["“])/.test(row.text),
       isFragment: countLetters(text) < 3,
     });
   }

@@ -99,5 +99,7 @@ export function extractMerchant(
     ...findBrands(rows).map(name => scoreName(name, SOURCE_SCORES.brand)),
     ...domainRows.flatMap(findDomains).map(name => scoreName(name, SOURCE_SCORES.domain)),
   ]).filter(({ score }) => score >= MIN_SCORE);
-  return buildField(ranked, isDecisive(ranked, CONFIDENCE), null);
+  // A few letters are often all that OCR reads of a logo.
+  const isConfident = isDecisive(ranked, CONFIDENCE) && !isFragment(ranked[0]?.value ?? '');
+  return buildField(ranked, isConfident, null);
 }

@@ -13,7 +13,7 @@ const WEIGHTS = {
   isBuyer: -6,
   isFragment: -2,
   isSentence: -2,
-  isBracketed: -1.5,
+  isBracketed: -3,
   digitShare: -5,
   ocrDoubt: -3,
 };
@@ -56,7 +56,7 @@ export function scoreWording(name: Name): number {
     isAddress: isAddress(name),
     isBoilerplate: isBoilerplate(name),
     isOnlyVocabulary: isOnlyVocabulary(name),
-    isBuyer: hasTag(row, ['buyer']),
+    isBuyer: hasTag(row, ['buyer'], { start: 0, end: span.end }),
     isFragment: isFragment(text),
     isSentence:
       text.split(' ').length > MAX_NAME_WORD_COUNT ||

@@ -3,9 +3,9 @@ import { resolveAmount } from '@homnay/core';
 
 import { hasTag, type Document, type Row } from '../document';
 import { detectNotation } from '../locale';
-import { correctGrouping, correctTaxTotals, restoreDecimalPoints } from './corrections';
+import { correctGrouping, correctPrices } from './corrections';
 import { findLabel } from './labels';
-import { isMoney, type PriceFormat } from './money';
+import { hasDashForCents, isMoney, type PriceFormat } from './money';
 import type { Price } from './price';
 
 /** Bounds the running time. The last prices are kept, since the total is among them. */
@@ -31,7 +31,10 @@ function findRowPrices(rows: readonly Row[], row: Row, format: PriceFormat): Pri
       value: Math.abs(value),
       isNegative: value < 0 || isBracketed || /^-(?!-)/.test(row.text.slice(number.end)),
       isLastInRow: index === amounts.length - 1,
-      lacksDecimals: format.notation === 'cents' && /^\d+$/.test(number.literal),
+      lacksDecimals:
+        format.notation === 'cents' &&
+        /^\d+$/.test(number.literal) &&
+        !hasDashForCents(row, number),
     };
   });
 }
@@ -41,5 +44,5 @@ export function findPrices(document: Document, currency: CurrencyCode): Price[] 
   const { rows } = document;
   const format = { currency, notation: detectNotation(document) };
   const prices = rows.flatMap(row => findRowPrices(rows, row, format)).slice(-MAX_PRICE_COUNT);
-  return correctTaxTotals(restoreDecimalPoints(prices));
+  return correctPrices(prices, currency);
 }

@@ -58,7 +58,8 @@ function isTipSuggestion(rows: readonly Row[], row: Row): boolean {
   const isInList = hasTipPercentage(rows[row.index - 1]) || hasTipPercentage(rows[row.index + 1]);
   const isInTable =
     row.numbers.length >= MIN_SUGGESTION_COLUMN_COUNT && recentRows.some(hasTipPercentage);
-  if (!hasTipPercentage(row)) return isInTable && isBelow('suggestion');
+  const isTotalWithTip = hasTag(row, ['total']) && hasTag(row, ['tip']);
+  if (!hasTipPercentage(row)) return (isInTable || isTotalWithTip) && isBelow('suggestion');
   return isBelow('suggestion') || (isInList && isBelow('tip'));
 }
 

@@ -27,7 +27,11 @@ const MAX_IDENTIFIER_GAP = 3;
 
 const CODE_LITERAL = /^0\d|\d{9}/;
 const ROW_END_WITH_TAX_CLASS = /^[^\p{L}\d]*(?:[A-Z]\d{0,2})?$/u;
-const DASH_FOR_CENTS = /^[.,]-/;
+
+/** True for `487,-`, which states that the price has no cents. */
+export function hasDashForCents(row: Row, { start, end }: AmountMatch): boolean {
+  return /\d[.,]-/.test(row.text.slice(start, end + 2));
+}
 
 /** True for a phone, table, order or card number. */
 function isIdentifier(row: Row, number: AmountMatch, maxGap: number): boolean {
@@ -64,7 +68,7 @@ export function isMoney(
   const isAtRowEnd = ROW_END_WITH_TAX_CLASS.test(trailingText);
   if (CODE_LITERAL.test(number.literal) || UNIT_PATTERN.test(trailingText)) return false;
   if (number.hasMultiplier) return isAtRowEnd && notation !== 'cents';
-  if (number.currencies.includes(currency) || DASH_FOR_CENTS.test(trailingText)) return true;
+  if (number.currencies.includes(currency) || hasDashForCents(row, number)) return true;
 
   const ownNotation = getNotation(number.literal);
   if (ownNotation === 'cents') return true;

@@ -1,3 +1,4 @@
+import { hasTag, type Row } from '../document';
 import type { Item } from '../items';
 import {
   ADJUSTMENT_ROLES,
@@ -77,6 +78,27 @@ export function findAdjustedSums(column: readonly Price[], items: readonly Item[
     ...bases.flatMap(base => listSums(base.value, base.row.index, column)),
     ...items.slice(-1).flatMap(({ price }) => listSums(itemSum, price.row.index, column)),
   ];
+}
+
+/** Returns the factor by which a row such as `Discount 10%` changes a sum, or 1. */
+function readPercentageFactor(row: Row): number {
+  const rate = Number(/(?<![\d.,])\d\d?(?= ?%)/.exec(row.text)?.[0] ?? 0) / 100;
+  if (hasTag(row, ['discount'])) return 1 - rate;
+  return hasTag(row, ['tax', 'tip', 'fee']) ? 1 + rate : 1;
+}
+
+/** Finds two consecutive sums whose adjustments are printed as percentages, without amounts. */
+export function findPercentageSums(column: readonly Price[], rows: readonly Row[]): AdjustedSum[] {
+  return column.flatMap((base, index) => {
+    const result = column[index + 1];
+    if (!result || !hasRole(base, BASE_ROLES) || !hasRole(result, BASE_ROLES)) return [];
+    const expectedValue = rows
+      .slice(base.row.index + 1, result.row.index)
+      .reduce((value, row) => value * readPercentageFactor(row), base.value);
+    return result.value !== base.value && Math.abs(result.value - expectedValue) < 1
+      ? [{ baseValue: base.value, adjustments: [], value: result.value }]
+      : [];
+  });
 }
 
 /** True for values such as 20.00 or 150.000, which people pay with banknotes. */

@@ -5,6 +5,7 @@ import {
   PAYMENT_ROLES,
   TOTAL_ROLES,
   type Price,
+  type Role,
 } from '../prices';
 import { scoreFeatures } from '../ranking';
 import type { AdjustedSum } from './arithmetic';
@@ -23,16 +24,18 @@ const WEIGHTS = {
   isUnprinted: -1,
 };
 
+const RESULT_ROLES: readonly Role[] = [...TOTAL_ROLES, 'paid', 'amount', 'rounding'];
+
 /** Among unlabelled numbers a sum can be a coincidence, so something else has to agree with it. */
 function isCorroborated(sum: AdjustedSum, evidence: Evidence): boolean {
   const results = findResults(sum, evidence).filter(({ isLastInRow }) => isLastInRow);
   if (results.length > 1 || evidence.settlements.some(({ value }) => value === sum.value))
     return true;
-  const addsLabelledTerms =
-    sum.value > sum.baseValue && sum.adjustments.every(({ role }) => role !== null);
-  return results.some(
-    price => addsLabelledTerms || hasRole(price, [...TOTAL_ROLES, 'paid', 'amount', 'rounding'])
-  );
+  if (results.some(price => hasRole(price, RESULT_ROLES))) return true;
+  if (sum.adjustments.some(({ role }) => role === null)) return false;
+  // One discount often leaves the price of an item, so that result needs a label.
+  const isDistinctive = sum.value > sum.baseValue || sum.adjustments.length > 1;
+  return results.some(({ role }) => isDistinctive || role === 'cash');
 }
 
 /** True if adjustments and another total follow `price` before the payment, whatever their sum. */

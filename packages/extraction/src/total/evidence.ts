@@ -9,6 +9,7 @@ import {
   findAdjustedSums,
   findColumnSums,
   findDiscountedSums,
+  findPercentageSums,
   findSettlements,
   type AdjustedSum,
   type Settlement,
@@ -107,6 +108,7 @@ export function collectEvidence(input: TotalInput): Evidence {
     sums: [
       ...findAdjustedSums(column, items).filter(isRelevant),
       ...findDiscountedSums(column, columnSums),
+      ...findPercentageSums(column, document.rows),
     ],
     settlements,
     columnSums,

@@ -55,9 +55,24 @@ export function detectCropping(best: TotalCandidate, input: TotalInput): boolean
   return !hasClosingRow(best, input) && !isEvidentWithoutLabel(best, input);
 }
 
+/** A till's balance is the amount due, but only where something was bought. */
+function isAccountBalance({ price, printings }: TotalCandidate, { items }: TotalInput): boolean {
+  return (
+    price?.role === 'balance' &&
+    items.length === 0 &&
+    printings.every(printing => hasRole(printing, ['balance', 'informational']))
+  );
+}
+
+/** True for an unchecked amount in a sentence, such as `on your next purchase of $25.00`. */
+function isMention({ price, confirmationCount }: TotalCandidate): boolean {
+  return price?.role === 'amount' && !price.isRoleCertain && confirmationCount === 0;
+}
+
 /** False if `best` is merely the best of a list of items. */
 export function isSupported(best: TotalCandidate, input: TotalInput): boolean {
-  if (best.score >= MIN_SCORE || input.isScreenshot) return true;
+  if (isAccountBalance(best, input)) return false;
+  if ((best.score >= MIN_SCORE && !isMention(best)) || input.isScreenshot) return true;
   if (best.price && hasCertainRole(best.price, [...TOTAL_ROLES, 'amount', 'paid'])) return true;
   const isOnlyValue = input.prices.every(
     ({ value, role }) => [0, best.value].includes(value) || role === 'informational'

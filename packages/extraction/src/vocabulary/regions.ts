@@ -88,6 +88,9 @@ export type Region = keyof typeof REGION_PROFILES;
 /** Former and unofficial currencies. */
 export const SECOND_CURRENCIES: Partial<Record<Region, CurrencyCode>> = { HR: 'HRK', KH: 'USD' };
 
+/** Regions whose tills print both day-first and month-first dates. */
+export const MIXED_DATE_ORDER_REGIONS: readonly Region[] = ['CA'];
+
 /** Currencies in which nothing costs less than a thousand. */
 export const THOUSANDS_CURRENCIES: readonly CurrencyCode[] = [
   'COP',
@@ -185,16 +188,18 @@ export const REGION_HINTS: Partial<Record<Region, PhraseList>> = {
   NZ: 'gst',
   SG: 'gst, nets',
   MY: 'gst, jalan, rounding',
+  ID: 'nasi, ayam, goreng, kopi, teh, es, bca, mandiri',
 };
 
 const NORTH_AMERICAN_PHONE = /(?<![\d-])(?:\([2-9]\d\d\)[ -]?|[2-9]\d\d[ .-])[2-9]\d\d[ .-]\d{4}\b/;
 const US_STATE_AND_ZIP_CODE =
   /(?<![A-Z])(?:A[KLRZ]|C[AO0T]|DC|FL|GA|HI|I[ALN]|K[SY]|LA|M[ADEINO0ST]|N[CDEHJMVY]|[O0][HKR]|PA|RI|S[CD]|T[NX]|UT|V[AT]|W[AIVY])[ .,]{0,2}\d{5}(?:-\d{4})?$/;
 
-/** Formats of postal codes, phone numbers and tax numbers. */
+/** Formats of postal codes, phone numbers, tax numbers and years, and letters of one alphabet. */
 export const REGION_PATTERNS: Partial<Record<Region, readonly RegExp[]>> = {
   US: [US_STATE_AND_ZIP_CODE, NORTH_AMERICAN_PHONE],
   GB: [/\b[A-Z]{1,2}\d[A-Z\d]? ?\d[ABD-HJLNP-UW-Z]{2}$|\bGB ?\d{3}/],
+  VN: [/[ơưẠ-ỹ].*\p{L}[ơưẠ-ỹ]/iu],
   DE: [/\bDE ?\d{9}\b/],
   FR: [/\b0\d(?:[ .]\d\d){4}\b/],
   AT: [/\bATU ?\d{8}/],
@@ -203,6 +208,10 @@ export const REGION_PATTERNS: Partial<Record<Region, readonly RegExp[]>> = {
   CZ: [/\bCZ ?\d{8}/],
   CA: [/\b[A-Z]\d[A-Z] ?\d[A-Z]\d\b|\d ?RT ?000\d/, NORTH_AMERICAN_PHONE],
   AU: [/\b(?:NSW|VIC|QLD|TAS|ACT),? \d{4}\b/],
-  KR: [/\b\d{3}-\d\d-\d{5}\b/],
+  KR: [/\b\d{3}- ?\d\d- ?\d{5}\b/],
+  JP: [/\bT\d{13}\b/],
+  CN: [/\b0(?:10|2\d|[3-9]\d\d)-\d{8}\b/],
+  TW: [/^[A-Z]{2}-\d{8}$/],
+  TH: [/(?<!\d)0[1-9]\d[357]5[0-7]\d{7}\b/, /\d\/25[67]\d\b/],
   ZA: [/\bR ?\d+[.,]\d\d$/],
 };

@@ -51,13 +51,13 @@ type DocumentTag =
   | 'paymentScreen'
   | 'sent'
   | 'received'
-  | 'failure'
+  | 'failure' // No money moved.
   | 'refund'
   | 'event'
   | 'eventTitle' // The event's title follows.
   | 'menu';
 
-type DateTag = 'date' | 'otherDate' | 'start' | 'yesterday';
+type DateTag = 'date' | 'otherDate' | 'start' | 'end' | 'yesterday';
 
 /** A `neutral` phrase identifies the language, and hides shorter phrases inside it. */
 export type Tag = AmountTag | PartyTag | DocumentTag | DateTag | 'neutral';
