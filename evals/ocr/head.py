@@ -26,7 +26,8 @@ def build_component_matrix() -> Tensor:
 
     class_components = [list_components(character) for character in ALPHABET]
     components = sorted(set().union(*class_components))
-    return torch.tensor([[name in names for names in class_components] for name in components]).float()
+    membership = [[name in names for names in class_components] for name in components]
+    return torch.tensor(membership).float()
 
 
 def find_base_classes(dictionary: list[str]) -> Tensor:
@@ -57,13 +58,17 @@ class LatinHead(nn.Module):
         )
         self.activation = nn.Sequential(nn.BatchNorm1d(HIDDEN_SIZE), nn.ReLU())
         self.component_weights = nn.Parameter(torch.zeros(HIDDEN_SIZE, len(self.component_matrix)))
-        self.class_bias = nn.Parameter(torch.tensor([0.0 if c.isascii() else -3 for c in ALPHABET]), False)
+        self.class_bias = nn.Parameter(
+            torch.tensor([0.0 if character.isascii() else -3 for character in ALPHABET]),
+            requires_grad=False,
+        )
 
     def forward(self, features: Tensor, base_weights: Tensor, base_bias: Tensor) -> Tensor:
         """`features` is [batch, step, feature] and ends with the input of PP-OCR's classifier."""
         embedding = features[..., -EMBEDDING_SIZE:]
         base_logits = embedding @ base_weights[:, self.base_classes] + base_bias[self.base_classes]
-        hidden = self.projection((features - self.feature_mean) * self.feature_scale).transpose(1, 2)
+        normalized_features = (features - self.feature_mean) * self.feature_scale
+        hidden = self.projection(normalized_features).transpose(1, 2)
         for block in self.blocks:
             hidden = hidden + block(hidden)
         class_weights = self.component_weights @ self.component_matrix

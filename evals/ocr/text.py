@@ -10,11 +10,16 @@ import wordfreq
 
 from alphabet import ALPHABET, CURRENCY_SIGNS, decompose_character
 
-LANGUAGE_WEIGHTS = {"vi": 46, "en": 22, "de": 5, "fr": 4, "es": 3, "pt": 3, "pl": 3, "cs": 3, "tr": 3}
+LANGUAGE_WEIGHTS = {
+    "vi": 46, "en": 22, "de": 5, "fr": 4, "es": 3, "pt": 3, "pl": 3, "cs": 3, "tr": 3,
+}
 LANGUAGE_WEIGHTS |= dict.fromkeys(["it", "sv", "da", "fi", "hu", "ro", "nl", "id"], 1)
-CURRENCY_CODES = ["VND", "VNĐ", "đ", "đ", "d", "EUR", "USD", "GBP", "CHF", "RM", "Rp", "zł", "Kč", "kr"]
+CURRENCY_CODES = [
+    "VND", "VNĐ", "đ", "đ", "d", "EUR", "USD", "GBP", "CHF", "RM", "Rp", "zł", "Kč", "kr",
+]
 VIETNAMESE_RECEIPT_TERMS = (
-    "tổng cộng,tổng tiền,thành tiền,tiền mặt,tiền thừa,tiền thối,thanh toán,hóa đơn,phiếu tính tiền,"
+    "tổng cộng,tổng tiền,thành tiền,tiền mặt,tiền thừa,tiền thối,thanh toán,hóa đơn,"
+    "phiếu tính tiền,"
     "chiết khấu,giảm giá,thuế,phí dịch vụ,số lượng,đơn giá,khách đưa,trả lại,chuyển khoản,số dư,"
     "người nhận,nội dung,mã giao dịch,thẻ,điểm,đổi trả,sản phẩm,địa chỉ,điện thoại,quầy,thu ngân,"
     "cửa hàng,siêu thị,cổ phần,quận,phường,ngày,tháng,năm,giờ,đồng,nghìn,triệu,cảm ơn,quý khách"
@@ -38,7 +43,9 @@ def load_vocabulary(language: str) -> tuple[list[str], list[float]]:
         if set(word) <= characters and word[0].isalpha()
     ]
     frequencies = wordfreq.get_frequency_dict(language)
-    weights = (frequencies[word] ** FREQUENCY_EXPONENT * 3 ** count_stacked_marks(word) for word in words)
+    weights = (
+        frequencies[word] ** FREQUENCY_EXPONENT * 3 ** count_stacked_marks(word) for word in words
+    )
     return words, list(itertools.accumulate(weights))
 
 
@@ -69,7 +76,8 @@ def generate_code() -> str:
         [
             f"{first:02}{separator}{second:02}{separator}{random.choice(['', '20'])}{third:02}",
             f"{first}:{third:02}",
-            f"{first * random.choice([1, 10, 50])}{random.choice(['%', 'x', 'g', 'kg', 'ml', 'L'])}",
+            f"{first * random.choice([1, 10, 50])}"
+            f"{random.choice(['%', 'x', 'g', 'kg', 'ml', 'L'])}",
             f"{random.choice(['#', 'x', '@', 'No.', '****'])}{third}",
             str(random.randrange(10)),
             str(random.randrange(10 ** random.randint(1, 9))),
@@ -88,7 +96,10 @@ def generate_line(min_length: int) -> str:
             [change_case(generate_word(language)), generate_amount(), generate_code()], [78, 11, 11]
         )[0]
         template = random.choices(
-            ["{} ", "{}: ", "{}, ", "{}. ", "{}.", "{}:", "({}) ", "{}/", "{}-", "{}! ", "{}? ", "[{}] "],
+            [
+                "{} ", "{}: ", "{}, ", "{}. ", "{}.", "{}:",
+                "({}) ", "{}/", "{}-", "{}! ", "{}? ", "[{}] ",
+            ],
             [160, 12, 8, 4, 3, 2, 4, 2, 2, 2, 0.5, 0.5],
         )[0]
         line += template.format(token)

@@ -86,7 +86,8 @@ class ExportedHead(nn.Module):
 
 
 def export_head(head: LatinHead, output_file: str) -> None:
-    activations = backbone.compute_activations(backbone.create_session(), np.zeros((INPUT_HEIGHT, 64)))
+    blank_line = np.zeros((INPUT_HEIGHT, 64))
+    activations = backbone.compute_activations(backbone.create_session(), blank_line)
     *feature_map_names, embedding_name = backbone.ACTIVATION_NAMES
     torch.onnx.export(
         ExportedHead(head).eval(),
