@@ -3,8 +3,16 @@ import type { Locator, Page } from '@playwright/test';
 
 import { renderSample } from '../../dev/samples';
 import { buildTestTransaction } from '../support/records';
-import { expect, test } from './support';
-import { getButton, getDrafts, getSavedEntries, pickPhotos, submitPhotos } from './support/scan';
+import {
+  expect,
+  getButton,
+  getDrafts,
+  getSavedEntries,
+  openTab,
+  pickPhotos,
+  submitPhotos,
+  test,
+} from './support';
 
 const BLOCKING_IMPACTS = ['serious', 'critical'];
 /** The themes differ only in colour, so one pass runs every rule. */
@@ -61,7 +69,7 @@ function getHeading(page: Page, name: string | RegExp) {
 }
 
 async function auditTab(page: Page, name: string) {
-  await page.getByRole('tab', { name }).click();
+  await openTab(page, name);
   await auditScreen(getHeading(page, name));
 }
 
@@ -139,7 +147,7 @@ test('the water, calendar and love counter screens are accessible', async ({ sig
   await pressButtons(page, 'Close');
   await auditDestination(page, 'Goal and reminders');
   await pressButtons(page, 'Back');
-  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await openTab(page, 'Calendar');
   await auditDestination(page, 'Add event', 'New event');
   await page.getByRole('textbox', { name: 'Title' }).fill(LONGEST_TITLE);
   await pressButtons(page, 'Save');
