@@ -129,6 +129,10 @@ describe('date', () => {
     expect(scanText(`${text} / Total 6.50`).date.value).toBe('2026-02-23');
   });
 
+  it('does not join its year to the time after it', () => {
+    expect(scanText('6 févr. 2026 08h12 / Total 6,50 €').date.value).toBe('2026-02-06');
+  });
+
   it('is month-first, flagged, on a Canadian receipt', () => {
     expect(scanText('Toronto, ON M5H 1K4 / 03/04/2026 / Total $6.50').date).toMatchObject({
       value: '2026-03-04',
@@ -173,6 +177,17 @@ describe('currency', () => {
     );
 
     expect(draft.currency.value).toBe('USD');
+  });
+});
+
+describe('transaction type', () => {
+  it.each([
+    'City Buses / Adult Return  £4.50 / Thank you',
+    'Ferry Return £12.50 / Total £12.50',
+    'Factura simplificada / Total 10,00 / Entregado 20,00 / Devolución 10,00',
+    '10:05 / Chuyển tiền thành công / 250.000 VND / Người nhận  DO HUY HOANG',
+  ])('of %j is expense', text => {
+    expect(scanText(text).transactionType.value).toBe('expense');
   });
 });
 

@@ -63,7 +63,7 @@ const DATE_REPAIRS: readonly Repair[] = [
   ],
   // `2027€ 3 3`, where the Chinese, Japanese or Korean words for year and month were not read
   [
-    /(?<![\d.,/-])20[1-3]\d(?:[^\d.,:/-]{1,2}\d\d?){2}(?![\d.,:/-])/g,
+    /(?<![\d.,/-]|[\p{L}\d]{2}[.,]? |, )20[1-3]\d(?:[^\d.,:/-]{1,2}\d\d?){2}(?![\d.,:/-])/gu,
     match => match.replace(/\D+/g, '.'),
   ],
   // `12703/2026`, where a slash was read as a digit

@@ -26,6 +26,11 @@ function isRefundHeading(row: Row, totalRow: Row | undefined, isScreenshot: bool
   return isTitle && measureTermCoverage(row) >= MIN_HEADING_COVERAGE;
 }
 
+/** Above the total the word names an item, and in some languages it also labels the change. */
+function isRefundPayment({ row, role }: Price, total: Price | undefined): boolean {
+  return hasTag(row, ['refund']) && role !== 'change' && row.index >= (total?.row.index ?? 0);
+}
+
 export function extractTransactionType(
   rows: readonly Row[],
   totalPrintings: readonly Price[],
@@ -33,7 +38,7 @@ export function extractTransactionType(
 ): DraftField<TransactionType> {
   const [total] = totalPrintings;
   const refundRow =
-    totalPrintings.map(({ row }) => row).find(row => hasTag(row, ['refund'])) ??
+    totalPrintings.find(printing => isRefundPayment(printing, total))?.row ??
     rows.find(row => isRefundHeading(row, total?.row, isScreenshot));
   // Further down, an app announces the rewards that the user received.
   const receivedRow = rows.find(

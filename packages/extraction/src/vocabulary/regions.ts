@@ -210,8 +210,6 @@ export const REGION_PATTERNS: Partial<Record<Region, readonly RegExp[]>> = {
   AU: [/\b(?:NSW|VIC|QLD|TAS|ACT),? \d{4}\b/],
   KR: [/\b\d{3}- ?\d\d- ?\d{5}\b/],
   JP: [/\bT\d{13}\b/],
-  CN: [/\b0(?:10|2\d|[3-9]\d\d)-\d{8}\b/],
-  TW: [/^[A-Z]{2}-\d{8}$/],
   TH: [/(?<!\d)0[1-9]\d[357]5[0-7]\d{7}\b/, /\d\/25[67]\d\b/],
   ZA: [/\bR ?\d+[.,]\d\d$/],
 };

@@ -113,5 +113,6 @@ export const ENGLISH: Vocabulary = {
   end: 'check out',
   yesterday: 'yesterday',
   neutral: `exchange, cash carry, cash and carry, cashew, gift card, non refundable, no refund,
-    refundable, refund policy, self service, customer service, service station, tax free`,
+    refundable, refund policy, self service, customer service, service station, tax free,
+    day return, adult return, child return, open return, peak return, return ticket`,
 };

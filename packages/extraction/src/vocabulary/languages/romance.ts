@@ -13,7 +13,7 @@ export const FRENCH: Vocabulary = {
   cash: 'espèces, comptant',
   card: 'carte, carte bancaire, carte bleue, cb, sans contact',
   transfer: 'virement',
-  change: 'rendu, monnaie, à rendre',
+  change: 'rendu, monnaie, à rendre, retour',
   accountBalance: 'solde',
   informational: 'fidélité, cagnotte, économisé, pour information, à partir de',
   quantity: 'qté, quantité, articles, nombre',
@@ -43,6 +43,7 @@ export const FRENCH: Vocabulary = {
   otherDate: "valable, jusqu'au, échéance, arrivée, ouverture des portes",
   start: 'début, départ, séance, heure',
   yesterday: 'hier',
+  neutral: 'aller-retour',
 };
 
 export const SPANISH: Vocabulary = {
