@@ -23,6 +23,3 @@ export async function scanPhotos(phone: Phone, ...photos: Buffer[]) {
   await pickPhotos(phone, ...photos);
   await submitPhotos(phone.page);
 }
-
-export { getSavedEntries } from './chat';
-export { getButton };
