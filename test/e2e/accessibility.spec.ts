@@ -26,11 +26,18 @@ const LARGEST_AMOUNT_MINOR = 999_999_999_999;
 test.use({ viewport: { width: 320, height: 640 } });
 
 async function listViolations(page: Page, runOnly?: string[]) {
-  const { violations } = await new AxeBuilder({ page })
+  const { passes, violations } = await new AxeBuilder({ page })
     // The app has no frames, and the default mode opens a second page for each scan.
     .setLegacyMode()
     .options({ resultTypes: ['violations'], runOnly })
     .analyze();
+  // axe reports no violation for text below another element, even a transparent one.
+  expect
+    .soft(
+      passes.map(rule => rule.id),
+      'rules that measured an element'
+    )
+    .toContain('color-contrast');
   return violations
     .filter(({ impact }) => BLOCKING_IMPACTS.includes(impact ?? ''))
     .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.failureSummary} ${node.html}`));

@@ -54,12 +54,12 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   return (
     <ToastContext value={setToast}>
       {children}
-      <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.layer}>
         <View
           role={toast ? 'status' : undefined}
           aria-live="polite"
           collapsable={false}
-          style={[styles.region, { marginBottom: insets.bottom + BOTTOM_OFFSET }]}
+          style={[styles.region, toast && { marginBottom: insets.bottom + BOTTOM_OFFSET }]}
         >
           {toast && <Toast {...toast} onClose={() => setToast(null)} />}
         </View>
@@ -93,7 +93,7 @@ function Toast({ message, action, onClose }: ToastProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  layer: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  layer: { bottom: 0, left: 0, pointerEvents: 'box-none', position: 'absolute', right: 0 },
   region: {
     flexDirection: 'row',
     justifyContent: 'center',
