@@ -7,7 +7,7 @@ import { sendMessage } from '../../apps/mobile/src/chat/sendMessage';
 import { listTimeline } from '../../apps/mobile/src/chat/timeline';
 import { buildUpsert, selectRecords } from '../../apps/mobile/src/database';
 import { createFormatters, createI18n } from '../../apps/mobile/src/i18n';
-import { buildDefaultProfile } from '../../apps/mobile/src/onboarding/defaultProfile';
+import { buildDefaultProfile } from '../../apps/mobile/src/onboarding';
 import { readAccount, saveProfile } from '../../apps/mobile/src/profile';
 import { connectPhone, dropResponse, type ConnectedPhone } from '../support/connectPhone';
 import { generateEmail, startTestServer, type TestServer } from '../support/server/testServer';

@@ -2,12 +2,8 @@ import type { ComponentType, PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LoadError } from '../components';
-import {
-  getSetupPosition,
-  useSetupProgress,
-  type SetupStep,
-  type SetupStepProps,
-} from '../onboarding';
+import { getSetupPosition, type SetupStep, type SetupStepProps } from '../onboarding';
+import { useSetupProgress } from '../onboarding/ui';
 import { AccountContext, ProfileContext, readAccount, readProfile } from '../profile';
 import { ConsentSetupScreen } from '../screens/ConsentSetupScreen';
 import { FirstSyncScreen } from '../screens/FirstSyncScreen';

@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StackScreen } from '../components';
-import { SignInError, useLinkRequest, useLinkVerification } from '../onboarding';
+import { useLinkRequest, useLinkVerification } from '../onboarding';
+import { SignInError } from '../onboarding/ui';
 import type { SignInScreenProps } from '../routes';
 
 export function CheckMailScreen({

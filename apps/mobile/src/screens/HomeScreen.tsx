@@ -4,14 +4,8 @@ import { Settings } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  getDayPeriod,
-  LoveCounterCard,
-  MoneyCard,
-  QuickActions,
-  ScheduleCard,
-  WaterCard,
-} from '../home';
+import { getDayPeriod } from '../home';
+import { LoveCounterCard, MoneyCard, QuickActions, ScheduleCard, WaterCard } from '../home/ui';
 import { useFormatters } from '../i18n';
 import type { TabScreenProps } from '../routes';
 import { useCurrentMinute } from '../state';

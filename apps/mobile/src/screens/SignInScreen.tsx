@@ -6,7 +6,8 @@ import { z } from 'zod';
 
 import { StackScreen } from '../components';
 import { FormTextField, useSubmitHandler, useValidatedForm } from '../forms';
-import { SignInError, useLinkRequest, useLinkVerification } from '../onboarding';
+import { useLinkRequest, useLinkVerification } from '../onboarding';
+import { SignInError } from '../onboarding/ui';
 import type { SignInScreenProps } from '../routes';
 
 const signInFormSchema = z.object({ email: emailSchema });

@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { LANGUAGE_NAMES, useChangeLanguage, useLanguage } from '../i18n';
-import { SessionEndNotice, SignInError, useLinkVerification } from '../onboarding';
+import { useLinkVerification } from '../onboarding';
+import { SessionEndNotice, SignInError } from '../onboarding/ui';
 import type { SignInScreenProps } from '../routes';
 
 export function WelcomeScreen({ navigation }: SignInScreenProps<'Welcome'>): ReactElement {

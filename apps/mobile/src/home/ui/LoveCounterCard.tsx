@@ -3,9 +3,9 @@ import { Heart } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryContent } from '../components';
-import { AnniversaryCountdown, useLoveCounter } from '../relationship/ui';
-import { useRootNavigation } from '../routes';
+import { QueryContent } from '../../components';
+import { AnniversaryCountdown, useLoveCounter } from '../../relationship/ui';
+import { useRootNavigation } from '../../routes';
 
 export function LoveCounterCard(): ReactElement {
   const { t } = useTranslation();

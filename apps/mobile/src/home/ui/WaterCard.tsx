@@ -2,9 +2,9 @@ import { Card } from '@homnay/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryContent } from '../components';
-import { useWaterProgress, WaterRing } from '../hydration/ui';
-import { useRootNavigation } from '../routes';
+import { QueryContent } from '../../components';
+import { useWaterProgress, WaterRing } from '../../hydration/ui';
+import { useRootNavigation } from '../../routes';
 
 export function WaterCard(): ReactElement {
   const { t } = useTranslation();

@@ -4,13 +4,13 @@ import { Card, Column, ProgressBar, Row, Text } from '@homnay/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryContent } from '../components';
-import type { DatabaseReader } from '../database';
-import { formatTotal, listWallets, readSummary } from '../finance';
-import { RateNotice } from '../finance/ui';
-import { useFormatters } from '../i18n';
-import { useRootNavigation } from '../routes';
-import { useStoreQuery, useToday } from '../state';
+import { QueryContent } from '../../components';
+import type { DatabaseReader } from '../../database';
+import { formatTotal, listWallets, readSummary } from '../../finance';
+import { RateNotice } from '../../finance/ui';
+import { useFormatters } from '../../i18n';
+import { useRootNavigation } from '../../routes';
+import { useStoreQuery, useToday } from '../../state';
 
 interface TotalBarsProps {
   summary: MoneySummary;

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useRootNavigation } from '../routes';
-import { useScanCapture } from '../scan/ui';
+import { useRootNavigation } from '../../routes';
+import { useScanCapture } from '../../scan/ui';
 
 export function QuickActions(): ReactElement {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasErrorCode } from '../api';
+import { hasErrorCode } from '../../api';
 
 interface SignInErrorProps {
   /** The request for a link, or its verification. */

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useDayOccurrences } from '../calendar/ui';
-import { QueryContent } from '../components';
-import { useFormatters } from '../i18n';
-import { useRootNavigation } from '../routes';
-import { useToday } from '../state';
+import { useDayOccurrences } from '../../calendar/ui';
+import { QueryContent } from '../../components';
+import { useFormatters } from '../../i18n';
+import { useRootNavigation } from '../../routes';
+import { useToday } from '../../state';
 
 export function ScheduleCard(): ReactElement {
   const { t } = useTranslation();

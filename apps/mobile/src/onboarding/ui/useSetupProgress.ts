@@ -1,8 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { useSaveMutation } from '../components';
-import { useSession } from '../state';
-import { listRemainingSteps, saveRemainingSteps, type SetupStep } from './setupSteps';
+import { useSaveMutation } from '../../components';
+import { useSession } from '../../state';
+import { listRemainingSteps, saveRemainingSteps, type SetupStep } from '../setupSteps';
 
 interface SetupProgress {
   remainingSteps: UseQueryResult<SetupStep[]>;

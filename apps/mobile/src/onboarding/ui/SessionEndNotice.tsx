@@ -2,8 +2,8 @@ import { Banner } from '@homnay/design';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSessionManager } from '../auth';
-import { useObservable } from '../state';
+import { useSessionManager } from '../../auth';
+import { useObservable } from '../../state';
 
 /** Says why the user is signed out, unless they signed out themselves. */
 export function SessionEndNotice(): ReactNode {

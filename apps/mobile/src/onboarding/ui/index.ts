@@ -1,0 +1,3 @@
+export { SessionEndNotice } from './SessionEndNotice';
+export { SignInError } from './SignInError';
+export { useSetupProgress } from './useSetupProgress';
