@@ -1,16 +1,8 @@
-import {
-  addCalendarDays,
-  getYearMonth,
-  shiftYearMonth,
-  toCalendarDate,
-  toInstant,
-} from '@homnay/core';
+import { getYearMonth, shiftYearMonth, toCalendarDate, toInstant } from '@homnay/core';
 import { Button, fontFamilies, MonthGrid, Sheet, Stepper } from '@homnay/design';
 import { useState, type ReactElement } from 'react';
 
 import type { DateTimePickerProps } from '../../../apps/mobile/src/native';
-
-const REFERENCE_MONDAY = '2024-01-01';
 
 interface CalendarProps {
   date: string;
@@ -23,9 +15,6 @@ function Calendar({ date, locale, onSelect }: CalendarProps): ReactElement {
   const [month, setMonth] = useState(getYearMonth(date || today));
   const formatDate = (value: string, options: Intl.DateTimeFormatOptions): string =>
     toInstant(value).toLocaleDateString(locale, options);
-  const weekdayLabels = Array.from({ length: 7 }, (_, index) =>
-    formatDate(addCalendarDays(REFERENCE_MONDAY, index), { weekday: 'short' })
-  );
   return (
     <>
       <Stepper
@@ -37,7 +26,7 @@ function Calendar({ date, locale, onSelect }: CalendarProps): ReactElement {
         month={month}
         today={today}
         selectedDate={date}
-        weekdayLabels={weekdayLabels}
+        getWeekdayLabel={day => formatDate(day, { weekday: 'short' })}
         getDayLabel={day => formatDate(day, { dateStyle: 'full' })}
         onSelect={onSelect}
       />

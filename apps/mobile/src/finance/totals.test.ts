@@ -1,5 +1,5 @@
 import { TRANSACTION_TYPES } from '@homnay/contracts';
-import { buildCategoryShares, getCrossRate, getMonthRange } from '@homnay/core';
+import { buildCategoryShares, getCrossRate, getMonthRange, sumAmounts } from '@homnay/core';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
@@ -27,9 +27,6 @@ const transactionArbitrary = fc
     categoryId: `${fields.type}:${categoryKey}`,
     rateToBase: String(getCrossRate(TEST_RATE_TABLE, fields.currency, fields.baseCurrency)),
   }));
-
-const sumAmounts = (parts: { amountMinor: number }[]) =>
-  parts.reduce((sum, part) => sum + part.amountMinor, 0);
 
 it('adds pie slices and wallet totals up to the overall total in any mix of currencies', async () => {
   const transactionLists = fc.array(transactionArbitrary, { maxLength: 80, size: 'max' });

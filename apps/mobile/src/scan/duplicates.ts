@@ -1,8 +1,9 @@
 import type { CalendarEvent, Transaction } from '@homnay/contracts';
+import { sumAmounts } from '@homnay/core';
 import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 
 import { selectRecords, type DatabaseReader, type Tables } from '../database';
-import { sumAmounts, type EventValues, type TransactionValues } from './draft';
+import type { EventValues, TransactionValues } from './draft';
 
 /**
  * A split counts as the sum of its parts. That omits the excluded items, so a receipt that this phone

@@ -49,9 +49,13 @@ export function convertSum(
   return { ...total, isEstimated: total.isEstimated || sum.isRateEstimated };
 }
 
+export function sumAmounts(entries: readonly Pick<Money, 'amountMinor'>[]): number {
+  return entries.reduce((sum, entry) => sum + entry.amountMinor, 0);
+}
+
 export function addTotals(totals: readonly Total[]): Total {
   return {
-    amountMinor: totals.reduce((sum, total) => sum + total.amountMinor, 0),
+    amountMinor: sumAmounts(totals),
     isEstimated: totals.some(total => total.isEstimated),
     hasMissingRate: totals.some(total => total.hasMissingRate),
   };

@@ -1,10 +1,11 @@
 import type { CalendarDate, YearMonth } from '@homnay/contracts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { Row, Text, Touchable, type Action } from '../primitives';
 import { radii, spacing } from '../tokens';
 import { useTheme } from '../useTheme';
-import { buildMonthWeeks } from './monthWeeks';
+import { buildMonthWeeks, REFERENCE_WEEK } from './monthWeeks';
 
 const MAX_DOT_COUNT = 3;
 /** Seven columns leave no width for larger text. */
@@ -14,8 +15,8 @@ interface MonthGridProps {
   month: YearMonth;
   today: CalendarDate;
   selectedDate: CalendarDate;
-  /** Seven short names, Monday first. */
-  weekdayLabels: readonly string[];
+  /** Returns the short name of the weekday of `date`. */
+  getWeekdayLabel: (date: CalendarDate) => string;
   /** Returns the accessible name of a day, which should state what its dots mean. */
   getDayLabel: (date: CalendarDate) => string;
   getDotCount?: (date: CalendarDate) => number;
@@ -33,7 +34,7 @@ export function MonthGrid({
   month,
   today,
   selectedDate,
-  weekdayLabels,
+  getWeekdayLabel,
   getDayLabel,
   getDotCount,
   onSelect,
@@ -41,9 +42,9 @@ export function MonthGrid({
   return (
     <View style={styles.grid}>
       <Row aria-hidden>
-        {weekdayLabels.map((label, columnIndex) => (
+        {REFERENCE_WEEK.map(date => (
           <Text
-            key={columnIndex}
+            key={date}
             variant="caption"
             tone="muted"
             align="center"
@@ -51,7 +52,7 @@ export function MonthGrid({
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={styles.weekday}
           >
-            {label}
+            {getWeekdayLabel(date)}
           </Text>
         ))}
       </Row>

@@ -2,6 +2,12 @@ import type { CalendarDate, YearMonth } from '@homnay/contracts';
 import { addCalendarDays, countDaysBetween, getMonthRange, getWeekday } from '@homnay/core';
 
 const DAYS_PER_WEEK = 7;
+const REFERENCE_MONDAY = '2024-01-01';
+
+/** One date per column, for formatting the names of the weekdays. */
+export const REFERENCE_WEEK = Array.from({ length: DAYS_PER_WEEK }, (_date, columnIndex) =>
+  addCalendarDays(REFERENCE_MONDAY, columnIndex)
+);
 
 /** Returns rows of seven cells, Monday first. Cells outside `month` are null. */
 export function buildMonthWeeks(month: YearMonth): (CalendarDate | null)[][] {

@@ -1,5 +1,5 @@
 import type { ActionResult, EntityRecord } from '@homnay/contracts';
-import { countCoveredDays, getDatePart, getTimePart, getYearMonth } from '@homnay/core';
+import { countCoveredDays, getDatePart, getTimePart, getYearMonth, sumAmounts } from '@homnay/core';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -28,9 +28,7 @@ function TransactionRow({ record, parts, onUndo }: RecordRowProps<'transaction'>
   const today = useToday();
   const { getCategoryName, getWalletName } = useFinanceLabels();
   const navigation = useRootNavigation();
-  const totalMinor = parts
-    .filter(part => part.currency === record.currency)
-    .reduce((sum, part) => sum + part.amountMinor, 0);
+  const totalMinor = sumAmounts(parts.filter(part => part.currency === record.currency));
   return (
     <ActionRow
       title={t(`actions.${record.type}`, { amount: formatMoney(totalMinor, record.currency) })}

@@ -1,5 +1,5 @@
 import type { CalendarDate, YearMonth } from '@homnay/contracts';
-import { addCalendarDays, getMonthRange, getYearMonth } from '@homnay/core';
+import { getMonthRange, getYearMonth } from '@homnay/core';
 import { Column, MonthGrid } from '@homnay/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,11 +8,6 @@ import { MonthStepper } from '../../components';
 import { useFormatters } from '../../i18n';
 import { useStoreQuery, useToday } from '../../state';
 import { countMonthOccurrences } from '../queries';
-
-const REFERENCE_MONDAY = '2024-01-01';
-const REFERENCE_WEEK = Array.from({ length: 7 }, (_, index) =>
-  addCalendarDays(REFERENCE_MONDAY, index)
-);
 
 interface MonthViewProps {
   selectedDate: CalendarDate;
@@ -38,7 +33,7 @@ export function MonthView({ selectedDate, onSelect }: MonthViewProps): ReactElem
         month={month}
         today={today}
         selectedDate={selectedDate}
-        weekdayLabels={REFERENCE_WEEK.map(formatWeekday)}
+        getWeekdayLabel={formatWeekday}
         getDayLabel={date =>
           t('calendar.dayLabel', { date: formatDate(date, 'full'), count: getCount(date) })
         }

@@ -2,7 +2,6 @@ export { toScanEdits } from './amounts';
 export { addDateSuggestions, listDateNotices } from './dates';
 export { resolveEventValues, type EventValues } from './eventValues';
 export { listFieldValues, type Field } from './field';
-export { sumAmounts } from './items';
 export { getFullText } from './text';
 export { toTransactionReading } from './transactionReading';
 export {

@@ -1,4 +1,5 @@
 import type { CurrencyCode, LineItem, TransactionDraft } from '@homnay/contracts';
+import { sumAmounts } from '@homnay/core';
 
 import type { DraftItem, ScanEdits } from '../../database';
 import { rescaleAmount } from './amounts';
@@ -21,10 +22,6 @@ export interface Breakdown {
   adjustments: Adjustment[];
   /** The total that the items and the adjustments give. */
   sumMinor: number;
-}
-
-export function sumAmounts(entries: Pick<LineItem, 'amountMinor'>[]): number {
-  return entries.reduce((sum, entry) => sum + entry.amountMinor, 0);
 }
 
 export function resolveItems(

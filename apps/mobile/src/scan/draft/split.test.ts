@@ -1,7 +1,7 @@
+import { sumAmounts } from '@homnay/core';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { sumAmounts } from './items';
 import { splitTotal } from './split';
 
 function buildItem(amountMinor: number, categoryId: string | null = null, isExcluded = false) {

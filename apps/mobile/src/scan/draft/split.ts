@@ -1,8 +1,7 @@
 import type { LineItem } from '@homnay/contracts';
-import { allocateAmount } from '@homnay/core';
+import { allocateAmount, sumAmounts } from '@homnay/core';
 
 import type { DraftItem } from '../../database';
-import { sumAmounts } from './items';
 
 /** What one transaction of a receipt holds. */
 export interface SplitPart {

@@ -1,8 +1,8 @@
+import { sumAmounts } from '@homnay/core';
 import type { ReactElement } from 'react';
 
 import { useQuoteRate } from '../../../finance';
 import { RateField } from '../../../finance/ui';
-import { sumAmounts } from '../../draft';
 import type { TransactionDraftView } from '../../readDraft';
 import { useScanCommands } from '../useScanCommands';
 

@@ -1,9 +1,9 @@
+import { sumAmounts } from '@homnay/core';
 import { Column } from '@homnay/design';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFinanceLabels } from '../../../finance/ui';
-import { sumAmounts } from '../../draft';
 import type { TransactionDraftView } from '../../readDraft';
 import { AmountLine } from './AmountLine';
 
