@@ -1,5 +1,6 @@
 import { createContext, type PropsWithChildren, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
+
 import { darkTheme, lightTheme } from './tokens';
 
 export const ThemeContext = createContext(lightTheme);

@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+
 import type { FontWeight } from './tokens';
 
 /** iOS resolves a bundled font by its PostScript name, and Android by its file name. */

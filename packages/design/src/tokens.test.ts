@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+
 import { darkTheme, lightTheme } from './tokens';
 
 function getLuminance(hexColor: string) {

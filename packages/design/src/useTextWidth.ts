@@ -1,4 +1,5 @@
 import { useWindowDimensions } from 'react-native';
+
 import { typeScale } from './tokens';
 
 /** The mean advance of an amount or a time in Inter SemiBold with tabular figures, rounded up. */

@@ -1,4 +1,5 @@
 import { use } from 'react';
+
 import { ThemeContext } from './ThemeProvider';
 import type { Theme } from './tokens';
 

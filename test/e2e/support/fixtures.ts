@@ -41,8 +41,9 @@ function collectErrors(context: BrowserContext, errors: string[]) {
     errors.push(webError.error().stack ?? webError.error().message)
   );
   context.on('console', message => {
-    if (message.type() === 'error' && !message.text().startsWith(NETWORK_LOG_PREFIX))
+    if (message.type() === 'error' && !message.text().startsWith(NETWORK_LOG_PREFIX)) {
       errors.push(message.text());
+    }
   });
 }
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Circle } from 'react-native-svg';
+
 import type { ArcSpan } from './chartGeometry';
 
 /** A shorter dash is invisible, and can be rasterized as a wide wedge. */

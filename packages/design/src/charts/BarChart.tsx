@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Line, Rect, Svg, Text as SvgText } from 'react-native-svg';
+
 import { clamp } from '../clamp';
 import { fontFamilies } from '../fonts';
 import { Row, Text } from '../primitives';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Svg } from 'react-native-svg';
+
 import { Column, Row, Text } from '../primitives';
 import { radii } from '../tokens';
 import { useTheme } from '../useTheme';

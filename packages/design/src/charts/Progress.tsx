@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { Svg } from 'react-native-svg';
+
 import { clamp } from '../clamp';
 import { Column } from '../primitives';
 import { radii, type Colors, type StatusTone } from '../tokens';

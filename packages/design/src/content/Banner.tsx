@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+
 import { Button, Icon, Row, Text, type Action } from '../primitives';
 import { radii, spacing, type StatusTone } from '../tokens';
 import { useTheme } from '../useTheme';

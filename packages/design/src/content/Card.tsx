@@ -1,6 +1,7 @@
 import { ChevronRight } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
 import { Icon, Row, Text, Touchable } from '../primitives';
 import { radii, spacing, type Spacing } from '../tokens';
 import { useTheme } from '../useTheme';

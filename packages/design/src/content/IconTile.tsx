@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { Icon } from '../primitives';
 import { radii, type StatusTone } from '../tokens';
 import { useTheme } from '../useTheme';

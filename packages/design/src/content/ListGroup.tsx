@@ -1,5 +1,6 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { spacing } from '../tokens';
 import { useTheme } from '../useTheme';
 import { Card } from './Card';

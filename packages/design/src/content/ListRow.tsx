@@ -1,6 +1,7 @@
 import { ChevronRight, type LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { Icon, Row, Text, Touchable } from '../primitives';
 import { spacing, type StatusTone, type Tone } from '../tokens';
 import { IconTile } from './IconTile';

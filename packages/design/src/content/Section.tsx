@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
+
 import { Column, Text } from '../primitives';
 
 /** One or more cards below a small heading. */

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+
 import { Column } from '../primitives';
 import { radii } from '../tokens';
 import { useTheme } from '../useTheme';

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+
 import { Icon, Row, Text } from '../primitives';
 import type { StatusTone } from '../tokens';
 import { STATUS_ICONS } from './statusIcons';

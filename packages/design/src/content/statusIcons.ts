@@ -1,4 +1,5 @@
 import { Check, CircleAlert, Info, TriangleAlert, type LucideIcon } from 'lucide-react-native';
+
 import type { StatusTone } from '../tokens';
 
 /** Each severity has its own shape, so colour is never the only signal. */

@@ -2,6 +2,7 @@ import { Trash2 } from 'lucide-react-native';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+
 import { clamp } from '../clamp';
 import { Icon, Text, Touchable, type Action } from '../primitives';
 import { radii, spacing } from '../tokens';

@@ -9,6 +9,7 @@ import {
   useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
+
 import { IconButton, Row } from '../primitives';
 import { radii, sizes, spacing } from '../tokens';
 import { useTheme } from '../useTheme';

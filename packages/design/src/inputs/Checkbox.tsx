@@ -1,6 +1,7 @@
 import { Check } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+
 import { Column, Icon } from '../primitives';
 import { radii } from '../tokens';
 import { useTheme } from '../useTheme';

@@ -1,6 +1,7 @@
 import { ChevronDown, type LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+
 import { Icon, Row, Text, Touchable, type Action } from '../primitives';
 import { radii, spacing } from '../tokens';
 import { useTheme } from '../useTheme';

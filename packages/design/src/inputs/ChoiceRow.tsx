@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+
 import { IconTile } from '../content';
 import { Column, Text, Touchable } from '../primitives';
 import { spacing } from '../tokens';

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { StatusLine } from '../content';
 import { Column, Row, Text } from '../primitives';
 import { radii, sizes } from '../tokens';

@@ -1,6 +1,7 @@
 import { ChevronDown, type LucideIcon } from 'lucide-react-native';
 import { useId, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+
 import { Icon, Text, Touchable } from '../primitives';
 import { spacing } from '../tokens';
 import { Field, type FieldProps } from './Field';

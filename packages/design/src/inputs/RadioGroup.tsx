@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { ListGroup } from '../content';
 import { radii } from '../tokens';
 import { useTheme } from '../useTheme';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { Row, Text, Touchable } from '../primitives';
 import { radii, spacing } from '../tokens';
 import { useTheme } from '../useTheme';

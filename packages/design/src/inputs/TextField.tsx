@@ -1,5 +1,6 @@
 import { useId, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
 import { fontFamilies } from '../fonts';
 import { Text } from '../primitives';
 import { sizes, spacing, typeScale } from '../tokens';

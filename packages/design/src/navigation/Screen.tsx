@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { spacing } from '../tokens';
 import { useTheme } from '../useTheme';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';

@@ -1,6 +1,7 @@
 import { ChevronLeft } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+
 import { Column, IconButton, Row, Text, type Action } from '../primitives';
 import { spacing } from '../tokens';
 

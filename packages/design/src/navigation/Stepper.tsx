@@ -1,6 +1,7 @@
 import { ChevronLeft, ChevronRight } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+
 import { IconButton, Row, Text, type Action } from '../primitives';
 import { spacing } from '../tokens';
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { Card } from '../content';
 import { Button, Column, Text } from '../primitives';
 import { radii, spacing } from '../tokens';

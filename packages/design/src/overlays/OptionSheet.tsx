@@ -2,6 +2,7 @@ import { foldText } from '@homnay/core';
 import { SearchX } from 'lucide-react-native';
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+
 import { EmptyState, ListRow } from '../content';
 import { TextField, type Option } from '../inputs';
 import { RadioRow } from '../inputs/RadioGroup';

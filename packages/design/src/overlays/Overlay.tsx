@@ -7,6 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 import { Animated, Modal, Pressable, StyleSheet } from 'react-native';
+
 import { useTheme } from '../useTheme';
 import { useTimingAnimation } from '../useTimingAnimation';
 import { Covered, useIsContentDisabled } from './Cover';

@@ -2,6 +2,7 @@ import { X } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { Animated, KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { Column, IconButton, Row, Text } from '../primitives';
 import { radii, sizes, spacing } from '../tokens';
 import { useTheme } from '../useTheme';

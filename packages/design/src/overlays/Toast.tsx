@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { AccessibilityInfo, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { Button, Row, Text, type Action } from '../primitives';
 import { radii, sizes, spacing } from '../tokens';
 import { useTheme } from '../useTheme';

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+
 import { radii, sizes, spacing } from '../tokens';
 import { useTheme } from '../useTheme';
 import { useButtonAppearance, type ButtonVariant } from './buttonAppearance';

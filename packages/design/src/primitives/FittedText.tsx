@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { typeScale } from '../tokens';
 import { Text, type TextProps } from './Text';
 

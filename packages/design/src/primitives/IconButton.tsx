@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+
 import { radii, sizes, type iconSizes, type Tone } from '../tokens';
 import type { Action } from './Button';
 import { useButtonAppearance, type ButtonVariant } from './buttonAppearance';

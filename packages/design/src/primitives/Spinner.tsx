@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
+
 import { useTheme } from '../useTheme';
 
 interface SpinnerProps {

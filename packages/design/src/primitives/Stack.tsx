@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+
 import { spacing, type Spacing } from '../tokens';
 
 interface StackProps extends ViewProps {

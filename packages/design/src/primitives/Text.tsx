@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+
 import { fontFamilies } from '../fonts';
 import { typeScale, type FontWeight, type TextVariant, type Tone } from '../tokens';
 import { useTheme } from '../useTheme';

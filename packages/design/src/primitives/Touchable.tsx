@@ -7,6 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+
 import { opacities, sizes } from '../tokens';
 
 /** ARIA forbids `aria-selected` on a button, and React Native lacks `aria-pressed`. */

@@ -1,4 +1,5 @@
 import type { ViewStyle } from 'react-native';
+
 import type { Tone } from '../tokens';
 import { useTheme } from '../useTheme';
 

@@ -27,8 +27,9 @@ export function BudgetBar({ budget }: BudgetBarProps): ReactElement {
 
   function formatUsage(): string {
     if (remaining.hasMissingRate) return t('finance.budgets.noRate');
-    if (threshold < 100)
+    if (threshold < 100) {
       return t('finance.budgets.used', { percent: formatters.formatPercent(progress) });
+    }
     const amount = formatTotal(formatters, negateTotal(remaining), currency);
     return t('finance.budgets.exceeded', { amount });
   }

@@ -103,8 +103,9 @@ export function interpretQueryFollowUp(
   if (
     !hasMatch(clause, FOLLOW_UP) ||
     !consistsOf(extractPeriod(clause, context, -1).rest, FOLLOW_UP)
-  )
+  ) {
     return null;
+  }
   const previous = context
     .getPreviousTurn()
     .find(interpretation => interpretation.kind === 'query');

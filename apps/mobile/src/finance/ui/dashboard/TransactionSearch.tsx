@@ -42,8 +42,9 @@ export function TransactionSearch({ onClose }: TransactionSearchProps): ReactEle
   useBackButton(onClose);
 
   function loadNextPage(): void {
-    if (results.data?.length === request.limit)
+    if (results.data?.length === request.limit) {
       setRequest({ ...request, limit: request.limit + PAGE_SIZE });
+    }
   }
 
   const emptyState = deferredRequest.text.trim() ? (

@@ -5,9 +5,9 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { OverlayProps } from '../overlayProps';
 import { getCategoryName, useCategories } from '../../categories';
 import { getCategoryIcon } from '../categoryIcons';
+import type { OverlayProps } from '../overlayProps';
 
 interface CategorySheetProps extends OverlayProps {
   type: TransactionType;

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField, useField, useValidatedForm } from '../../../forms';
-import type { OverlayProps } from '../overlayProps';
 import { createRateSchema, RATE_MODES, type Conversion } from '../../rateForm';
+import type { OverlayProps } from '../overlayProps';
 import { FormAmountField } from './AmountField';
 
 interface RateFormProps {

@@ -3,8 +3,8 @@ import { Wallet } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { OverlayProps } from '../overlayProps';
 import { useWallets } from '../../wallets';
+import type { OverlayProps } from '../overlayProps';
 
 interface WalletSheetProps extends OverlayProps {
   value: string | null;

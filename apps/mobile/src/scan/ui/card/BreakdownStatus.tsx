@@ -11,8 +11,9 @@ export function BreakdownStatus({ draft }: { draft: TransactionDraftView }): Rea
   const { formatMoney } = useFormatters();
   const { breakdown, currency, items, total } = draft;
   if (items.length === 0 || total.value === null) return null;
-  if (breakdown.sumMinor === total.value)
+  if (breakdown.sumMinor === total.value) {
     return <StatusLine tone="success" message={t('scan.items.match')} />;
+  }
   const amount = formatMoney(breakdown.sumMinor, currency.value);
   return <StatusLine tone="warning" message={t('scan.items.mismatch', { amount })} />;
 }

@@ -47,8 +47,9 @@ export function DuplicateWarning({ draft }: { draft: DraftView }): ReactElement 
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   if (!draft.duplicate) return null;
-  if (draft.kind === 'transaction')
+  if (draft.kind === 'transaction') {
     return <TransactionWarning scan={draft.scan} match={draft.duplicate} />;
+  }
   const eventId = draft.duplicate.id;
   return (
     <Banner

@@ -61,8 +61,9 @@ export function AnnotatedPhoto({
 
   // The photo moves when another field is selected, and stays still when a value is tapped.
   const [focusedControl, setFocusedControl] = useState(activeControl);
-  if (activeControl && activeControl.name !== focusedControl?.name)
+  if (activeControl && activeControl.name !== focusedControl?.name) {
     setFocusedControl(activeControl);
+  }
 
   function getHighlightStyle(box: Box, kind: keyof typeof highlightColors): ViewStyle[] {
     const { border, fill } = highlightColors[kind];
