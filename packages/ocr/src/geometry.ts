@@ -52,8 +52,12 @@ export function getCorners(region: Region): Box {
 /** Returns the smallest region with the given `angle` that contains `points`. */
 export function enclosePoints(points: readonly Point[], angle: number): Region {
   let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  // An outline has thousands of points, for each of which `rotatePoint` would recompute these.
+  const cosine = Math.cos(angle);
+  const sine = Math.sin(angle);
   for (const point of points) {
-    const [x, y] = rotatePoint(point, -angle);
+    const x = point[0] * cosine + point[1] * sine;
+    const y = point[1] * cosine - point[0] * sine;
     left = Math.min(left, x);
     top = Math.min(top, y);
     right = Math.max(right, x);

@@ -66,6 +66,7 @@ function applyRule(
 ): Glyph[] {
   // Each glyph is one UTF-16 code unit, so string indexes are glyph indexes.
   const indexes = Array.from(joinGlyphs(glyphs).matchAll(context), match => match.index);
+  if (indexes.length === 0) return glyphs;
   return glyphs.flatMap((glyph, index) => {
     if (!indexes.includes(index)) return glyph;
     const { character } =
