@@ -46,27 +46,31 @@ it('rejects with queue_full until a waiting task is aborted', async () => {
   expect(await runTask('getThreadId')).toBe(await runningTask);
 });
 
-it('keeps the worker when a running task is aborted', async () => {
-  const { runTask } = createTestPool();
-  const threadId = await runTask('getThreadId');
+it.each(['waitUntilCancelled', 'waitInSubtask'])(
+  'keeps the worker when %s is aborted',
+  async taskName => {
+    const { runTask } = createTestPool();
+    const threadId = await runTask('getThreadId');
 
-  await expect(
-    runTask('waitUntilCancelled', { signal: AbortSignal.timeout(50) })
-  ).rejects.toThrow();
+    await expect(runTask(taskName, { signal: AbortSignal.timeout(50) })).rejects.toThrow();
 
-  expect(await runTask('getThreadId')).toBe(threadId);
-});
+    expect(await runTask('getThreadId')).toBe(threadId);
+  }
+);
 
-it('fails one task and replaces the worker after a crash', async () => {
-  const { runTask } = createTestPool();
+it.each(['exitThread', 'exitSubtaskThread'])(
+  'fails one task and replaces the worker after %s',
+  async taskName => {
+    const { runTask } = createTestPool();
 
-  const [before, crashed, after] = await Promise.allSettled(
-    ['getThreadId', 'exitThread', 'getThreadId'].map(name => runTask(name))
-  );
+    const [before, crashed, after] = await Promise.allSettled(
+      ['getThreadId', taskName, 'getThreadId'].map(name => runTask(name))
+    );
 
-  expect(crashed.status).toBe('rejected');
-  expect(after.value).toBeGreaterThan(before.value);
-});
+    expect(crashed.status).toBe('rejected');
+    expect(after.value).toBeGreaterThan(before.value);
+  }
+);
 
 it('fails one task and replaces a worker that is blocked beyond taskTimeoutMs', async () => {
   const { runTask } = createTestPool({ taskTimeoutMs: 8000, cancellationTimeoutMs: 10 });
@@ -90,6 +94,23 @@ it('replaces a worker that is stuck in a native call without terminating it ther
   expect(await runTask('getThreadId')).toBeGreaterThan(threadId);
   sharedBytes[0] = 1;
   await expect.poll(() => sharedBytes[1]).toBe(1);
+});
+
+it('runs concurrent subtasks on separate threads', async () => {
+  const { runTask } = createTestPool();
+
+  const threadIds = [await runTask('getThreadId'), ...(await runTask('getSubtaskThreadIds'))];
+
+  expect(new Set(threadIds).size).toBe(3);
+});
+
+it('lets a subtask leave its native call when the worker crashes', async () => {
+  const { runTask } = createTestPool();
+  const sharedBytes = new Uint8Array(new SharedArrayBuffer(2));
+
+  await expect(runTask('exitDuringSubtask', {}, sharedBytes)).rejects.toThrow();
+
+  expect([...sharedBytes]).toEqual([1, 1]);
 });
 
 it('rejects with the cause when workerFile cannot be loaded', async () => {

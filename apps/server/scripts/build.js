@@ -20,11 +20,12 @@ const externalizeDependencies = {
 await rm(outputDirectory, { force: true, recursive: true });
 await build({
   absWorkingDir: packageDirectory,
-  // Both workers are loaded from the directory of the running bundle.
+  // The workers are loaded from the directory of the running bundle.
   entryPoints: {
     main: './src/main.ts',
     grant: './src/grant.ts',
     worker: '@homnay/ocr/worker',
+    lineWorker: '@homnay/ocr/lineWorker',
     extractionWorker: './src/chat/extractionWorker.ts',
   },
   outdir: outputDirectory,

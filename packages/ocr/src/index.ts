@@ -1,4 +1,4 @@
-export { OcrError, type OcrErrorCode } from './errors';
+export { OcrError } from './errors';
 export { getWorkerExecArgv } from './pool';
 export {
   createTextRecognizer,

@@ -4,7 +4,12 @@ import { findDefects } from './defects';
 import { createTextDetector, type Resolution } from './detection';
 import type { Size } from './geometry';
 import { createImageSampler, decodeGrayscale, type ImageSampler } from './image';
-import { createLineRecognizer, recognizePage } from './recognition';
+import {
+  createLineRecognizer,
+  loadAsciiNetwork,
+  recognizePage,
+  type TranscribeCrop,
+} from './recognition';
 import { createUprightFrame, toOcrLine } from './result';
 
 const MIN_CERTAIN_CONFIDENCE = 0.75;
@@ -15,9 +20,12 @@ export interface Pipeline {
   recognizeText: (bytes: Uint8Array) => Promise<OcrResult>;
 }
 
-export async function createPipeline(threadCount: number): Promise<Pipeline> {
+export async function createPipeline(
+  threadCount: number,
+  transcribeLatinCrop: TranscribeCrop
+): Promise<Pipeline> {
   const detector = await createTextDetector(threadCount);
-  const recognizer = await createLineRecognizer(threadCount);
+  const recognizer = createLineRecognizer(transcribeLatinCrop, await loadAsciiNetwork(threadCount));
 
   async function recognizeImage(
     image: ImageSampler,

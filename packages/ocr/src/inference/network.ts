@@ -1,5 +1,6 @@
 import { toBinary } from '@bufbuild/protobuf';
 import { ModelProtoSchema } from 'onnx-buf';
+import type * as Runtime from 'onnxruntime-node';
 
 import type { Size } from '../geometry';
 import type { GrayscaleImage } from '../image';
@@ -27,8 +28,26 @@ export async function loadNetwork(
   normalization: Normalization,
   threadCount: number
 ): Promise<Network> {
-  const { InferenceSession, Tensor } = await runNativeCall(() => import('onnxruntime-node'));
-  const session = await runNativeCall(() =>
+  const { Tensor } = await importRuntime();
+  const session = await createSession(model, threadCount);
+
+  return async image => {
+    const shape = [1, CHANNEL_COUNT, image.height, image.width];
+    const input = new Tensor(toChannels(image, normalization), shape);
+    const [output] = Object.values(await runNativeCall(() => session.run({ x: input })));
+    const [height = 1, width = 1] = output?.dims.slice(-2) ?? [];
+    return { data: output?.data as Float32Array, width, height };
+  };
+}
+
+function importRuntime(): Promise<typeof Runtime> {
+  return runNativeCall(() => import('onnxruntime-node'));
+}
+
+/** A closure over `model` inside `loadNetwork` would keep a second copy of the weights alive. */
+async function createSession(model: Model, threadCount: number): Promise<Runtime.InferenceSession> {
+  const { InferenceSession } = await importRuntime();
+  return runNativeCall(() =>
     InferenceSession.create(toBinary(ModelProtoSchema, model), {
       intraOpNumThreads: threadCount,
       // Memory patterns are cached per input shape, and nearly every input has a new shape.
@@ -38,14 +57,6 @@ export async function loadNetwork(
       extra: { session: { intra_op: { allow_spinning: '0' } } },
     })
   );
-
-  return async image => {
-    const shape = [1, CHANNEL_COUNT, image.height, image.width];
-    const input = new Tensor(toChannels(image, normalization), shape);
-    const [output] = Object.values(await runNativeCall(() => session.run({ x: input })));
-    const [height = 1, width = 1] = output?.dims.slice(-2) ?? [];
-    return { data: output?.data as Float32Array, width, height };
-  };
 }
 
 /** Repeats the normalized pixels for each colour channel. */

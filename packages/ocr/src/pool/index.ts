@@ -1,3 +1,4 @@
+export { createSubtaskRunner } from './subtaskRunner';
 export { defineTask, runNativeCall } from './task';
+export { getWorkerExecArgv } from './threads';
 export { createWorkerPool, type TaskOptions } from './workerPool';
-export { getWorkerExecArgv } from './workerThread';

@@ -1,16 +1,8 @@
 import { setTimeout as delay } from 'node:timers/promises';
 
-import { Piscina } from 'piscina';
+import { CANCELLED_FLAG, createTaskState, NATIVE_CALL_COUNT, type TaskResponse } from './task';
+import { startThreads } from './threads';
 
-import {
-  CANCELLED_FLAG,
-  createTaskFlags,
-  NATIVE_CALL_FLAG,
-  type TaskRequest,
-  type TaskResponse,
-} from './task';
-
-const TYPESCRIPT_LOADER_URL = new URL('registerTsx.js', import.meta.url).href;
 const NATIVE_CALL_POLL_INTERVAL_MS = 100;
 
 export interface WorkerThreadOptions {
@@ -27,39 +19,25 @@ export interface WorkerThread {
   terminate: () => Promise<void>;
 }
 
-/** A worker that runs from source needs the TypeScript loader. */
-export function getWorkerExecArgv(workerFile: string): string[] {
-  return workerFile.endsWith('.ts') ? ['--import', TYPESCRIPT_LOADER_URL] : [];
-}
-
 /** Each thread has its own Piscina, so that one can be replaced before it can be terminated. */
 export function createWorkerThread(options: WorkerThreadOptions): WorkerThread {
   const { workerFile, workerData, cancellationTimeoutMs } = options;
-  const piscina = new Piscina<TaskRequest, TaskResponse>({
-    execArgv: getWorkerExecArgv(workerFile),
-    workerData,
-    minThreads: 1,
-    maxThreads: 1,
-    // A thread that waits in Atomics.wait collects no garbage, and so keeps the last image.
-    atomics: 'disabled',
-  });
-  // Piscina itself replaces a thread that fails between tasks.
-  piscina.on('error', (error: Error) => process.emitWarning(error));
-  const flags = createTaskFlags();
+  const piscina = startThreads(workerFile, 1, workerData);
+  const state = createTaskState();
 
   function runTask(name: string, image: Uint8Array, signal: AbortSignal): Promise<TaskResponse> {
     return new Promise((resolve, reject) => {
-      let timer: NodeJS.Timeout | undefined;
+      let timer: ReturnType<typeof setTimeout> | undefined;
 
       function cancelTask(): void {
-        Atomics.store(flags, CANCELLED_FLAG, 1);
+        Atomics.store(state, CANCELLED_FLAG, 1);
         timer = setTimeout(() => reject(signal.reason as Error), cancellationTimeoutMs);
       }
 
-      Atomics.store(flags, CANCELLED_FLAG, 0);
+      Atomics.store(state, CANCELLED_FLAG, 0);
       signal.addEventListener('abort', cancelTask);
       piscina
-        .run({ image, flags }, { filename: workerFile, name })
+        .run({ input: image, state }, { filename: workerFile, name })
         .finally(() => {
           clearTimeout(timer);
           signal.removeEventListener('abort', cancelTask);
@@ -69,7 +47,8 @@ export function createWorkerThread(options: WorkerThreadOptions): WorkerThread {
   }
 
   async function terminate(): Promise<void> {
-    while (Atomics.load(flags, NATIVE_CALL_FLAG)) {
+    Atomics.store(state, CANCELLED_FLAG, 1);
+    while (Atomics.load(state, NATIVE_CALL_COUNT) > 0) {
       await delay(NATIVE_CALL_POLL_INTERVAL_MS, undefined, { ref: false });
     }
     await piscina.destroy();

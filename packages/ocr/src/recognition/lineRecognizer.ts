@@ -1,8 +1,8 @@
 import { toImagePoint, type Region } from '../geometry';
 import type { ImageSampler } from '../image';
 import { clamp, computeMean, computeSum } from '../statistics';
-import { decodeCtc, joinGlyphs, type Glyph, type Transcription } from './ctc';
-import { loadAsciiNetwork, loadLatinNetwork, type RecognitionNetwork } from './recognitionNetwork';
+import { joinGlyphs, type Glyph, type Transcription } from './ctc';
+import { ASCII_INPUT_HEIGHT, LATIN_INPUT_HEIGHT, type TranscribeCrop } from './recognitionNetwork';
 
 /** Added to the width of a line, in line heights, because detection clips its outer glyphs. */
 const HORIZONTAL_PADDING = 0.25;
@@ -33,9 +33,17 @@ interface LineRecognizer {
   recognizeLine: (image: ImageSampler, region: Region) => Promise<RecognizedLine>;
 }
 
-export async function createLineRecognizer(threadCount: number): Promise<LineRecognizer> {
-  const latinNetwork = await loadLatinNetwork(threadCount);
-  const asciiNetwork = await loadAsciiNetwork(threadCount);
+interface RecognitionNetwork {
+  transcribeCrop: TranscribeCrop;
+  inputHeight: number;
+}
+
+export function createLineRecognizer(
+  transcribeLatinCrop: TranscribeCrop,
+  transcribeAsciiCrop: TranscribeCrop
+): LineRecognizer {
+  const latinNetwork = { transcribeCrop: transcribeLatinCrop, inputHeight: LATIN_INPUT_HEIGHT };
+  const asciiNetwork = { transcribeCrop: transcribeAsciiCrop, inputHeight: ASCII_INPUT_HEIGHT };
   const retries = [
     { isNeeded: isDoubtfulNumber, network: asciiNetwork, stepDensity: DEFAULT_STEP_DENSITY },
     { isNeeded: mayBeCondensed, network: latinNetwork, stepDensity: CONDENSED_STEP_DENSITY },
@@ -60,16 +68,15 @@ export function getLineConfidence({ glyphs }: Transcription): number {
   return computeMean(listConfidences(glyphs));
 }
 
-async function transcribeRegion(
+function transcribeRegion(
   image: ImageSampler,
   region: Region,
-  { runNetwork, inputHeight, alphabet }: RecognitionNetwork,
+  { transcribeCrop, inputHeight }: RecognitionNetwork,
   stepDensity: number
 ): Promise<Transcription> {
   const stepCount = Math.round((stepDensity * region.width) / region.height);
   const width = clamp(stepCount, MIN_STEP_COUNT, MAX_STEP_COUNT) * STEP_WIDTH;
-  const crop = image.sampleRegion(padVertically(region), { width, height: inputHeight });
-  return decodeCtc(await runNetwork(crop), alphabet);
+  return transcribeCrop(image.sampleRegion(padVertically(region), { width, height: inputHeight }));
 }
 
 function padVertically(region: Region): Region {

@@ -24,9 +24,11 @@ export async function recognizePage(
   recognizeLine: (region: Region) => Promise<RecognizedLine>
 ): Promise<RecognizedPage> {
   async function recognizeLines(regions: Region[]): Promise<RecognizedLine[]> {
-    const lines: RecognizedLine[] = [];
-    for (const region of regions) lines.push(await recognizeLine(region));
-    return lines;
+    // Wide lines start first, so that all threads finish at about the same time.
+    const lines = regions.toSorted((a, b) => b.width - a.width).map(recognizeLine);
+    // After a rejection, lines that are still pending would run during the next task.
+    await Promise.allSettled(lines);
+    return Promise.all(lines);
   }
 
   const regions = layout.regions.toSorted((a, b) => getSampleDistance(a) - getSampleDistance(b));

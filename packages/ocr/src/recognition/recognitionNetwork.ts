@@ -1,3 +1,4 @@
+import type { GrayscaleImage } from '../image';
 import {
   appendModel,
   loadNetwork,
@@ -5,47 +6,45 @@ import {
   readDictionary,
   readModel,
   type Model,
-  type Network,
 } from '../inference';
+import { decodeCtc, type Transcription } from './ctc';
 
 const NORMALIZATION = { mean: 127.5, deviation: 127.5 };
 /** The height at which PP-OCRv4 was trained. */
-const FULL_HEIGHT = 48;
+export const ASCII_INPUT_HEIGHT = 48;
 /** Takes two thirds of the work, and loses only faint punctuation. */
-const REDUCED_HEIGHT = 32;
+export const LATIN_INPUT_HEIGHT = 32;
 const VERTICAL_STRIDE = 16;
 
-export interface RecognitionNetwork {
-  runNetwork: Network;
-  inputHeight: number;
-  /** The character of each output class. Class 0 is the CTC blank. */
-  alphabet: string[];
-}
+/** Reads one line of text, cropped to the network's input height. */
+export type TranscribeCrop = (crop: GrayscaleImage) => Promise<Transcription>;
 
 /** Loads PP-OCRv4 with the Latin head in place of its Chinese classifier. */
-export async function loadLatinNetwork(threadCount: number): Promise<RecognitionNetwork> {
+export async function loadLatinNetwork(): Promise<TranscribeCrop> {
   const [model, head] = await Promise.all([readModel('recognizer'), readModel('latinHead')]);
-  setInputHeight(model, REDUCED_HEIGHT);
+  setInputHeight(model, LATIN_INPUT_HEIGHT);
   appendModel(model, head);
-  optimizeGraph(model.graph);
   const characters = head.metadataProps.find(({ key }) => key === 'alphabet')?.value ?? '';
-  return {
-    runNetwork: await loadNetwork(model, NORMALIZATION, threadCount),
-    inputHeight: REDUCED_HEIGHT,
-    alphabet: ['', ...Array.from(characters)],
-  };
+  return loadTranscriber(model, Array.from(characters), 1);
 }
 
 /** Loads PP-OCRv4 as published. It reads each character outside ASCII as a space. */
-export async function loadAsciiNetwork(threadCount: number): Promise<RecognitionNetwork> {
+export async function loadAsciiNetwork(threadCount: number): Promise<TranscribeCrop> {
   const [model, dictionary] = await Promise.all([readModel('recognizer'), readDictionary()]);
-  optimizeGraph(model.graph);
   const characters = dictionary.map(entry => /^[!-~]$/.exec(entry.normalize('NFKC'))?.[0] ?? ' ');
-  return {
-    runNetwork: await loadNetwork(model, NORMALIZATION, threadCount),
-    inputHeight: FULL_HEIGHT,
-    alphabet: ['', ...characters, ' '],
-  };
+  return loadTranscriber(model, [...characters, ' '], threadCount);
+}
+
+/** `characters` lists the output classes after class 0, which is the CTC blank. */
+async function loadTranscriber(
+  model: Model,
+  characters: string[],
+  threadCount: number
+): Promise<TranscribeCrop> {
+  optimizeGraph(model.graph);
+  const runNetwork = await loadNetwork(model, NORMALIZATION, threadCount);
+  const alphabet = ['', ...characters];
+  return async crop => decodeCtc(await runNetwork(crop), alphabet);
 }
 
 /** The height appears in the declared input shape and in the pooling that merges the rows. */
