@@ -49,9 +49,19 @@ export async function withConnection<Result>(
   }
 }
 
+async function assertCanCreateTables(client: pg.Client): Promise<void> {
+  const { rowCount } = await client.query(`SELECT WHERE has_schema_privilege('public', 'CREATE')`);
+  if (rowCount === 1) return;
+  throw new StartupError(
+    `Role ${client.user ?? ''} cannot create tables in database ${client.database ?? ''}.\n` +
+      'Make it the owner of that database, or set DATABASE_URL to one that it owns.'
+  );
+}
+
 export async function migrateDatabase(databaseUrl: string, logger: Logger): Promise<void> {
-  const migrations = await withConnection(databaseUrl, dbClient =>
-    runner({
+  const migrations = await withConnection(databaseUrl, async dbClient => {
+    await assertCanCreateTables(dbClient);
+    return runner({
       dbClient,
       dir: MIGRATIONS_DIRECTORY,
       direction: 'up',
@@ -59,7 +69,7 @@ export async function migrateDatabase(databaseUrl: string, logger: Logger): Prom
       // Replicas that start together wait for the one that migrates.
       advisoryLockMode: 'wait',
       log: message => logger.debug(message),
-    })
-  );
+    });
+  });
   for (const { name } of migrations) logger.info({ migration: name }, 'migration applied');
 }
